@@ -1,0 +1,11 @@
+export type Unsubscribe = () => void;
+
+/** Only a hint: a phone reports "connected" on one dead bar. */
+export interface Network {
+  subscribe(listener: (connected: boolean) => void): Unsubscribe;
+}
+
+export interface Foreground {
+  /** Calls back each time the user returns to the app. */
+  subscribe(listener: () => void): Unsubscribe;
+}
