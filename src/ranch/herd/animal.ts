@@ -1,0 +1,184 @@
+import type { Day } from '@/src/records/days';
+import type { Saved } from '@/src/records/documents';
+import type { Id } from '@/src/records/ids';
+import type { Sex, Species, Status } from '@/src/records/schemas/herd';
+import { fold, naturalKey } from '@/src/records/text';
+
+import { NONE } from '../core/lists';
+
+/** A dated change that took effect. */
+export interface Shift<Value> {
+  date: Day;
+  from: Value;
+  to: Value;
+  event: Saved<'events'>;
+}
+
+/** An animal as it is today: its record, carried on by its dated events. */
+export interface Animal {
+  id: Id;
+  /** Its own id first, then those of any records merged into it. */
+  ids: readonly Id[];
+  /** Starting values, and what never changes: breed, birth date, dam. */
+  record: Saved<'animals'>;
+  tag: string | undefined;
+  name: string | undefined;
+  externalId: string | undefined;
+  species: Species;
+  sex: Sex | undefined;
+  status: Status;
+  groupId: Id | undefined;
+  fosterDamId: Id | undefined;
+  toCull: boolean;
+  /** Undefined for opening stock. */
+  enteredOn: Day | undefined;
+  weanedOn: Day | undefined;
+  castratedOn: Day | undefined;
+  /** Blank when she has a calf whose birth date is not known. */
+  firstCalvedOn: Day | undefined;
+  statusShifts: readonly Shift<Status>[];
+  groupShifts: readonly Shift<Id | undefined>[];
+  tagShifts: readonly Shift<string | undefined>[];
+  externalIdShifts: readonly Shift<string | undefined>[];
+  /** Folded once here, for search and for sorting. */
+  keys: { tag: string; name: string; externalId: string; order: string };
+}
+
+function valueOn<Value>(shifts: readonly Shift<Value>[], current: Value, day: Day): Value {
+  const next = shifts.find((shift) => shift.date > day);
+  return next ? next.from : current;
+}
+
+/** At the end of that day. Undefined before the animal came to the ranch. */
+export function statusOn(animal: Animal, day: Day): Status | undefined {
+  if (animal.enteredOn !== undefined && day < animal.enteredOn) return undefined;
+  return valueOn(animal.statusShifts, animal.status, day);
+}
+
+export function groupOn(animal: Animal, day: Day): Id | undefined {
+  return valueOn(animal.groupShifts, animal.groupId, day);
+}
+
+export function tagOn(animal: Animal, day: Day): string | undefined {
+  return valueOn(animal.tagShifts, animal.tag, day);
+}
+
+/** Without a day, after all that is on record. */
+export function sexOn({ record, castratedOn, firstCalvedOn }: Animal, day?: Day): Sex | undefined {
+  const hasCome = (since: Day | undefined): boolean => since !== undefined && (!day || since <= day);
+  if (record.sex === 'male' && hasCome(castratedOn)) return 'steer';
+  if (record.sex === 'heifer' && hasCome(firstCalvedOn)) return 'female';
+  return record.sex;
+}
+
+export function isFemale({ sex }: { sex?: Sex }): boolean {
+  return sex === 'female' || sex === 'heifer';
+}
+
+/** The day it last left the active herd, if it is out of it and the day is known. */
+export function leftOn(animal: Animal): Day | undefined {
+  if (animal.status === 'active') return undefined;
+  return animal.statusShifts.findLast((shift) => shift.from === 'active')?.date;
+}
+
+type Shifting = 'status' | 'groupId' | 'tag' | 'externalId';
+const SHIFTS = {
+  status: 'statusShifts',
+  groupId: 'groupShifts',
+  tag: 'tagShifts',
+  externalId: 'externalIdShifts',
+} as const;
+
+function shift<Name extends Shifting>(
+  animal: Animal,
+  name: Name,
+  to: Animal[Name],
+  event: Saved<'events'>,
+  date = event.date,
+): void {
+  if (animal[name] === to) return;
+  const shifts: Record<(typeof SHIFTS)[Shifting], readonly Shift<unknown>[]> = animal;
+  shifts[SHIFTS[name]] = [...shifts[SHIFTS[name]], { date, from: animal[name], to, event }];
+  animal[name] = to;
+}
+
+function markCalved(animal: Animal, day: Day): void {
+  if (animal.firstCalvedOn === undefined || day < animal.firstCalvedOn) animal.firstCalvedOn = day;
+}
+
+function applyEvent(animal: Animal, event: Saved<'events'>): void {
+  switch (event.type) {
+    case 'statusChange': {
+      if (!event.status || animal.status === 'sold' || animal.status === 'dead') return;
+      // Another phone can move the arrival past this date, and nothing may leave before it came.
+      const date = animal.enteredOn && animal.enteredOn > event.date ? animal.enteredOn : event.date;
+      return shift(animal, 'status', event.status, event, date);
+    }
+    case 'retag':
+      if (event.tag) shift(animal, 'tag', event.tag, event);
+      if (event.externalId) shift(animal, 'externalId', event.externalId, event);
+      return;
+    case 'move':
+      return shift(animal, 'groupId', event.groupId, event);
+    case 'weaning':
+      animal.weanedOn ??= event.date;
+      if (event.groupId) shift(animal, 'groupId', event.groupId, event);
+      return;
+    case 'castration':
+      animal.castratedOn ??= event.date;
+      return;
+    case 'cullMark':
+      animal.toCull = event.toCull ?? false;
+      return;
+    case 'graft':
+      animal.fosterDamId = event.fosterDamId;
+      return;
+    case 'calfLoss':
+      if (event.result === 'stillborn') markCalved(animal, event.date);
+  }
+}
+
+interface Sources {
+  record: Saved<'animals'>;
+  ids: readonly Id[];
+  /** Oldest first. */
+  identityEvents: readonly Saved<'events'>[];
+  calves: readonly Saved<'animals'>[];
+}
+
+export function deriveAnimal({ record, ids, identityEvents, calves }: Sources): Animal {
+  const animal: Animal = {
+    id: record.id,
+    ids,
+    record,
+    tag: record.tag,
+    name: record.name,
+    externalId: record.externalId,
+    species: record.species,
+    sex: record.sex,
+    status: record.status ?? 'active',
+    groupId: record.groupId,
+    fosterDamId: undefined,
+    toCull: false,
+    enteredOn: record.origin === 'born' ? record.birthDate : record.arrivalDate,
+    weanedOn: undefined,
+    castratedOn: undefined,
+    firstCalvedOn: undefined,
+    statusShifts: NONE,
+    groupShifts: NONE,
+    tagShifts: NONE,
+    externalIdShifts: NONE,
+    keys: { tag: '', name: '', externalId: '', order: '' },
+  };
+  for (const event of identityEvents) applyEvent(animal, event);
+  for (const calf of calves) markCalved(animal, calf.birthDate ?? '');
+  animal.sex = sexOn(animal);
+  animal.toCull &&= animal.status === 'active';
+
+  const { keys, tag, name, externalId } = animal;
+  if (tag) keys.tag = fold(tag);
+  if (name) keys.name = fold(name);
+  if (externalId) keys.externalId = fold(externalId);
+  keys.order = [naturalKey(tag ?? `~${name ?? externalId ?? ''}`), keys.tag, animal.id].join('\n');
+  return animal;
+}
