@@ -46,13 +46,13 @@ interface Scale {
   withUnit?(figure: string): string;
 }
 
-const TYPED_DECIMALS = 4;
-
 function measure(style: NumberStyle, scale: Scale): Measure {
   const { unit, factor = 1, offset = 0 } = scale;
   // Seven decimals keep every typed digit, and keep stored numbers short.
   const settle = scale.settle ?? ((stored: number): number => roundTo(stored, 7));
   const withUnit = scale.withUnit ?? ((figure: string): string => (unit ? `${figure} ${unit}` : figure));
+  // Two decimals fewer once converted, so that an edit made in metric units leaves no stray digit.
+  const typedDecimals = factor === 1 ? 5 : 3;
   const isKnown = (stored: number | undefined): stored is number => Number.isFinite(stored);
   const toShown = (stored: number): number => stored * factor + offset;
   const toStored = (shown: number): number => settle((shown - offset) / factor);
@@ -68,7 +68,7 @@ function measure(style: NumberStyle, scale: Scale): Measure {
       return shown === undefined ? undefined : toStored(shown);
     },
     typed: (stored) =>
-      isKnown(stored) ? formatNumber(toShown(stored), { ...style, group: '' }, TYPED_DECIMALS) : '',
+      isKnown(stored) ? formatNumber(toShown(stored), { ...style, group: '' }, typedDecimals) : '',
     format: (stored) => (isKnown(stored) ? withUnit(figure(stored)) : UNKNOWN),
   };
 }
@@ -94,7 +94,7 @@ export function createMeasures(units: UnitSystem, currency: CurrencyCode, style:
   const weight = imperial ? { unit: 'lb', factor: LB_PER_KG } : { unit: 'kg' };
   return {
     style,
-    number: measure(style, { unit: '', decimals: () => [TYPED_DECIMALS] }),
+    number: measure(style, { unit: '', decimals: () => [4] }),
     weight: measure(style, { ...weight, decimals: () => [1] }),
     gain: measure(style, {
       ...weight,

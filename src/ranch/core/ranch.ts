@@ -37,11 +37,20 @@ export class RanchIndex {
     return this.herd.refresh(animals);
   }
 
-  /** A new reference for React to notice. It reads the live indexes, and is no copy of them. */
+  /** New references throughout, for React to notice. It reads the live indexes, and is no copy of them. */
   view(context: RanchContext): Ranch {
-    const { get, all, where, dependents } = this.tables;
-    const { animal, animals, events, weights } = this.herd;
-    return { ...context, get, all, where, dependents, animal, animals, events, weights };
+    const { tables, herd } = this;
+    return {
+      ...context,
+      get: (kind, id) => tables.get(kind, id),
+      all: (kind) => tables.all(kind),
+      where: (kind, field, value) => tables.where(kind, field, value),
+      dependents: (parent, id) => tables.dependents(parent, id),
+      animal: (id) => herd.animal(id),
+      animals: () => herd.animals(),
+      events: (animal) => herd.events(animal),
+      weights: (animal) => herd.weights(animal),
+    };
   }
 }
 

@@ -1,0 +1,55 @@
+import { fold } from '@/src/records/text';
+
+import type { Animal, Shift } from './animal';
+import { readEid } from './identity';
+
+const MATCHES = ['exact', 'prefix', 'contains', 'former'] as const;
+export type Match = (typeof MATCHES)[number];
+
+function needleOf(query: string): string {
+  return readEid(query) ?? fold(query);
+}
+
+function formerlyHeld(animal: Animal, needle: string): Shift<string | undefined> | undefined {
+  if (animal.tagShifts.length + animal.externalIdShifts.length === 0) return undefined;
+  return (
+    animal.tagShifts.findLast(({ from }) => from && fold(from).includes(needle)) ??
+    animal.externalIdShifts.findLast(({ from }) => from && fold(from) === needle)
+  );
+}
+
+/** An index into `MATCHES`, or -1. */
+function rankOf(animal: Animal, needle: string): number {
+  const { tag, name, externalId } = animal.keys;
+  if (tag === needle || externalId === needle) return 0;
+  const position = tag.indexOf(needle);
+  if (position === 0) return 1;
+  if (position > 0 || name.includes(needle) || externalId.includes(needle)) return 2;
+  return formerlyHeld(animal, needle) ? 3 : -1;
+}
+
+/** Best match first, with active animals first in each rank. Otherwise the given order is kept. */
+export function searchAnimals(animals: readonly Animal[], query: string): readonly Animal[] {
+  const needle = needleOf(query);
+  if (!needle) return animals;
+  const places = Array.from({ length: MATCHES.length * 4 }, (): Animal[] => []);
+  for (const animal of animals) {
+    const rank = rankOf(animal, needle);
+    if (rank < 0) continue;
+    // Any two digits lie somewhere in most EIDs, so such a match gives way to one that can be seen.
+    const isHidden = rank === 2 && !animal.keys.tag.includes(needle) && !animal.keys.name.includes(needle);
+    places[rank * 4 + (animal.status === 'active' ? 0 : 2) + (isHidden ? 1 : 0)]?.push(animal);
+  }
+  return ([] as Animal[]).concat(...places);
+}
+
+/** How a search found this animal. */
+export function matchOf(animal: Animal, query: string): Match | undefined {
+  const needle = needleOf(query);
+  return needle ? MATCHES[rankOf(animal, needle)] : undefined;
+}
+
+/** The retag behind a `former` match: "Was tag 141 until May 2". */
+export function formerTagMatch(animal: Animal, query: string): Shift<string | undefined> | undefined {
+  return matchOf(animal, query) === 'former' ? formerlyHeld(animal, needleOf(query)) : undefined;
+}
