@@ -1,0 +1,64 @@
+import { useNavigation, type NavigatorScreenParams, type RouteProp } from '@react-navigation/native';
+import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { Id } from '@/src/records/ids';
+import type { EventType } from '@/src/records/schemas/health';
+import type { HerdStatus, Status } from '@/src/records/schemas/herd';
+
+export type TabRoutes = {
+  Home: undefined;
+  Herd: { status?: Status; groupId?: Id; flag?: 'hold' | 'bred' | 'open' | 'toCull' } | undefined;
+  Fields: undefined;
+  Equipment: undefined;
+  Weather: undefined;
+  More: undefined;
+};
+
+/** A form edits the record `id` when it is given one, and adds a record when it is not. */
+export type Routes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Record: undefined;
+
+  // Sync
+  Sync: undefined;
+
+  // Account and crew
+
+  // Herd
+  Animal: { id: Id };
+  AnimalForm: { id?: Id; tag?: string; externalId?: string };
+  BulkAdd: undefined;
+  WeightForm: { id?: Id; animalId?: Id };
+  StatusForm: { id?: Id; animalIds?: Id[]; status?: HerdStatus };
+  RetagForm: { id?: Id; animalId?: Id };
+
+  // Health
+  EventForm: { id?: Id; type?: EventType; animalIds?: Id[]; workingId?: Id };
+
+  // Calving and the chute
+  CalvingForm: { damId?: Id };
+  ChuteSetup: { repeatId?: Id };
+
+  // Money and reports
+  TradeForm: { id?: Id; kind: 'sale' | 'purchase'; animalIds?: Id[] };
+  ExpenseForm: { id?: Id; animalId?: Id; groupId?: Id; equipmentId?: Id };
+
+  // Import and export
+
+  // Fields
+  RotationForm: { id?: Id; groupId?: Id; fieldId?: Id };
+
+  // Equipment
+  MaintenanceForm: { id?: Id; equipmentId?: Id; scheduleId?: Id };
+
+  // Weather
+  RainForm: { id?: Id; location?: string };
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+export type TabProps<Name extends keyof TabRoutes> = { route: RouteProp<TabRoutes, Name> };
+export type Navigator = NativeStackNavigationProp<Routes>;
+
+export function useNavigator(): Navigator {
+  return useNavigation<Navigator>();
+}
