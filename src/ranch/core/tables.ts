@@ -106,12 +106,10 @@ export class Tables implements RecordReader {
       } else this.deletedParents.delete(id);
       this.show(kind, id, record?.deleted ? undefined : record, unsettled);
     }
-    // Showing or hiding one parent can unsettle its own parents, which then join this loop.
     for (const id of unsettled) {
-      unsettled.delete(id);
       const parent = this.deletedParents.get(id);
       if (!parent) continue;
-      const isNeeded = this.dependents(parent.kind, id).some(({ record }) => record.id !== id);
+      const isNeeded = this.dependents(parent.kind, id).some(({ record }) => !record.deleted);
       this.show(parent.kind, id, isNeeded ? parent.record : undefined, unsettled);
     }
   }
