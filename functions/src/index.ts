@@ -1,0 +1,13 @@
+import { onSchedule } from 'firebase-functions/v2/scheduler';
+
+import { purgeDueRanches } from './deletion';
+import { forgetOldGuesses } from './guesses';
+
+export * from './crew';
+export { requestDeletion } from './deletion';
+
+// A deployment whose app is given a `MediaStore` hands the same store to `purgeDueRanches` here.
+export const purge = onSchedule({ schedule: 'every day 03:00', timeoutSeconds: 1_800 }, async () => {
+  await forgetOldGuesses(Date.now());
+  await purgeDueRanches(Date.now());
+});
