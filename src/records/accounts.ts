@@ -32,7 +32,6 @@ export const CALL_INPUTS = {
 
 export type CallName = keyof typeof CALL_INPUTS;
 export type CallInput<Name extends CallName> = z.infer<(typeof CALL_INPUTS)[Name]>;
-export type CallResult<Name extends CallName> = Name extends 'createRanch' | 'joinRanch' ? Membership : void;
 
 export interface Membership {
   ranchId: Id;

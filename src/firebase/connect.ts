@@ -1,0 +1,86 @@
+import { initializeApp, type FirebaseError, type FirebaseOptions } from 'firebase/app';
+import {
+  createUserWithEmailAndPassword,
+  initializeAuth,
+  onAuthStateChanged,
+  sendPasswordResetEmail,
+  signInWithEmailAndPassword,
+  signOut,
+  type Auth,
+  type Persistence,
+  type User,
+} from 'firebase/auth';
+import { doc, getFirestore, onSnapshot, type Firestore, type Unsubscribe } from 'firebase/firestore';
+import { getFunctions, httpsCallable, type Functions } from 'firebase/functions';
+
+import type { Account, Backend } from '@/src/auth/backend';
+import { PATHS, type Invite } from '@/src/records/accounts';
+import type { RanchDocument } from '@/src/records/ranch';
+
+import { throwRefused } from './refusals';
+
+const CALL_TIMEOUT = 30_000;
+
+export interface FirebaseServices {
+  auth: Auth;
+  firestore: Firestore;
+  functions: Functions;
+}
+
+export function connectFirebase(setup: {
+  options: FirebaseOptions;
+  persistence: Persistence;
+}): FirebaseServices {
+  const app = initializeApp(setup.options);
+  return {
+    auth: initializeAuth(app, { persistence: setup.persistence }),
+    firestore: getFirestore(app),
+    functions: getFunctions(app),
+  };
+}
+
+function accountOf({ user }: { user: User }): Account {
+  return { userId: user.uid, email: user.email ?? '' };
+}
+
+export function firebaseBackend({ auth, firestore, functions }: FirebaseServices): Backend {
+  function watch<Data>(path: string, listener: (data: Data | undefined) => void): Unsubscribe {
+    return onSnapshot(
+      doc(firestore, path),
+      { includeMetadataChanges: true },
+      (snapshot) => {
+        if (!snapshot.metadata.fromCache) listener(snapshot.data() as Data | undefined);
+      },
+      // Access ends with a sign-in, a membership or the ranch, and each of those has a watch of its own.
+      () => {},
+    );
+  }
+
+  return {
+    signIn: ({ email, password }) =>
+      signInWithEmailAndPassword(auth, email, password).then(accountOf, throwRefused),
+    signUp: ({ email, password }) =>
+      createUserWithEmailAndPassword(auth, email, password).then(accountOf, throwRefused),
+    sendPasswordReset: (email) =>
+      sendPasswordResetEmail(auth, email).catch((error: FirebaseError) => {
+        // Whether an address has an account is not for a stranger to learn.
+        if (error.code !== 'auth/user-not-found') throwRefused(error);
+      }),
+    signOut: () => signOut(auth),
+    call: async (name, input) => {
+      await httpsCallable(functions, name, { timeout: CALL_TIMEOUT })(input).catch(throwRefused);
+    },
+
+    watchAccount: (listener) =>
+      onAuthStateChanged(auth, (user) => listener(user ? accountOf({ user }) : undefined)),
+    watchPointer: (userId, listener) => watch(PATHS.pointer(userId), listener),
+    watchSettings: (ranchId, listener) =>
+      watch<RanchDocument>(PATHS.ranch(ranchId), (ranch) => {
+        if (ranch) listener({ name: ranch.name, units: ranch.units, currency: ranch.currency });
+      }),
+    watchJoinCode: (ranchId, listener) =>
+      watch<Invite>(PATHS.invite(ranchId), (invite) => invite && listener(invite.joinCode)),
+    watchDeletion: (ranchId, listener) =>
+      watch(PATHS.deletionMarker(ranchId), (marker) => marker && listener()),
+  };
+}
