@@ -76,6 +76,8 @@ export const event = z.object({
     productId: id,
     ...labelled,
     doseNumber: z.int().min(1).max(60),
+    /** The guess that a dose by weight rested on. It is no weighing, and so stays out of gains. */
+    estimateKg: weightKg,
     /** Where on the animal: an injection, or a brand. */
     site: label,
     lot: label,
