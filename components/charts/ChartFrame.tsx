@@ -1,0 +1,78 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { SPACE } from '@/constants/theme';
+import { Text } from '../display/Text';
+import { themedStyles } from '../theme/palette';
+
+/** Leaves gifted-charts to draw the marks alone. Its own axes cannot follow a time scale or the theme's type. */
+export const BARE_PLOT = {
+  hideAxesAndRules: true,
+  hideYAxisText: true,
+  yAxisLabelWidth: 0,
+  yAxisThickness: 0,
+  xAxisThickness: 0,
+  yAxisExtraHeight: 0,
+  endSpacing: 0,
+  disableScroll: true,
+} as const;
+
+/** The blank that gifted-charts leaves above the highest value. */
+export const PLOT_HEADROOM = 10;
+
+/** Writes a value to at most two decimals. */
+export function plainNumber(value: number): string {
+  return String(Number(value.toFixed(2)));
+}
+
+interface Props {
+  /** What a screen reader says in place of the picture. */
+  summary: string;
+  height: number;
+  /** The names of the ink series and the grey one. */
+  legend?: readonly [string, string];
+  children: (width: number) => ReactNode;
+}
+
+/** Holds a chart's place, and draws it once its width is known. */
+export function ChartFrame({ summary, height, legend, children }: Props): ReactNode {
+  const styles = useStyles();
+  const [width, setWidth] = useState(0);
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={summary}
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
+    >
+      <View aria-hidden style={[styles.plot, { height }]}>
+        {width > 0 && children(width)}
+      </View>
+      {legend && (
+        <View style={styles.legend}>
+          {legend.map((name, index) => (
+            <View key={name} style={styles.entry}>
+              <View style={[styles.swatch, index > 0 && styles.second]} />
+              <Text variant="axis" tone="muted">
+                {name}
+              </Text>
+            </View>
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  plot: { overflow: 'hidden', pointerEvents: 'none' },
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: SPACE.lg,
+    paddingTop: SPACE.xs,
+  },
+  entry: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  swatch: { width: 10, height: 10, borderRadius: 3, backgroundColor: palette.ink },
+  second: { backgroundColor: palette.comparison },
+}));

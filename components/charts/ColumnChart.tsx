@@ -1,0 +1,130 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BarChart, type barDataItem } from 'react-native-gifted-charts';
+import { Text } from '../display/Text';
+import { usePalette } from '../theme/palette';
+import { BARE_PLOT, ChartFrame, plainNumber, PLOT_HEADROOM } from './ChartFrame';
+
+/** One column: an amount of zero or more, or null where it is not known. */
+export interface Column {
+  label: string;
+  /** The label in full, such as "January" for "J". */
+  spoken?: string;
+  value: number | null;
+  /** Drawn in grey before the value. */
+  comparison?: number | null;
+}
+
+interface Props {
+  /** What is plotted, with its unit. It opens the spoken summary. */
+  label: string;
+  columns: readonly Column[];
+  legend?: readonly [string, string];
+  format?: (value: number) => string;
+  height?: number;
+}
+
+const TEXT_HEIGHT = 20;
+const TEXT_WIDTH = 96;
+const CHARACTER_WIDTH = 6.5;
+const DASH = 2;
+
+/** Columns with their labels below and their values above, as far as there is room for them. */
+export function ColumnChart({
+  label,
+  columns,
+  legend,
+  format = plainNumber,
+  height = 132,
+}: Props): ReactNode {
+  const palette = usePalette();
+  if (columns.length === 0) return null;
+
+  const paired = columns.some(({ comparison }) => comparison !== undefined);
+  const highest =
+    Math.max(...columns.map(({ value, comparison }) => Math.max(value ?? 0, comparison ?? 0))) || 1;
+  const plotHeight = height - 2 * TEXT_HEIGHT;
+  const heightOf = (value?: number | null): number => Math.max(DASH, ((value ?? 0) / highest) * plotHeight);
+  const figures = columns.map(({ value }) => (value === null ? '' : format(value)));
+  const peak = columns.reduce((best, column) => ((column.value ?? 0) > (best.value ?? 0) ? column : best));
+  const readings = columns.map((column, index) => {
+    const against = typeof column.comparison === 'number' ? ` against ${format(column.comparison)}` : '';
+    return `${column.spoken ?? column.label} ${figures[index] || 'unknown'}${against}`;
+  });
+
+  const draw = (width: number): ReactNode => {
+    const gap = Math.min(6, width / columns.length / 4);
+    const pitch = (width + gap) / columns.length;
+    const slotsFor = (texts: string[]): number =>
+      Math.ceil((Math.max(1, ...texts.map((text) => text.length)) * CHARACTER_WIDTH) / pitch);
+    const labelStride = slotsFor(columns.map((column) => `${column.label} `));
+    const figuresFit = slotsFor(figures) === 1;
+    const bar = (value: number | null | undefined, color: string, spacing: number): barDataItem => ({
+      value: heightOf(value),
+      frontColor: typeof value === 'number' ? color : palette.border,
+      spacing,
+    });
+    const bars = columns.flatMap(({ value, comparison }) => [
+      ...(paired ? [bar(comparison, palette.comparison, 0)] : []),
+      bar(value, palette.ink, gap),
+    ]);
+    const caption = (text: string, index: number, bottom: number): ReactNode => {
+      const half = (text.length * CHARACTER_WIDTH) / 2 + 1;
+      const centre = Math.min(width - half, Math.max(half, index * pitch + (pitch - gap) / 2));
+      return (
+        <Text
+          key={index}
+          variant="axis"
+          tone="muted"
+          align="center"
+          numberOfLines={1}
+          style={[styles.caption, { left: centre - TEXT_WIDTH / 2, bottom }]}
+        >
+          {text}
+        </Text>
+      );
+    };
+    return (
+      <>
+        <View style={styles.marks}>
+          <BarChart
+            {...BARE_PLOT}
+            data={bars}
+            width={width}
+            height={plotHeight}
+            maxValue={plotHeight}
+            barWidth={(pitch - gap) / (paired ? 2 : 1)}
+            spacing={gap}
+            initialSpacing={0}
+            barBorderRadius={paired ? 3 : 4}
+            disablePress
+          />
+        </View>
+        {columns.map(
+          (column, index) =>
+            (figuresFit || column === peak) &&
+            caption(
+              figures[index] ?? '',
+              index,
+              TEXT_HEIGHT + Math.max(heightOf(column.value), heightOf(column.comparison)) + 2,
+            ),
+        )}
+        {columns.map(
+          (column, index) =>
+            index % labelStride === Math.floor((labelStride - 1) / 2) && caption(column.label, index, 0),
+        )}
+      </>
+    );
+  };
+
+  return (
+    <ChartFrame summary={`${label}: ${readings.join(', ')}`} height={height} legend={legend}>
+      {draw}
+    </ChartFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  marks: { position: 'absolute', top: TEXT_HEIGHT - PLOT_HEADROOM, left: 0, right: 0 },
+  caption: { position: 'absolute', width: TEXT_WIDTH },
+});

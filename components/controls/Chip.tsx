@@ -1,0 +1,85 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { LAYOUT, SIZE, SPACE } from '@/constants/theme';
+import { Icon, type IconName } from '../display/Icon';
+import { Text } from '../display/Text';
+import { themedStyles } from '../theme/palette';
+import { Touchable, type Action } from './Touchable';
+
+interface Props extends Action {
+  selected?: boolean;
+  /** Unless told, a chip with `selected` is a checkbox and one without is a button. */
+  role?: 'button' | 'checkbox' | 'radio';
+  /** What a screen reader says, when the label is not enough. */
+  spoken?: string;
+  trailingIcon?: IconName;
+  disabled?: boolean;
+}
+
+/** A pill to tap, filled with ink when selected. */
+export function Chip({
+  label,
+  icon,
+  trailingIcon,
+  selected,
+  role,
+  spoken,
+  disabled,
+  onPress,
+}: Props): ReactNode {
+  const styles = useStyles();
+  const tone = selected ? 'inverse' : 'ink';
+  const kind = role ?? (selected === undefined ? 'button' : 'checkbox');
+  return (
+    <Touchable
+      label={spoken ?? label}
+      role={kind}
+      aria-checked={kind === 'button' ? undefined : !!selected}
+      disabled={disabled}
+      onPress={onPress}
+      style={[styles.chip, selected && styles.selected]}
+    >
+      {icon && <Icon name={icon} size={18} tone={tone} />}
+      <Text variant="label" tone={tone} style={styles.label}>
+        {label}
+      </Text>
+      {trailingIcon && <Icon name={trailingIcon} size={18} tone={tone} />}
+    </Touchable>
+  );
+}
+
+/** A row of chips that wraps, or with `scroll` runs sideways to the edges of the page. */
+export function ChipBar({ scroll = false, children }: { scroll?: boolean; children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  if (!scroll) return <View style={styles.wrapping}>{children}</View>;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.scrolled}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.xs,
+    maxWidth: '100%',
+    paddingHorizontal: 15,
+    borderRadius: SIZE.touch / 2,
+    borderWidth: 1,
+    borderColor: palette.border,
+  },
+  selected: { borderColor: palette.ink, backgroundColor: palette.ink },
+  label: { flexShrink: 1 },
+  wrapping: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -LAYOUT.gutter },
+  scrolled: { gap: SPACE.sm, paddingHorizontal: LAYOUT.gutter },
+}));

@@ -1,0 +1,113 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { SIZE, SPACE } from '@/constants/theme';
+import { Touchable } from '../controls/Touchable';
+import { themedStyles } from '../theme/palette';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  detail?: ReactNode;
+  /** What a screen reader says, when the line's own words are not enough. */
+  label?: string;
+  icon?: IconName;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** Reddens the icon, or the detail of a line that has none. */
+  alert?: boolean;
+  chevron?: boolean;
+  /** Makes the line a checkbox, or with `single` one choice among several. */
+  selected?: boolean;
+  single?: boolean;
+  onPress?: () => void;
+  /** A control of its own at the end of the line, outside the line's touch area. */
+  action?: ReactNode;
+}
+
+/** One line of a list, over a hairline. */
+export function ListLine({
+  title,
+  detail,
+  label,
+  icon,
+  leading,
+  trailing,
+  alert,
+  chevron,
+  selected,
+  single,
+  onPress,
+  action,
+}: Props): ReactNode {
+  const styles = useStyles();
+  const style = [styles.line, !!detail && styles.tall, action ? styles.beside : styles.ruled];
+  const choiceRole = single ? 'radio' : 'checkbox';
+  const content = (
+    <>
+      {icon ? <Icon name={icon} tone={alert ? 'alert' : 'ink'} /> : leading}
+      <View style={styles.content}>
+        <View style={styles.words}>
+          <Text variant="item">{title}</Text>
+          {detail ? (
+            <Text variant="detail" tone={alert && !icon ? 'alert' : 'muted'}>
+              {detail}
+            </Text>
+          ) : null}
+        </View>
+        {typeof trailing === 'string' || typeof trailing === 'number' ? (
+          <Text variant="detail" tone="muted">
+            {trailing}
+          </Text>
+        ) : (
+          trailing
+        )}
+      </View>
+      {selected !== undefined && (
+        <Icon name={MARKS[choiceRole][selected ? 'on' : 'off']} tone={selected ? 'ink' : 'idle'} />
+      )}
+      {chevron && <Icon name="chevron-right" size={16} tone="muted" />}
+    </>
+  );
+  const line = onPress ? (
+    <Touchable
+      label={label ?? null}
+      role={selected === undefined ? 'button' : choiceRole}
+      aria-checked={selected}
+      onPress={onPress}
+      style={style}
+    >
+      {content}
+    </Touchable>
+  ) : (
+    <View style={style}>{content}</View>
+  );
+  if (!action) return line;
+  return (
+    <View style={[styles.pair, styles.ruled]}>
+      {line}
+      {action}
+    </View>
+  );
+}
+
+const MARKS = {
+  checkbox: { on: 'checkbox-marked', off: 'checkbox-blank-outline' },
+  radio: { on: 'check-circle', off: 'circle-outline' },
+} as const;
+
+const useStyles = themedStyles((palette) => ({
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    minHeight: SIZE.control,
+    paddingVertical: SPACE.sm,
+  },
+  tall: { minHeight: SIZE.line },
+  ruled: { borderBottomWidth: 1, borderBottomColor: palette.hairline },
+  pair: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  beside: { flex: 1 },
+  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 112 },
+}));

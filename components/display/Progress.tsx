@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, ProgressBar } from 'react-native-paper';
+import { CORNER, SPACE } from '@/constants/theme';
+import { Text } from './Text';
+
+/** A thin bar filled to `progress`, from 0 to 1. Its label is spoken, not shown. */
+export function ProgressLine({ label, progress }: { label: string; progress: number }): ReactNode {
+  const share = Math.min(1, Math.max(0, progress || 0));
+  return (
+    <View style={styles.bar}>
+      <ProgressBar
+        aria-label={label}
+        aria-valuenow={Math.round(share * 100)}
+        progress={share}
+        style={styles.bar}
+        fillStyle={styles.bar}
+      />
+    </View>
+  );
+}
+
+/** A spinner over the words for what is being waited on. */
+export function Waiting({ label }: { label: string }): ReactNode {
+  return (
+    <View style={styles.waiting}>
+      <ActivityIndicator aria-label={label} size={32} />
+      <Text variant="detail" tone="muted" align="center">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { height: 6, borderRadius: CORNER.pill },
+  waiting: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.md, padding: SPACE.xl },
+});

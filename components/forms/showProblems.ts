@@ -1,0 +1,23 @@
+import type { AnyFormApi } from '@tanstack/react-form';
+
+/** A new object for each refusal, so that the same message is scrolled to again. */
+export interface Problem {
+  message: string;
+}
+
+/** Puts each message beside its field until the next edit or submit. Returns those with no field on screen. */
+export function showProblems(
+  form: Pick<AnyFormApi, 'fieldInfo' | 'setFieldMeta'>,
+  problems: Readonly<Record<string, string | undefined>>,
+): string[] {
+  for (const [name, info] of Object.entries(form.fieldInfo)) {
+    if (!info?.instance) continue;
+    const message = problems[name];
+    const onServer: Problem | undefined = message ? { message } : undefined;
+    // `onServer` is TanStack Form's slot for errors found outside its validators.
+    form.setFieldMeta(name, (meta) => ({ ...meta, errorMap: { ...meta.errorMap, onServer } }));
+  }
+  return Object.entries(problems).flatMap(([name, message]) =>
+    message && !form.fieldInfo[name]?.instance ? [message] : [],
+  );
+}

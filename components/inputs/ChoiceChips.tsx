@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Chip, ChipBar } from '../controls/Chip';
+import type { Option } from '../overlays/OptionSheet';
+import { FieldFrame, type FieldWords } from './FieldFrame';
+
+export interface ChoiceChipsProps<Value extends string> extends FieldWords {
+  options: readonly Option<Value>[];
+  value: Value | '' | null;
+  onChange: (value: Value) => void;
+  /** Called instead of `onChange` when the chosen chip is tapped again. */
+  onClear?: () => void;
+  /** For chips that explain themselves. The label is still spoken. */
+  hideLabel?: boolean;
+  scroll?: boolean;
+}
+
+/** One choice from a short list, as chips. */
+export function ChoiceChips<Value extends string>({
+  label,
+  hint,
+  error,
+  options,
+  value,
+  onChange,
+  onClear,
+  hideLabel,
+  scroll,
+}: ChoiceChipsProps<Value>): ReactNode {
+  return (
+    <FieldFrame label={hideLabel ? undefined : label} hint={hint} error={error}>
+      <View role="radiogroup" aria-label={label}>
+        <ChipBar scroll={scroll}>
+          {options.map((option) => (
+            <Chip
+              key={option.value}
+              role="radio"
+              label={option.label}
+              icon={option.icon}
+              selected={option.value === value}
+              onPress={option.value === value && onClear ? onClear : () => onChange(option.value)}
+            />
+          ))}
+        </ChipBar>
+      </View>
+    </FieldFrame>
+  );
+}
