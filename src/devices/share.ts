@@ -6,6 +6,9 @@ export interface SharedFile {
   content: string | Uint8Array;
 }
 
+/** In points. Android takes a page's margin from the HTML, so give it in an `@page` rule too. */
+export const PAGE_MARGIN = 36;
+
 export interface PrintedPages {
   /** With its extension. */
   name: string;

@@ -2,6 +2,7 @@ export type Unsubscribe = () => void;
 
 /** Only a hint: a phone reports "connected" on one dead bar. */
 export interface Network {
+  /** Calls back at each change of network, so a value can repeat. */
   subscribe(listener: (connected: boolean) => void): Unsubscribe;
 }
 

@@ -1,0 +1,18 @@
+import { connectAuthEmulator, type Persistence } from 'firebase/auth';
+import { connectFirestoreEmulator } from 'firebase/firestore';
+import { connectFunctionsEmulator } from 'firebase/functions';
+import { connectFirebase, firebaseBackend } from '@/src/firebase/connect';
+import { DEMO_PROJECT, type EmulatorPorts } from './project';
+
+/** The release's own backend, pointed at the emulators. */
+export function emulatedBackend(
+  host: string,
+  ports: EmulatorPorts,
+  persistence: Persistence,
+): ReturnType<typeof firebaseBackend> {
+  const services = connectFirebase({ options: DEMO_PROJECT, persistence });
+  connectAuthEmulator(services.auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
+  connectFirestoreEmulator(services.firestore, host, ports.firestore);
+  connectFunctionsEmulator(services.functions, host, ports.functions);
+  return firebaseBackend(services);
+}

@@ -1,0 +1,28 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import type { LaunchOptions } from '@playwright/test';
+
+const COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+
+function findChromium(): string {
+  const { CHROMIUM_PATH, PATH = '' } = process.env;
+  const candidates = CHROMIUM_PATH
+    ? [CHROMIUM_PATH]
+    : COMMANDS.flatMap((command) => PATH.split(path.delimiter).map((folder) => path.join(folder, command)));
+  const found = candidates.find((candidate) => existsSync(candidate));
+  if (!found) throw new Error('Chromium was not found. Put it on PATH, or set CHROMIUM_PATH to its file.');
+  return found;
+}
+
+/** For `chromium.launch`: the installed browser, unable to reach anything but this computer. */
+export function chromiumOptions(): LaunchOptions {
+  return {
+    executablePath: findChromium(),
+    args: [
+      '--disable-gpu',
+      '--disable-quic',
+      '--no-proxy-server',
+      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+    ],
+  };
+}

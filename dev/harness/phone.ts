@@ -1,0 +1,175 @@
+import { readFile } from 'node:fs/promises';
+import type {
+  Browser,
+  BrowserContextOptions,
+  ConsoleMessage,
+  FileChooser,
+  Locator,
+  Page,
+} from '@playwright/test';
+import type { Fault } from '@/dev/browser/controls';
+import { LOOPBACK, type EmulatorPorts } from '@/dev/emulators/project';
+import type { Login } from '@/dev/emulators/seed';
+import type { Signal } from './connection';
+import { emulatorFor, startPhoneServer, type PhoneServer } from './phoneServer';
+import { settled } from './settled';
+
+type Permission = 'camera' | 'geolocation';
+
+/** An image that Firestore tries to load when a stream breaks. The browser is set to refuse it. */
+const FIRESTORE_NETWORK_PROBE = '/images/cleardot.gif';
+const PERMISSIONS: Permission[] = ['camera', 'geolocation'];
+const PHONE: BrowserContextOptions = {
+  viewport: { width: 390, height: 844 },
+  locale: 'en-US',
+  permissions: PERMISSIONS,
+  geolocation: { latitude: 45.8, longitude: -108.5, accuracy: 5 },
+};
+
+/** The web build in a browser profile of its own, with a connection of its own. */
+export class Phone {
+  /** Uncaught exceptions and console errors, less those that a refusal or a lost signal must cause. */
+  readonly errors: string[] = [];
+  private hasLostSignal = false;
+
+  constructor(
+    readonly page: Page,
+    private readonly server: PhoneServer,
+  ) {
+    page.on('pageerror', (error) => this.errors.push(error.stack ?? error.message));
+    page.on('console', (message) => {
+      if (message.type() !== 'error' || this.isNetworkNoise(message)) return;
+      this.errors.push(`${message.text()} (${message.location().url})`);
+    });
+  }
+
+  private isNetworkNoise(message: ConsoleMessage): boolean {
+    const { url } = message.location();
+    if (emulatorFor(url) || url.includes(FIRESTORE_NETWORK_PROBE)) return true;
+    return this.hasLostSignal && message.text().includes('Could not reach Cloud Firestore backend');
+  }
+
+  private async setSignal(signal: Signal, hint?: 'online' | 'offline'): Promise<void> {
+    this.hasLostSignal ||= signal !== 'good';
+    this.server.connection.setSignal(signal);
+    if (hint) await this.page.evaluate((type) => window.dispatchEvent(new Event(type)), hint);
+  }
+
+  button(name: string | RegExp): Locator {
+    return this.page.getByRole('button', { name, exact: true });
+  }
+
+  field(label: string | RegExp): Locator {
+    return this.page.getByLabel(label, { exact: true }).and(this.inView('input, textarea'));
+  }
+
+  /** Text on the screen in front. Screens behind it stay in the page, hidden only from screen readers. */
+  text(text: string | RegExp): Locator {
+    return this.page.getByText(text, { exact: true }).and(this.inView('*'));
+  }
+
+  private inView(selector: string): Locator {
+    return this.page.locator(`:is(${selector}):not([aria-hidden="true"] *)`).filter({ visible: true });
+  }
+
+  async signIn({ email, password }: Login): Promise<void> {
+    await this.field('Email').fill(email);
+    await this.field('Password').fill(password);
+    await this.button('Sign in').click();
+  }
+
+  /** Needs a screen that shows the sync badge. */
+  async synced(timeout = 60_000): Promise<void> {
+    await this.text('Synced').first().waitFor({ timeout });
+  }
+
+  /** Airplane mode: open streams break, new requests fail, and the phone knows it. */
+  cut(): Promise<void> {
+    return this.setSignal('cut', 'offline');
+  }
+
+  /** One dead bar: nothing fails and nothing is answered. */
+  hang(): Promise<void> {
+    return this.setSignal('hung');
+  }
+
+  restore(): Promise<void> {
+    return this.setSignal('good', 'online');
+  }
+
+  setRoundTrip(milliseconds: number): void {
+    this.server.connection.roundTripMs = milliseconds;
+  }
+
+  /** Starts the app afresh, with its storage and its signal as they were. */
+  async restart(): Promise<void> {
+    await this.page.goto(`http://${LOOPBACK}:${this.server.port}`);
+  }
+
+  /** Refuses these permissions and grants the others. */
+  async deny(...denied: Permission[]): Promise<void> {
+    await this.page.context().clearPermissions();
+    await this.page.context().grantPermissions(PERMISSIONS.filter((name) => !denied.includes(name)));
+  }
+
+  /** Makes these stand-ins fail until the next call or restart. */
+  async fail(...faults: Fault[]): Promise<void> {
+    await this.page.evaluate((asked) => void (window.faults = asked), faults);
+  }
+
+  async pickDay(opener: Locator, day: string): Promise<void> {
+    await opener.click();
+    await this.page.getByLabel('Calendar date').fill(day);
+    await this.button('Use this date').click();
+  }
+
+  /** Answers the document picker, the gallery or the camera. */
+  async pickFile(opener: Locator, file: Parameters<FileChooser['setFiles']>[0]): Promise<void> {
+    const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), opener.click()]);
+    await chooser.setFiles(file);
+  }
+
+  /** What a tap hands to the share sheet: a file, or text. */
+  async sharedFile(opener: Locator): Promise<{ name: string; bytes: Buffer; text: string }> {
+    const [download] = await Promise.all([this.page.waitForEvent('download'), opener.click()]);
+    const bytes = await readFile(await download.path());
+    return { name: download.suggestedFilename(), bytes, text: bytes.toString() };
+  }
+
+  /** The pages that a tap would share as a PDF. */
+  async sharedPdf(opener: Locator): Promise<Page> {
+    const [view] = await Promise.all([this.page.waitForEvent('popup'), opener.click()]);
+    await view.waitForLoadState();
+    return view;
+  }
+
+  /** Saves `<name>-dark.png` and `<name>-light.png`. */
+  async screenshots(name: string): Promise<void> {
+    for (const colorScheme of ['dark', 'light'] as const) {
+      await this.page.emulateMedia({ colorScheme });
+      await settled(this.page);
+      await this.page.screenshot({ path: `${name}-${colorScheme}.png`, animations: 'disabled' });
+    }
+  }
+
+  async close(): Promise<void> {
+    await this.page.context().close();
+    this.server.close();
+  }
+}
+
+/** Opens the app, signed out. Call `buildWeb` first. */
+export async function startPhone(
+  browser: Browser,
+  ports: EmulatorPorts,
+  options?: BrowserContextOptions,
+): Promise<Phone> {
+  const server = await startPhoneServer(ports);
+  const context = await browser.newContext({ ...PHONE, ...options });
+  await context.addInitScript((port) => {
+    window.emulatorPorts = { auth: port, firestore: port, functions: port };
+  }, server.port);
+  const phone = new Phone(await context.newPage(), server);
+  await phone.restart();
+  return phone;
+}

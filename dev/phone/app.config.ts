@@ -1,0 +1,17 @@
+import path from 'node:path';
+import { getConfig, type ConfigContext, type ExpoConfig } from 'expo/config';
+
+export default ({ projectRoot }: ConfigContext): ExpoConfig => {
+  const release = getConfig(path.join(projectRoot, '../..')).exp;
+  const { name, slug, version, platforms, userInterfaceStyle, experiments } = release;
+  return {
+    name,
+    slug,
+    version,
+    platforms,
+    userInterfaceStyle,
+    experiments,
+    // Expo Go brings a maps key of its own.
+    extra: { hasAndroidMapsKey: true },
+  };
+};

@@ -1,0 +1,30 @@
+import { File, Paths } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { Share as TextSheet } from 'react-native';
+import { PAGE_MARGIN, type Share } from '../share';
+import { ensureFolder } from './files';
+
+const IOS_MARGINS = { top: PAGE_MARGIN, right: PAGE_MARGIN, bottom: PAGE_MARGIN, left: PAGE_MARGIN };
+
+/** Left for the system to clear, since the receiving app may read it long after the sheet closes. */
+function outgoingFile(name: string): File {
+  return new File(ensureFolder(Paths.cache, 'outgoing'), name.replace(/[\\/:*?"<>|[\]^]/g, '-'));
+}
+
+export const share: Share = {
+  async text(message) {
+    await TextSheet.share({ message });
+  },
+  async file({ name, mimeType, content }) {
+    const file = outgoingFile(name);
+    file.write(content);
+    await shareAsync(file.uri, { mimeType, dialogTitle: name });
+  },
+  async pdf({ name, html, page }) {
+    const printed = await printToFileAsync({ html, ...page, margins: IOS_MARGINS });
+    const file = outgoingFile(name);
+    await new File(printed.uri).move(file, { overwrite: true });
+    await shareAsync(file.uri, { mimeType: 'application/pdf', dialogTitle: name });
+  },
+};

@@ -1,0 +1,63 @@
+import path from 'node:path';
+import { test as base, expect, type BrowserContextOptions } from '@playwright/test';
+import dayjs from 'dayjs';
+import { namedPorts } from '@/dev/emulators/forTests';
+import { seedRanch, type Login } from '@/dev/emulators/seed';
+import { startPhone, type Phone } from '@/dev/harness/phone';
+import { demoRanch, type DemoOptions } from '@/dev/sample/demo';
+import { createDraft, type Draft, type DraftOptions } from '@/dev/sample/draft';
+
+export { freshLogin } from '@/dev/emulators/seed';
+export { audit } from './audit';
+export { expect, type Phone };
+
+export const today = dayjs().format('YYYY-MM-DD');
+
+/** A new ranch with an owner and a hand. `made` is whatever `fill` returns, such as ids. */
+export async function seed<Made>(fill?: (draft: Draft) => Made, options?: Partial<DraftOptions>) {
+  let made: Made | undefined;
+  const ranch = await seedRanch(namedPorts(), (crew) => {
+    const draft = createDraft({ today, ...options, ...crew });
+    made = fill?.(draft);
+    return draft;
+  });
+  return { ...ranch, made: made as Made };
+}
+
+export function seedDemo(options?: Partial<DemoOptions>) {
+  return seedRanch(namedPorts(), (crew) => demoRanch({ today, animals: 60, ...options, ...crew }));
+}
+
+/** Saves the screen in light and dark, if the SHOTS setting names a folder. */
+export async function shot(phone: Phone, name: string) {
+  if (process.env.SHOTS) await phone.screenshots(path.join(process.env.SHOTS, name));
+}
+
+interface Fixtures {
+  /** With a login, the phone is signed in and synced. Without one, it shows the sign-in screen. */
+  openPhone(login?: Login, options?: BrowserContextOptions): Promise<Phone>;
+}
+
+export const test = base.extend<Fixtures>({
+  async openPhone({ browser }, provide, testInfo) {
+    const phones: Phone[] = [];
+    await provide(async (login, options) => {
+      const phone = await startPhone(browser, namedPorts(), options);
+      phones.push(phone);
+      if (login) {
+        await phone.signIn(login);
+        await phone.synced();
+      }
+      return phone;
+    });
+
+    const errors = phones.flatMap((phone) => phone.errors);
+    for (const [at, phone] of phones.entries()) {
+      if (testInfo.status !== testInfo.expectedStatus) {
+        await phone.page.screenshot({ path: testInfo.outputPath(`phone-${at + 1}.png`) });
+      }
+      await phone.close();
+    }
+    expect(errors, 'console errors').toEqual([]);
+  },
+});
