@@ -12,3 +12,19 @@ export function memoOn<Key extends object, Value>(compute: (key: Key) => Value):
     return value;
   };
 }
+
+/** As `memoOn`, for a result that depends on several of a ranch's lists. `inputsOf` must name them all. */
+export function memoOnInputs<Source, Value>(
+  inputsOf: (source: Source) => readonly [object, ...unknown[]],
+  compute: (source: Source) => Value,
+): (source: Source) => Value {
+  const results = new WeakMap<object, { inputs: readonly unknown[]; value: Value }>();
+  return (source) => {
+    const inputs = inputsOf(source);
+    const known = results.get(inputs[0]);
+    if (known?.inputs.every((input, index) => input === inputs[index])) return known.value;
+    const value = compute(source);
+    results.set(inputs[0], { inputs, value });
+    return value;
+  };
+}

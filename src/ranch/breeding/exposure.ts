@@ -1,0 +1,91 @@
+import { addDays, type Day } from '@/src/records/days';
+import type { Saved } from '@/src/records/documents';
+import type { Id } from '@/src/records/ids';
+import { compareText } from '@/src/records/text';
+
+import { compareDated, groupBy, memoOnInputs, NONE, type Ranch } from '../core';
+import type { Animal } from '../herd/animal';
+
+/** A bull's time with a group. It has no end while he is still in. */
+export interface Turnout {
+  bull: Animal;
+  groupId: Id;
+  from: Day;
+  to: Day | undefined;
+}
+
+/** Days that a female spent with a bull. */
+export interface Exposure {
+  bull: Animal;
+  from: Day;
+  to: Day;
+}
+
+/** Weaning often goes unrecorded, and no calf nurses past this age. */
+const WEANED_BY_DAYS = 365;
+
+function earliest(days: (Day | undefined)[]): Day | undefined {
+  return days.filter((day) => day !== undefined).sort()[0];
+}
+
+/** He is also out once he leaves the herd, is moved from the group, or is cut. */
+function turnoutsOf(bull: Animal, events: Saved<'events'>[]): Turnout[] {
+  return events.sort(compareDated).flatMap((event, index) => {
+    const { type, groupId, date } = event;
+    if (type !== 'bullIn' || !groupId) return [];
+    const isLater = (shift: { event: Saved<'events'> }): boolean => compareDated(shift.event, event) > 0;
+    const to = earliest([
+      events.slice(index + 1).find((next) => next.type === 'bullIn' || (next.groupId ?? groupId) === groupId)
+        ?.date,
+      bull.statusShifts.find((shift) => shift.from === 'active' && shift.date >= date)?.date,
+      bull.groupShifts.find((shift) => shift.from === groupId && isLater(shift))?.date,
+      bull.castratedOn,
+    ]);
+    return { bull, groupId, from: date, to };
+  });
+}
+
+/** What `turnoutsByGroup` reads, for results that are remembered on top of it. */
+export function turnoutInputs(ranch: Ranch): [object, ...unknown[]] {
+  return [ranch.animals(), ranch.where('events', 'type', 'bullIn'), ranch.where('events', 'type', 'bullOut')];
+}
+
+export const turnoutsByGroup = memoOnInputs(turnoutInputs, (ranch) => {
+  const events = [...ranch.where('events', 'type', 'bullIn'), ...ranch.where('events', 'type', 'bullOut')];
+  const byBull = groupBy(events, (event) => ranch.animal(event.animalId));
+  const turnouts = [...byBull].flatMap(([bull, own]) => (bull ? turnoutsOf(bull, own) : []));
+  return groupBy(turnouts, (turnout) => turnout.groupId);
+});
+
+function weanedSince({ weanedOn, fosterDamId, record }: Animal): Day {
+  const { birthDate, damId, origin, sex } = record;
+  const wasNursedHere = damId ?? fosterDamId ?? (origin === 'born' && sex === 'heifer');
+  if (!wasNursedHere || !birthDate) return weanedOn ?? '';
+  return weanedOn ?? addDays(birthDate, WEANED_BY_DAYS);
+}
+
+const later = (a: Day, b: Day): Day => (a > b ? a : b);
+const sooner = (a: Day, b: Day | undefined): Day => (b !== undefined && b < a ? b : a);
+
+/** The days from `since` to `until` on which she was weaned and in a group with a bull. Earliest first. */
+export function exposuresOf(ranch: Ranch, female: Animal, since: Day, until: Day): Exposure[] {
+  const turnouts = turnoutsByGroup(ranch);
+  const exposures: Exposure[] = [];
+  if (turnouts.size === 0) return exposures;
+  const first = later(later(since, female.enteredOn ?? ''), weanedSince(female));
+  const { groupShifts } = female;
+  for (let stay = groupShifts.length; stay >= 0; stay--) {
+    const arrival = groupShifts[stay - 1];
+    const left = sooner(until, groupShifts[stay]?.date);
+    if (left < first) break;
+    const groupId = arrival ? arrival.to : female.record.groupId;
+    for (const turnout of (groupId && turnouts.get(groupId)) || NONE) {
+      const from = later(later(first, arrival?.date ?? ''), turnout.from);
+      const to = sooner(left, turnout.to);
+      if (from <= to && turnout.bull.species === female.species) {
+        exposures.push({ bull: turnout.bull, from, to });
+      }
+    }
+  }
+  return exposures.sort((a, b) => compareText(a.from, b.from));
+}
