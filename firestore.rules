@@ -278,7 +278,7 @@ service cloud.firestore {
     }
 
     function fitsEvents(d) {
-      return contentFields(d).hasOnly(['animalId', 'type', 'date', 'notes', 'cost', 'dueDate', 'completes', 'batchId', 'workingId', 'product', 'productId', 'dose', 'doseUnit', 'route', 'withdrawalDays', 'doseCount', 'repeatDays', 'doseNumber', 'site', 'lot', 'lotExpiry', 'givenBy', 'temperatureC', 'subject', 'method', 'result', 'daysBred', 'sireId', 'ease', 'calfSex', 'status', 'reason', 'transactionId', 'toCull', 'tag', 'externalId', 'groupId', 'fosterDamId'])
+      return contentFields(d).hasOnly(['animalId', 'type', 'date', 'notes', 'cost', 'dueDate', 'completes', 'batchId', 'workingId', 'product', 'productId', 'dose', 'doseUnit', 'route', 'withdrawalDays', 'doseCount', 'repeatDays', 'doseNumber', 'estimateKg', 'site', 'lot', 'lotExpiry', 'givenBy', 'temperatureC', 'subject', 'method', 'result', 'daysBred', 'sireId', 'ease', 'calfSex', 'status', 'reason', 'transactionId', 'toCull', 'tag', 'externalId', 'groupId', 'fosterDamId'])
         && d.animalId.matches('[A-Za-z0-9-]{1,64}')
         && d.type.matches('birth|vaccination|treatment|pregCheck|breeding|bullIn|bullOut|branding|other|note|dismissal|statusChange|retag|move|cullMark|graft|weaning|castration|calfLoss')
         && d.date.matches('(19|20|21)\\d\\d-(0[1-9]|1[0-2])-(0[1-9]|[12]\\d|3[01])')
@@ -297,6 +297,7 @@ service cloud.firestore {
         && ('doseCount' in d ? d.doseCount is int && d.doseCount >= 1 && d.doseCount <= 60 : true)
         && ('repeatDays' in d ? d.repeatDays is int && d.repeatDays >= 1 && d.repeatDays <= 1000 : true)
         && ('doseNumber' in d ? d.doseNumber is int && d.doseNumber >= 1 && d.doseNumber <= 60 : true)
+        && ('estimateKg' in d ? d.estimateKg is number && d.estimateKg > 0 && d.estimateKg <= 2000 : true)
         && ('site' in d ? d.site.matches('(?s).{1,80}') : true)
         && ('lot' in d ? d.lot.matches('(?s).{1,80}') : true)
         && ('lotExpiry' in d ? d.lotExpiry.matches('(19|20|21)\\d\\d-(0[1-9]|1[0-2])-(0[1-9]|[12]\\d|3[01])') : true)
