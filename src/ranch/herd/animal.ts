@@ -138,6 +138,14 @@ function applyEvent(animal: Animal, event: Saved<'events'>): void {
   }
 }
 
+/** Sorts by tag as people count, with untagged animals last. */
+export function orderKey(
+  { tag, name, externalId }: Partial<Pick<Animal, 'tag' | 'name' | 'externalId'>>,
+  id: Id,
+): string {
+  return `${naturalKey(tag ?? `~${name ?? externalId ?? ''}`)}\n${fold(tag ?? '')}\n${id}`;
+}
+
 interface Sources {
   record: Saved<'animals'>;
   ids: readonly Id[];
@@ -179,6 +187,6 @@ export function deriveAnimal({ record, ids, identityEvents, calves }: Sources): 
   if (tag) keys.tag = fold(tag);
   if (name) keys.name = fold(name);
   if (externalId) keys.externalId = fold(externalId);
-  keys.order = [naturalKey(tag ?? `~${name ?? externalId ?? ''}`), keys.tag, animal.id].join('\n');
+  keys.order = orderKey(animal, animal.id);
   return animal;
 }

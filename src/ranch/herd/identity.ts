@@ -1,5 +1,12 @@
+import type { Day } from '@/src/records/days';
+import type { Id } from '@/src/records/ids';
+import { LIMITS } from '@/src/records/limits';
+import type { Problems } from '@/src/records/problems';
+import { fold } from '@/src/records/text';
+
 import { groupBy, memoOn, NONE, type Ranch } from '../core';
-import type { Animal } from './animal';
+import { orderKey, type Animal } from './animal';
+import { classWord, fullName } from './words';
 
 // Readers put a tag-type letter, an ISO header or padding zeros before the 15 digits.
 const EID_SPELLING = /^(?:L?[AR])?(?:1000000|0*)(\d{15})$/i;
@@ -25,19 +32,78 @@ export function tagKey(tag: string): string {
   return tag.trim().toLowerCase();
 }
 
-function lookUpBy(name: 'tag' | 'externalId'): (ranch: Ranch, text: string) => readonly Animal[] {
-  const indexOf = memoOn((animals: readonly Animal[]) =>
-    groupBy(animals, (animal) => animal[name] && tagKey(animal[name])),
-  );
-  return (ranch, text) => indexOf(ranch.animals()).get(tagKey(text)) ?? NONE;
+/** Whatever their status: a tag is taken only while one of these is active. */
+export function animalsTagged(ranch: Ranch, tag: string): readonly Animal[] {
+  const animals = ranch.animals();
+  const start = orderKey({ tag }, '');
+  const key = tagKey(tag);
+  return animals
+    .slice(placeOf(animals, start), placeOf(animals, `${start}~`))
+    .filter((animal) => animal.tag && tagKey(animal.tag) === key);
 }
 
-/** Whatever their status: a tag is taken only while one of these is active. */
-export const animalsTagged = lookUpBy('tag');
+/** A binary search, so that checking a tag needs no index of its own to be built again after each save. */
+function placeOf(animals: readonly Animal[], order: string): number {
+  let low = 0;
+  let high = animals.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if ((animals[middle] as Animal).keys.order < order) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
 
-const byExternalId = lookUpBy('externalId');
+const byExternalId = memoOn((animals: readonly Animal[]) => groupBy(animals, ({ keys }) => keys.externalId));
 
 /** Whatever their status. */
 export function animalsWithId(ranch: Ranch, externalId: string): readonly Animal[] {
-  return byExternalId(ranch, cleanExternalId(externalId));
+  const key = fold(cleanExternalId(externalId));
+  return (key && byExternalId(ranch.animals()).get(key)) || NONE;
+}
+
+const activeBesides = (animals: readonly Animal[], id: Id | undefined): Animal | undefined =>
+  animals.find((animal) => animal.status === 'active' && animal.id !== id);
+
+/** The active animal that wears this tag, other than `ownId`. */
+export function tagHolder(ranch: Ranch, tag: string | undefined, ownId?: Id): Animal | undefined {
+  return tag ? activeBesides(animalsTagged(ranch, tag), ownId) : undefined;
+}
+
+/** The active animal that has this EID, other than `ownId`. Other kinds of ID may repeat. */
+export function eidHolder(ranch: Ranch, externalId: string | undefined, ownId?: Id): Animal | undefined {
+  const eid = externalId && readEid(externalId);
+  return eid ? activeBesides(animalsWithId(ranch, eid), ownId) : undefined;
+}
+
+/** Why an active animal can't have this tag or ID. */
+export function takenProblems(
+  ranch: Ranch,
+  { tag, externalId }: { tag?: string; externalId?: string },
+  ownId?: Id,
+): Problems {
+  const problems: Problems = {};
+  const tagged = tagHolder(ranch, tag, ownId);
+  if (tagged) {
+    const holder = tagged.name ?? `an active ${classWord(tagged).toLowerCase()}`;
+    problems.tag = `Duplicate tag: ${holder} already has ${tagged.tag}. Use another.`;
+  }
+  const chipped = eidHolder(ranch, externalId, ownId);
+  if (chipped) problems.externalId = `Duplicate EID: ${fullName(chipped)} already has it.`;
+  return problems;
+}
+
+/** `41-27` for dam 41's calf of 2027, then `41-27B` for its twin. */
+export function suggestCalfTag(
+  ranch: Ranch,
+  dam: Animal,
+  birthDate: Day,
+  alsoTaken: readonly string[] = [],
+): string | undefined {
+  if (!dam.tag) return undefined;
+  const stem = `${dam.tag.slice(0, LIMITS.tagLength - 4)}-${birthDate.slice(2, 4)}`;
+  const taken = alsoTaken.map(tagKey);
+  return ['', ...'BCDEFGHJKLMNPQRSTUVWXYZ']
+    .map((letter) => stem + letter)
+    .find((tag) => !taken.includes(tagKey(tag)) && !tagHolder(ranch, tag));
 }

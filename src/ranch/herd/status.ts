@@ -1,0 +1,115 @@
+import { formatDay, type Day } from '@/src/records/days';
+import type { Problems } from '@/src/records/problems';
+import type { HerdStatus, Status } from '@/src/records/schemas/herd';
+
+import { propose, remove, type Outcome, type Question, type Ranch, type Write } from '../core';
+import { statusOn, type Animal } from './animal';
+import { animalsOf, checkEventDate, selectionProblem, type Checks } from './checks';
+import { afterWrites, eventWrites, type EntryInput, type EventContent } from './entries';
+import { draftReturn, type NewTags } from './retag';
+import { headLabel, nameList, STATUS_WORDS } from './words';
+
+export interface StatusInput extends EntryInput {
+  /** `active` is "found", or back in the herd after a cull. */
+  status: HerdStatus;
+  /** The cause of death, or the reason for culling. */
+  reason?: string;
+  newTags?: NewTags;
+}
+
+const isFinal = (status: Status | undefined): boolean => status === 'sold' || status === 'dead';
+const wasOrWere = (animals: readonly Animal[]): string =>
+  `${nameList(animals)} ${animals.length === 1 ? 'was' : 'were'}`;
+
+/** One status event for each animal, unchecked. */
+export function statusWrites(
+  ranch: Ranch,
+  animals: readonly Animal[],
+  content: Omit<EventContent, 'type'> & { status: HerdStatus },
+): Write<'events'>[] {
+  return eventWrites(ranch, animals, { ...content, type: 'statusChange' });
+}
+
+function statusProblems(animals: readonly Animal[], status: HerdStatus, date: Day): Problems {
+  const stuck = animals.find((animal) => {
+    const before = statusOn(animal, date);
+    return !before || before === status || before === 'reference' || isFinal(before);
+  });
+  if (!stuck) return {};
+  const before = statusOn(stuck, date);
+  const who = wasOrWere(animals.filter((animal) => statusOn(animal, date) === before));
+  if (!before) return { date: `${who} not on the ranch yet on ${formatDay(date)}. Pick a later day.` };
+  if (before === 'reference') return { animalIds: `${who} put on record for the pedigree only.` };
+  const already = `${who} already ${STATUS_WORDS[before].toLowerCase()} on ${formatDay(date)}.`;
+  return { animalIds: isFinal(before) ? `${already} That stands until its entry is deleted.` : already };
+}
+
+/** Whether these animals can take this status on that day. */
+export function checkStatusChange(
+  ranch: Ranch,
+  animals: readonly Animal[],
+  status: HerdStatus,
+  date: Day,
+): Checks {
+  const { problems } = checkEventDate(ranch, animals, date);
+  if (problems.date) return { problems, questions: [] };
+  const overruled = isFinal(status) ? animals.filter((animal) => isFinal(animal.status)) : [];
+  const question: Question = {
+    title: 'A later entry says otherwise',
+    message: `${wasOrWere(overruled)} recorded as sold or dead on a later day. This earlier entry will count instead.`,
+    confirm: 'Save anyway',
+  };
+  return {
+    problems: statusProblems(animals, status, date),
+    questions: overruled.length > 0 ? [question] : [],
+  };
+}
+
+function draftStatus(ranch: Ranch, input: StatusInput): { writes: Write[]; returning: Animal[] } {
+  const { id, animalIds, status, date, reason, notes } = input;
+  const animals = animalsOf(ranch, animalIds);
+  const writes = eventWrites(ranch, animals, { type: 'statusChange', status, date, reason, notes }, id);
+  const returning = animals.filter(
+    (animal) => animal.status !== 'active' && afterWrites(ranch, animal, writes).status === 'active',
+  );
+  return { writes, returning };
+}
+
+/** The animals that this change would bring back into the herd. */
+export function returningWith(ranch: Ranch, input: StatusInput): Animal[] {
+  return draftStatus(ranch, input).returning;
+}
+
+export function changeStatus(ranch: Ranch, input: StatusInput): Outcome {
+  const { id, status, date } = input;
+  const animals = animalsOf(ranch, input.animalIds);
+  const before = id
+    ? animals.map((animal) => afterWrites(ranch, animal, [remove('events', { id })]))
+    : animals;
+  const { problems, questions } = checkStatusChange(ranch, before, status, date);
+  const { writes, returning } = draftStatus(ranch, input);
+  const retags = draftReturn(ranch, returning, input.newTags);
+  return propose(ranch, {
+    label: `${headLabel(animals)} ${status === 'active' ? 'back in the herd' : `marked ${status}`}`,
+    writes: [...writes, ...retags.writes],
+    problems: { ...retags.problems, ...problems, animalIds: selectionProblem(animals) ?? problems.animalIds },
+    questions,
+  });
+}
+
+/** "To cull" is only a mark: the animal stays active. */
+export function markToCull(ranch: Ranch, input: EntryInput & { toCull: boolean; reason?: string }): Outcome {
+  const { id, animalIds, ...content } = input;
+  const animals = animalsOf(ranch, animalIds);
+  const gone = id ? [] : animals.filter((animal) => animal.status !== 'active');
+  return propose(ranch, {
+    label: `${headLabel(animals)} ${input.toCull ? 'marked to cull' : 'off the cull list'}`,
+    writes: eventWrites(ranch, animals, { ...content, type: 'cullMark' }, id),
+    problems: {
+      ...checkEventDate(ranch, animals, input.date).problems,
+      animalIds:
+        selectionProblem(animals) ??
+        (gone.length > 0 && `Only active animals take this mark: not ${nameList(gone)}.`),
+    },
+  });
+}
