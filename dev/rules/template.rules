@@ -36,6 +36,13 @@ service cloud.firestore {
         allow get: if role() == 'owner';
       }
 
+      // A phone learns the server's time by writing this and reading it back.
+      match /clocks/{userId} {
+        allow get: if request.auth.uid == userId && isMember();
+        allow create, update: if request.auth.uid == userId && isMember()
+          && request.resource.data == {'syncedAt': request.time};
+      }
+
       // {{collections}}
     }
 

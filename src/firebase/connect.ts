@@ -10,7 +10,15 @@ import {
   type Persistence,
   type User,
 } from 'firebase/auth';
-import { doc, getFirestore, onSnapshot, type Firestore, type Unsubscribe } from 'firebase/firestore';
+import {
+  doc,
+  initializeFirestore,
+  memoryEagerGarbageCollector,
+  memoryLocalCache,
+  onSnapshot,
+  type Firestore,
+  type Unsubscribe,
+} from 'firebase/firestore';
 import { getFunctions, httpsCallable, type Functions } from 'firebase/functions';
 
 import type { Account, Backend } from '@/src/auth/backend';
@@ -34,7 +42,10 @@ export function connectFirebase(setup: {
   const app = initializeApp(setup.options);
   return {
     auth: initializeAuth(app, { persistence: setup.persistence }),
-    firestore: getFirestore(app),
+    // The app keeps its own copy, and every query slows with what the SDK's cache still holds.
+    firestore: initializeFirestore(app, {
+      localCache: memoryLocalCache({ garbageCollector: memoryEagerGarbageCollector() }),
+    }),
     functions: getFunctions(app),
   };
 }
