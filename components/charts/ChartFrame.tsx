@@ -1,8 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { SPACE } from '@/constants/theme';
+import { Decoration } from '../display/Decoration';
 import { Text } from '../display/Text';
 import { themedStyles } from '../theme/palette';
+
+/** The blank above the highest value, where the top of its dot falls. */
+export const PLOT_HEADROOM = 10;
 
 /** Leaves gifted-charts to draw the marks alone. Its own axes cannot follow a time scale or the theme's type. */
 export const BARE_PLOT = {
@@ -11,13 +15,10 @@ export const BARE_PLOT = {
   yAxisLabelWidth: 0,
   yAxisThickness: 0,
   xAxisThickness: 0,
-  yAxisExtraHeight: 0,
+  yAxisExtraHeight: PLOT_HEADROOM,
   endSpacing: 0,
   disableScroll: true,
 } as const;
-
-/** The blank that gifted-charts leaves above the highest value. */
-export const PLOT_HEADROOM = 10;
 
 /** Writes a value to at most two decimals. */
 export function plainNumber(value: number): string {
@@ -44,9 +45,7 @@ export function ChartFrame({ summary, height, legend, children }: Props): ReactN
       aria-label={summary}
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
     >
-      <View aria-hidden style={[styles.plot, { height }]}>
-        {width > 0 && children(width)}
-      </View>
+      <Decoration style={[styles.plot, { height }]}>{width > 0 && children(width)}</Decoration>
       {legend && (
         <View style={styles.legend}>
           {legend.map((name, index) => (
@@ -64,7 +63,7 @@ export function ChartFrame({ summary, height, legend, children }: Props): ReactN
 }
 
 const useStyles = themedStyles((palette) => ({
-  plot: { overflow: 'hidden', pointerEvents: 'none' },
+  plot: { overflow: 'hidden' },
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',

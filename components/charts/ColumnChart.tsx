@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BarChart, type barDataItem } from 'react-native-gifted-charts';
 import { Text } from '../display/Text';
-import { usePalette } from '../theme/palette';
+import { usePalette, type Tone } from '../theme/palette';
 import { BARE_PLOT, ChartFrame, plainNumber, PLOT_HEADROOM } from './ChartFrame';
 
 /** One column: an amount of zero or more, or null where it is not known. */
@@ -68,14 +68,14 @@ export function ColumnChart({
       ...(paired ? [bar(comparison, palette.comparison, 0)] : []),
       bar(value, palette.ink, gap),
     ]);
-    const caption = (text: string, index: number, bottom: number): ReactNode => {
+    const caption = (text: string, index: number, bottom: number, tone: Tone = 'muted'): ReactNode => {
       const half = (text.length * CHARACTER_WIDTH) / 2 + 1;
       const centre = Math.min(width - half, Math.max(half, index * pitch + (pitch - gap) / 2));
       return (
         <Text
           key={index}
           variant="axis"
-          tone="muted"
+          tone={tone}
           align="center"
           numberOfLines={1}
           style={[styles.caption, { left: centre - TEXT_WIDTH / 2, bottom }]}
@@ -107,6 +107,7 @@ export function ColumnChart({
               figures[index] ?? '',
               index,
               TEXT_HEIGHT + Math.max(heightOf(column.value), heightOf(column.comparison)) + 2,
+              paired ? 'ink' : 'muted',
             ),
         )}
         {columns.map(

@@ -24,6 +24,7 @@ interface Props {
 const EDGE = 8;
 const DATES_HEIGHT = 24;
 const DATE_WIDTH = 64;
+const DIGIT_WIDTH = 10;
 const MOST_DOTS = 24;
 
 /** A line over a true time axis, with an optional second line in grey. It is absent with no readings. */
@@ -51,7 +52,7 @@ export function TrendChart({
   const floor = Math.min(...ticks);
   const range = Math.max(...ticks) - floor;
   const plotHeight = height - PLOT_HEADROOM - DATES_HEIGHT;
-  const left = Math.max(...ticks.map((tick) => format(tick).length)) * 9 + SPACE.sm;
+  const left = Math.max(...ticks.map((tick) => format(tick).length)) * DIGIT_WIDTH + SPACE.sm;
   const period = `${formatDay(first.day, today)} to ${formatDay(last.day, today)}`;
   const summary = `${label}, ${period}: lowest ${format(Math.min(...values))}, highest ${format(Math.max(...values))}`;
 
@@ -81,6 +82,7 @@ export function TrendChart({
             initialSpacing={EDGE}
             xOffset={0}
             xScale={1}
+            xAxisLabelTextStyle={styles.hidden}
             spacing={width / Math.max(...lines.map((line) => line.data.length))}
           />
         </View>
@@ -139,6 +141,7 @@ const useStyles = themedStyles((palette) => ({
     gap: SPACE.sm,
   },
   rule: { flex: 1, height: 1, backgroundColor: palette.hairline },
-  marks: { position: 'absolute', top: 0, right: 0 },
+  hidden: { display: 'none' },
+  marks: { position: 'absolute', top: 1, right: 0 },
   date: { position: 'absolute', bottom: 2, width: DATE_WIDTH },
 }));

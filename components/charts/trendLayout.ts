@@ -43,8 +43,7 @@ function xOf(axis: TimeAxis, offset: number): number {
 /** Up to four evenly spaced dates, worded to suit the length of the axis. */
 export function dayTicks(axis: TimeAxis): { x: number; label: string }[] {
   const steps = Math.min(3, axis.days);
-  const pattern =
-    axis.days > 1200 ? 'YYYY' : axis.days > 330 ? 'MMM [’]YY' : axis.days > 120 ? 'MMM' : 'MMM D';
+  const pattern = axis.days > 330 ? 'MMM [’]YY' : axis.days > 120 ? 'MMM' : 'MMM D';
   return Array.from({ length: steps + 1 }, (_, index) => {
     const offset = steps === 0 ? 0 : Math.round((axis.days * index) / steps);
     return { x: xOf(axis, offset), label: dayjs(addDays(axis.first, offset)).format(pattern) };

@@ -10,6 +10,7 @@ import {
 import { useState, type ComponentProps, type ComponentType, type ReactNode } from 'react';
 import { fieldComponents, type ChoiceFieldProps, type SelectFieldProps } from './fields';
 import { fieldContext, formContext } from './fieldState';
+import { CLEARING_PROBLEMS } from './showProblems';
 
 const formHook = createFormHook({ fieldContext, formContext, fieldComponents, formComponents: {} });
 const { useAppForm } = formHook;
@@ -62,7 +63,7 @@ export type EntryForm<Values> = AppForm<Values> & NamedFields<Values>;
 export function useEntryForm<Values>(
   options: FormOptions<Values, None, None, None, None, None, None, None, None, None, None, unknown>,
 ): EntryForm<Values> {
-  const form = useAppForm({ canSubmitWhenInvalid: true, ...options });
+  const form = useAppForm({ ...CLEARING_PROBLEMS, ...options });
   const [entryForm] = useState(() => withNamedFields(form));
   return entryForm;
 }

@@ -1,9 +1,16 @@
-import type { AnyFormApi } from '@tanstack/react-form';
+import { defaultValidationLogic, type AnyFormApi, type ValidationLogicFn } from '@tanstack/react-form';
 
 /** A new object for each refusal, so that the same message is scrolled to again. */
 export interface Problem {
   message: string;
 }
+
+/** TanStack Form clears `onServer` errors at an edit or a submit, but only on fields that have validators. */
+const validationLogic: ValidationLogicFn = (props) =>
+  defaultValidationLogic({ ...props, validators: props.validators ?? {} });
+
+/** The form options under which a shown problem never blocks the next submit. */
+export const CLEARING_PROBLEMS = { canSubmitWhenInvalid: true, validationLogic };
 
 /** Puts each message beside its field until the next edit or submit. Returns those with no field on screen. */
 export function showProblems(

@@ -3,6 +3,7 @@ import { Platform, StyleSheet, View, type SwitchProps } from 'react-native';
 import { Switch } from 'react-native-paper';
 import { SIZE, SPACE, type Palette } from '@/constants/theme';
 import { Touchable } from '../controls/Touchable';
+import { Decoration } from '../display/Decoration';
 import { Text } from '../display/Text';
 import { usePalette } from '../theme/palette';
 import { FieldFrame, type FieldWords } from './FieldFrame';
@@ -35,9 +36,9 @@ export function SwitchLine({ label, hint, error, value, onChange, disabled }: Sw
             </Text>
           ) : null}
         </View>
-        <View aria-hidden style={styles.picture}>
+        <Decoration>
           <Switch value={value} {...switchLook(palette, value)} />
-        </View>
+        </Decoration>
       </Touchable>
     </FieldFrame>
   );
@@ -50,8 +51,7 @@ function switchLook(palette: Palette, on: boolean): Pick<SwitchProps, 'thumbColo
     thumbColor: on ? palette.ink : palette.idle,
     trackColor: { true: palette.idle, false: palette.border },
   };
-  // Disabling keeps a browser from making the picture a second tab stop.
-  const inBrowser = { disabled: true, activeThumbColor: palette.ink, activeTrackColor: palette.idle };
+  const inBrowser = { activeThumbColor: palette.ink, activeTrackColor: palette.idle };
   return Platform.OS === 'web' ? { ...look, ...inBrowser } : look;
 }
 
@@ -64,5 +64,4 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.xs,
   },
   words: { flex: 1 },
-  picture: { pointerEvents: 'none' },
 });

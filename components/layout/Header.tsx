@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { SIZE, SPACE } from '@/constants/theme';
+import { PixelRatio, StyleSheet, View } from 'react-native';
+import { SIZE, SPACE, TYPE } from '@/constants/theme';
 import { IconAction } from '../controls/IconAction';
 import { Text } from '../display/Text';
 import { frame } from './frame';
@@ -14,14 +14,24 @@ export interface HeaderProps {
   actions?: ReactNode;
 }
 
+const LETTER_WIDTH = 0.62;
+const MOST_TITLE_ROOM = 200;
+
 /** The title bar of a page or sheet. */
 export function Header({ title, large, onBack, onClose, actions }: HeaderProps): ReactNode {
+  const variant = large ? 'title' : 'heading';
+  // The actions drop to a line of their own before a word of the title would have to break.
+  const longestWord = Math.max(...(title ?? '').split(' ').map((word) => word.length));
+  const flexBasis = Math.min(
+    MOST_TITLE_ROOM,
+    longestWord * LETTER_WIDTH * TYPE[variant].fontSize * PixelRatio.getFontScale(),
+  );
   return (
     <View style={[frame.column, styles.header]}>
       {onBack && <IconAction icon="arrow-left" label="Back" onPress={onBack} />}
-      <View style={[styles.title, !onBack && styles.first]}>
+      <View style={[styles.title, !onBack && styles.first, { flexBasis }]}>
         {title ? (
-          <Text role="heading" variant={large ? 'title' : 'heading'} numberOfLines={2}>
+          <Text role="heading" variant={variant} numberOfLines={2}>
             {title}
           </Text>
         ) : null}
@@ -33,7 +43,14 @@ export function Header({ title, large, onBack, onClose, actions }: HeaderProps):
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', minHeight: SIZE.control, padding: SPACE.xs },
-  title: { flex: 1, paddingRight: SPACE.sm },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    minHeight: SIZE.control,
+    padding: SPACE.xs,
+  },
+  title: { flexGrow: 1, flexShrink: 1, paddingRight: SPACE.sm },
   first: { paddingLeft: SPACE.md },
 });

@@ -47,8 +47,13 @@ export function ScrollArea({ paddingBottom, keyboardGap, children }: Props): Rea
       bottomOffset={keyboardGap}
       keyboardShouldPersistTaps="handled"
       tabIndex={0}
+      contentContainerStyle={frame.grow}
     >
-      <View ref={content} collapsable={false} style={[frame.column, frame.content, { paddingBottom }]}>
+      <View
+        ref={content}
+        collapsable={false}
+        style={[frame.grow, frame.column, frame.content, { paddingBottom }]}
+      >
         <ProblemFinderContext value={finder}>{children}</ProblemFinderContext>
       </View>
     </KeyboardAwareScrollView>
