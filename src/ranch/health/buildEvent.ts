@@ -14,6 +14,28 @@ export interface EventDetails extends Omit<Fields<'events'>, 'animalId' | 'dueDa
 
 export type EventWrite = Write<'events'> & { fields: Fields<'events'> };
 
+/** The dose that this animal gets, what it costs, and any guess that it rests on. */
+export function dosed(
+  ranch: Ranch,
+  animal: Animal,
+  details: EventDetails,
+  weighedKg?: number,
+): Pick<Fields<'events'>, 'dose' | 'doseUnit' | 'cost' | 'estimateKg'> {
+  const { dose, cost, weight } = doseFor(
+    ranch,
+    animal,
+    details,
+    details.date,
+    weighedKg ?? details.estimateKg,
+  );
+  return {
+    dose,
+    doseUnit: dose === undefined ? undefined : details.doseUnit,
+    cost: details.cost ?? cost,
+    estimateKg: weight && weighedKg === undefined ? details.estimateKg : undefined,
+  };
+}
+
 /** One animal's event, with its own dose, cost, place in a course and follow-up. */
 export function buildEvent(
   ranch: Ranch,
@@ -21,17 +43,26 @@ export function buildEvent(
   details: EventDetails,
   weighedKg?: number,
 ): EventWrite {
-  const { dosePerKg, unitPrice, dueDate, estimateKg, ...shared } = details;
-  const { dose, cost, weight } = doseFor(ranch, animal, details, shared.date, weighedKg ?? estimateKg);
+  return create('events', ranch.newId(), eventFields(ranch, animal, details, weighedKg));
+}
+
+export function eventFields(
+  ranch: Ranch,
+  animal: Animal,
+  details: EventDetails,
+  weighedKg?: number,
+): Fields<'events'> {
+  const { dosePerKg, unitPrice, dueDate, ...shared } = details;
   const earlier = ranch.events(animal).filter(({ date }) => date <= shared.date);
-  const fields: Fields<'events'> = {
+  const fields = {
     ...shared,
     ...placeInCourse(shared, earlier),
+    ...dosed(ranch, animal, details, weighedKg),
     animalId: animal.id,
-    dose,
-    cost: shared.cost ?? cost,
-    estimateKg: weight && weighedKg === undefined ? estimateKg : undefined,
   };
-  fields.dueDate = dueDate === undefined ? repeatDay(fields) : (dueDate ?? undefined);
-  return create('events', ranch.newId(), fields);
+  return { ...fields, dueDate: followUpDay(fields, dueDate) };
+}
+
+export function followUpDay(fields: Fields<'events'>, picked: EventDetails['dueDate']): Day | undefined {
+  return picked === undefined ? repeatDay(fields) : (picked ?? undefined);
 }

@@ -53,6 +53,11 @@ export function isSameProduct(a: Named, b: Named): boolean {
   return (!!a.productId && a.productId === b.productId) || fold(a.product) === fold(b.product);
 }
 
+/** Whether a date can be counted on from this. A form works its dates out from whatever is being typed. */
+export function isDayCount(days: number | undefined): days is number {
+  return days !== undefined && Number.isInteger(days) && days > 0 && days < 10_000;
+}
+
 export function isExpired({ lotExpiry }: { lotExpiry?: Day }, day: Day): boolean {
   return !!lotExpiry && lotExpiry < day;
 }

@@ -8,6 +8,7 @@ import { dueDateFor } from '../breeding/gestation';
 import { EASE_WORDS } from '../breeding/words';
 import type { Ranch } from '../core';
 import { isFemale, sexOn, type Animal } from '../herd/animal';
+import { groupName } from '../herd/groups';
 import { classWord, fullName, STATUS_WORDS } from '../herd/words';
 
 type Event = Saved<'events'>;
@@ -40,7 +41,6 @@ const unlessFemale = (animal: Animal): Words => animal.sex && !isFemale(animal) 
 const unlessEntire = (animal: Animal, date?: Day): Words =>
   animal.sex && sexOn(animal, date) !== 'male' && classOf(animal);
 
-const groupOf = (ranch: Ranch, { groupId }: Event): Words => ranch.get('groups', groupId)?.name;
 const worded = (lead: string, rest: Words): Words => rest && `${lead} ${rest}`;
 
 function nameOf(ranch: Ranch, id: Id | undefined): Words {
@@ -114,7 +114,7 @@ const KINDS = {
     fields: [{ name: 'groupId', label: 'Turned in with', required: 'Choose the group he goes in with.' }],
     rulesOut: unlessEntire,
     followedBy: 'bullOut',
-    details: (event, ranch) => [worded('With', groupOf(ranch, event))],
+    details: (event, ranch) => [worded('With', groupName(ranch, event.groupId))],
   },
   bullOut: {
     name: 'Bull out',
@@ -122,7 +122,7 @@ const KINDS = {
     fields: [{ name: 'groupId', label: 'Pulled from', required: 'Choose the group he was with.' }],
     rulesOut: unlessEntire,
     followedBy: 'other',
-    details: (event, ranch) => [worded('From', groupOf(ranch, event))],
+    details: (event, ranch) => [worded('From', groupName(ranch, event.groupId))],
   },
   weaning: {
     name: 'Weaning',
@@ -131,7 +131,7 @@ const KINDS = {
     rulesOut: ({ weanedOn, firstCalvedOn }, date) =>
       (weanedOn && 'already weaned') || (firstCalvedOn !== undefined && firstCalvedOn <= date && 'a dam'),
     followedBy: 'other',
-    details: (event, ranch) => [worded('Moved to', groupOf(ranch, event))],
+    details: (event, ranch) => [worded('Moved to', groupName(ranch, event.groupId))],
   },
   branding: {
     name: 'Branding',
@@ -205,7 +205,7 @@ const KINDS = {
   move: {
     name: 'Move',
     icon: 'arrow-right',
-    title: (event, ranch) => worded('Moved to', groupOf(ranch, event)) || 'Taken out of its group',
+    title: (event, ranch) => worded('Moved to', groupName(ranch, event.groupId)) || 'Taken out of its group',
   },
   cullMark: {
     name: 'Cull mark',

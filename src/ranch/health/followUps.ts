@@ -6,7 +6,7 @@ import { fold } from '@/src/records/text';
 
 import { memoOn, NONE, type Ranch } from '../core';
 import type { Animal } from '../herd/animal';
-import { isSameProduct } from './doses';
+import { isDayCount, isSameProduct } from './doses';
 import { EVENT_KINDS } from './eventTypes';
 
 type Event = Saved<'events'>;
@@ -25,8 +25,7 @@ export function expectsRepeat({ product, repeatDays, doseNumber = 1, doseCount }
 /** The day that the label's interval gives for the next dose. */
 export function repeatDay(entry: Entry): Day | undefined {
   const { date, repeatDays } = entry;
-  const isInterval = Number.isInteger(repeatDays) && !!repeatDays && Math.abs(repeatDays) < 10_000;
-  return isInterval && expectsRepeat(entry) ? addDays(date, repeatDays) : undefined;
+  return isDayCount(repeatDays) && expectsRepeat(entry) ? addDays(date, repeatDays) : undefined;
 }
 
 /** What the follow-up is logged as. */

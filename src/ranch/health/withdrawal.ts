@@ -6,6 +6,7 @@ import { groupBy, memoOn, type Ranch } from '../core';
 import type { Animal } from '../herd/animal';
 import { animalsWith } from '../herd/counts';
 import { nameList } from '../herd/words';
+import { isDayCount } from './doses';
 
 /** Why an animal may not go for meat: a period that is running, one that is not known, or both. */
 export interface Hold {
@@ -27,7 +28,7 @@ type Period = { date: Day; withdrawalDays: number };
 
 /** The period starts the day after the dose. Undefined when it is blank or 0 days. */
 export function clearDay({ date, withdrawalDays }: Version): Day | undefined {
-  return date && withdrawalDays ? addDays(date, withdrawalDays + 1) : undefined;
+  return date && isDayCount(withdrawalDays) ? addDays(date, withdrawalDays + 1) : undefined;
 }
 
 export function lacksWithdrawal({ type, product, withdrawalDays }: Version): boolean {

@@ -1,0 +1,171 @@
+import { contentOf, type Saved } from '@/src/records/documents';
+import type { Id } from '@/src/records/ids';
+import type { Fields } from '@/src/records/kinds';
+
+import {
+  compareDated,
+  mayEdit,
+  propose,
+  refuse,
+  remove,
+  update,
+  type Outcome,
+  type Ranch,
+  type Write,
+} from '../core';
+import type { Animal } from '../herd/animal';
+import { animalsOf, checkEventDate } from '../herd/checks';
+import { headLabel, nameList } from '../herd/words';
+import { dosed, followUpDay, type EventDetails } from './buildEvent';
+import { detailProblems } from './eventChecks';
+import { EVENT_KINDS } from './eventTypes';
+import { placeInCourse, repeatDay } from './followUps';
+import { typedWeightOf, typedWeightProblem, weaningWeight, type TypedWeights } from './logEvent';
+import { clearDay } from './withdrawal';
+
+type Event = Saved<'events'>;
+
+/** An event, alone or with the rest of its batch. */
+export interface EventScope {
+  id: Id;
+  wholeBatch?: boolean;
+}
+
+/** Only what is named is changed, so each animal keeps its own dose and cost. Undefined clears a field. */
+export type EventChanges = Partial<Omit<EventDetails, 'type'>> & TypedWeights;
+
+const GONE = { form: 'This entry has been deleted.' };
+
+/** The same work on the same day, from one save or one working, as far as this user may change it. */
+export function batchOf(ranch: Ranch, event: Event): readonly Event[] {
+  const field = event.workingId ? 'workingId' : 'batchId';
+  const key = event[field];
+  if (!key || !mayEdit(ranch, event)) return [event];
+  const isSameWork = (other: Event): boolean =>
+    (['type', 'date', 'product', 'subject'] as const).every((name) => other[name] === event[name]);
+  return ranch.where('events', field, key).filter((other) => isSameWork(other) && mayEdit(ranch, other));
+}
+
+export function eventsIn(ranch: Ranch, { id, wholeBatch }: EventScope): readonly Event[] {
+  const event = ranch.get('events', id);
+  if (!event) return [];
+  return wholeBatch ? batchOf(ranch, event) : [event];
+}
+
+export function animalsIn(ranch: Ranch, events: readonly Event[]): Animal[] {
+  return animalsOf(
+    ranch,
+    events.map(({ animalId }) => animalId),
+  );
+}
+
+/** The weight that was entered along with a weaning. */
+export function weightWith(ranch: Ranch, { type, animalId, date }: Event): Saved<'weights'> | undefined {
+  const animal = type === 'weaning' ? ranch.animal(animalId) : undefined;
+  return (
+    animal &&
+    ranch.weights(animal).findLast((weight) => weight.occasion === 'weaning' && weight.date === date)
+  );
+}
+
+/** The event as it will be after these changes. */
+export function corrected(
+  ranch: Ranch,
+  animal: Animal,
+  event: Event,
+  changes: EventChanges,
+): Fields<'events'> {
+  const { dosePerKg, unitPrice, weightKg, weightsKg, dueDate, ...plain } = changes;
+  const fields: Fields<'events'> = { ...contentOf(event), ...plain };
+  const touches = (...names: (keyof EventChanges)[]): boolean => names.some((name) => name in changes);
+  if (touches('dose', 'dosePerKg', 'unitPrice')) {
+    const details = { ...fields, dosePerKg, unitPrice };
+    const estimateKg = typedWeightOf(ranch, animal, { ...details, weightKg, weightsKg });
+    Object.assign(fields, dosed(ranch, animal, { ...details, estimateKg }));
+  }
+  if (touches('product', 'doseCount')) {
+    const earlier = ranch
+      .events(animal)
+      .filter((other) => other.id !== event.id && compareDated(other, { ...event, ...fields }) < 0);
+    const entry = touches('product') ? { ...fields, completes: undefined } : fields;
+    const { completes, doseNumber } = placeInCourse(entry, earlier);
+    Object.assign(fields, { completes, doseNumber: fields.doseCount && doseNumber });
+  }
+  // A follow-up that came from the label moves with the date. One that somebody picked stays.
+  if (touches('dueDate')) fields.dueDate = followUpDay(fields, dueDate);
+  else if (event.dueDate === repeatDay(event)) fields.dueDate = repeatDay(fields);
+  return fields;
+}
+
+function weightCorrection(ranch: Ranch, event: Event, changes: EventChanges): Write | false {
+  const { date = event.date, weightKg } = changes;
+  const weight = weightWith(ranch, event);
+  if (event.type !== 'weaning') return false;
+  if (!('weightKg' in changes)) return !!weight && date !== event.date && update('weights', weight, { date });
+  if (weightKg === undefined) return !!weight && remove('weights', weight);
+  return weight
+    ? update('weights', weight, { date, weightKg })
+    : weaningWeight(ranch, { ...event, date }, weightKg, 'scale');
+}
+
+export function correctEvent(ranch: Ranch, input: EventScope & { changes: EventChanges }): Outcome {
+  const { changes } = input;
+  const opened = ranch.get('events', input.id);
+  if (!opened) return refuse(GONE);
+  const events = eventsIn(ranch, input);
+  const animals = animalsIn(ranch, events);
+  const details = { ...contentOf(opened), ...changes };
+  const dated = 'date' in changes ? checkEventDate(ranch, animals, changes.date) : undefined;
+  if (dated?.problems.date) return refuse(dated.problems);
+  return propose(ranch, {
+    label: `${EVENT_KINDS[opened.type].name} corrected, ${headLabel(animals)}`,
+    writes: events.flatMap((event) => {
+      const animal = ranch.animal(event.animalId);
+      if (!animal) return [];
+      return [
+        update('events', event, corrected(ranch, animal, event, changes)),
+        weightCorrection(ranch, event, changes),
+      ];
+    }),
+    problems: {
+      ...detailProblems(ranch, animals, details),
+      weightKg: typedWeightProblem(ranch, animals, details),
+    },
+    questions: dated?.questions,
+  });
+}
+
+export function deleteEvent(ranch: Ranch, scope: EventScope): Outcome {
+  const events = eventsIn(ranch, scope);
+  const [first] = events;
+  if (!first) return refuse(GONE);
+  const { name } = EVENT_KINDS[first.type];
+  const whose = headLabel(animalsIn(ranch, events));
+  const held = animalsIn(
+    ranch,
+    events.filter((event) => (clearDay(event) ?? '') > ranch.today),
+  );
+  const weights = events
+    .flatMap((event) => weightWith(ranch, event) ?? [])
+    .filter((weight) => mayEdit(ranch, weight));
+  const consequences = [
+    `It comes off the record of ${whose}.`,
+    weights.length > 0 && 'So does the weaning weight.',
+    held.length > 0 && `Its withdrawal will no longer hold ${nameList(held)}.`,
+  ];
+  return propose(ranch, {
+    label: `${name} deleted, ${whose}`,
+    writes: [
+      ...events.map((event) => remove('events', event)),
+      ...weights.map((weight) => remove('weights', weight)),
+    ],
+    questions: [
+      {
+        title: 'Delete this entry?',
+        message: consequences.filter(Boolean).join(' '),
+        confirm: 'Delete',
+        danger: true,
+      },
+    ],
+  });
+}

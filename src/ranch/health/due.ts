@@ -1,0 +1,141 @@
+import { daysBetween, formatNearDay, type Day } from '@/src/records/days';
+import type { Id } from '@/src/records/ids';
+import { LIMITS } from '@/src/records/limits';
+import { compareText, counted, dotted } from '@/src/records/text';
+
+import { expectedBirths, type ExpectedBirth } from '../breeding/pregnancy';
+import { BIRTHING_WORDS, formatDue } from '../breeding/words';
+import { create, groupBy, memoOn, propose, refuse, type Outcome, type Ranch } from '../core';
+import type { Animal } from '../herd/animal';
+import { animalsWith } from '../herd/counts';
+import { groupName } from '../herd/groups';
+import { headLabel } from '../herd/words';
+import { animalsIn } from './corrections';
+import { doseOfCourse } from './describe';
+import { EVENT_KINDS } from './eventTypes';
+import { expectsRepeat, followUpType, openFollowUps, type FollowUp } from './followUps';
+
+/** One line of what is due: a batch's follow-up, or the births expected together. */
+export interface DueItem {
+  key: string;
+  /** What doing it is logged as. */
+  type: FollowUp['type'];
+  name: string;
+  product?: string;
+  /** Both ends are the same day, except for a calving season. */
+  due: ExpectedBirth['due'];
+  animals: readonly Animal[];
+  /** Empty for births. */
+  followUpIds: Id[];
+}
+
+/** "Booster", "Dose 2 of 3", "Recheck pinkeye". */
+export function followUpName(due: FollowUp): string {
+  if (expectsRepeat(due)) {
+    const next = doseOfCourse({ doseNumber: (due.doseNumber ?? 1) + 1, doseCount: due.doseCount });
+    if (due.type === 'vaccination')
+      return due.doseCount && due.doseCount > 2 ? `Booster, ${next}` : 'Booster';
+    return next ? `Dose ${next}` : 'Repeat dose';
+  }
+  if (due.type === 'vaccination') return 'Booster';
+  if (due.type === 'treatment') return due.subject ? `${due.subject} recheck` : 'Recheck';
+  if (due.type === 'other') return due.subject ?? 'Follow-up';
+  const next = followUpType(due);
+  return next === 'other' ? `${EVENT_KINDS[due.type]?.name ?? 'Event'} check` : EVENT_KINDS[next].name;
+}
+
+/** The follow-ups of one save or one working that fall on one day are one line. Soonest first. */
+export function followUpsDue(ranch: Ranch, animals: readonly Animal[]): DueItem[] {
+  const items = new Map<string, DueItem & { animals: Animal[] }>();
+  for (const animal of animals) {
+    for (const due of openFollowUps(ranch, animal)) {
+      const key = lineKey(due);
+      let item = items.get(key);
+      if (!item) {
+        const { dueDate, product } = due;
+        const words = { type: followUpType(due), name: followUpName(due), product };
+        item = { key, ...words, due: { from: dueDate, to: dueDate }, animals: [], followUpIds: [] };
+        items.set(key, item);
+      }
+      if (item.animals.at(-1) !== animal) item.animals.push(animal);
+      item.followUpIds.push(due.id);
+    }
+  }
+  return [...items.values()].sort(soonestFirst);
+}
+
+const lineKey = memoOn((due: FollowUp) =>
+  [due.workingId ?? due.batchId ?? due.id, due.dueDate, due.product, followUpName(due)].join('\n'),
+);
+
+const soonestFirst = (a: DueItem, b: DueItem): number => compareText(a.due.from, b.due.from);
+
+const birthsDue = memoOn((expected: readonly ExpectedBirth[]): DueItem[] => {
+  const together = groupBy(expected, ({ dam, due }) => [dam.species, due.from, due.to].join('\n'));
+  return [...together].flatMap(([key, births]) => {
+    const [first] = births;
+    if (!first) return [];
+    const animals = births.map(({ dam }) => dam);
+    return {
+      key,
+      type: 'birth',
+      name: BIRTHING_WORDS[first.dam.species],
+      due: first.due,
+      animals,
+      followUpIds: [],
+    };
+  });
+});
+
+/** Everything that is due for the active herd, soonest first, with what is overdue kept. */
+export const herdDue = memoOn((ranch: Ranch): readonly DueItem[] =>
+  [...followUpsDue(ranch, animalsWith(ranch, 'active')), ...birthsDue(expectedBirths(ranch))].sort(
+    soonestFirst,
+  ),
+);
+
+export function isOverdue({ due }: DueItem, today: Day): boolean {
+  return due.to < today;
+}
+
+export function dueWhen(item: DueItem, today: Day): string {
+  const { from, to } = item.due;
+  if (isOverdue(item, today)) return `Overdue by ${counted(daysBetween(to, today), 'day')}`;
+  return from === to ? formatNearDay(from, today) : formatDue(item.due, today);
+}
+
+/** "Booster · 84 head" over "7-way · Spring calves · Oct 19". */
+export function describeDue(ranch: Ranch, item: DueItem): { title: string; detail: string } {
+  const groupId = item.animals[0]?.groupId;
+  const isOneGroup = item.animals.every((animal) => animal.groupId === groupId);
+  return {
+    title: dotted(item.name, headLabel(item.animals)),
+    detail: dotted(dueWhen(item, ranch.today), item.product, isOneGroup && groupName(ranch, groupId)),
+  };
+}
+
+/** A record of its own, so that anyone can dismiss a follow-up whoever set it. */
+export function dismissFollowUps(ranch: Ranch, { followUpIds }: { followUpIds: readonly Id[] }): Outcome {
+  const asked = new Set(followUpIds);
+  const animals = animalsIn(
+    ranch,
+    followUpIds.flatMap((id) => ranch.get('events', id) ?? []),
+  );
+  const open = animals.flatMap((animal) => openFollowUps(ranch, animal)).filter(({ id }) => asked.has(id));
+  const [first] = open;
+  if (!first) return refuse({ form: 'This is no longer due.' });
+  const batchId = open.length > 1 ? ranch.newId() : undefined;
+  return propose(ranch, {
+    label: `${followUpName(first)} dismissed, ${headLabel(animalsIn(ranch, open))}`,
+    writes: open.map((due) =>
+      create('events', ranch.newId(), {
+        type: 'dismissal',
+        animalId: due.animalId,
+        date: ranch.today,
+        completes: due.id,
+        subject: dotted(followUpName(due), due.product).slice(0, LIMITS.labelLength),
+        batchId,
+      }),
+    ),
+  });
+}
