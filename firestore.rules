@@ -347,7 +347,7 @@ service cloud.firestore {
     }
 
     function fitsTransactions(d) {
-      return contentFields(d).hasOnly(['kind', 'date', 'head', 'amount', 'animalIds', 'priceBasis', 'price', 'counterparty', 'totalWeightKg', 'shrinkPercent', 'deductions', 'holdReason', 'notes'])
+      return contentFields(d).hasOnly(['kind', 'date', 'head', 'amount', 'animalIds', 'priceBasis', 'price', 'counterparty', 'totalWeightKg', 'shrinkPercent', 'deductions', 'holdReason', 'heldIds', 'notes'])
         && d.kind.matches('purchase|sale')
         && d.date.matches('(19|20|21)\\d\\d-(0[1-9]|1[0-2])-(0[1-9]|[12]\\d|3[01])')
         && d.head is int && d.head >= 1 && d.head <= 100000
@@ -360,6 +360,7 @@ service cloud.firestore {
         && ('shrinkPercent' in d ? d.shrinkPercent is number && d.shrinkPercent >= 0 && d.shrinkPercent <= 50 : true)
         && ('deductions' in d ? d.deductions is int && d.deductions >= 0 && d.deductions <= 10000000000000 : true)
         && ('holdReason' in d ? d.holdReason.size() >= 1 && length(d.holdReason) <= 4000 : true)
+        && ('heldIds' in d ? d.heldIds is list && d.heldIds.size() <= 500 && allMatch(d.heldIds, '[A-Za-z0-9-]{1,64}') : true)
         && ('notes' in d ? d.notes.size() >= 1 && length(d.notes) <= 4000 : true);
     }
 

@@ -25,6 +25,8 @@ export const transaction = z.object({
     deductions: money,
     /** Why animals were sold in spite of a withdrawal hold. */
     holdReason: notes,
+    /** The animals that the reason was given for. A hold that comes to light later is not covered. */
+    heldIds: z.array(id).max(LIMITS.bulk),
     notes,
   }),
 });
