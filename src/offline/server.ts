@@ -27,7 +27,7 @@ export interface Page {
 }
 
 /** The server answered, and said no. Any other error means that it gave no answer. */
-export class Refused extends Error {}
+export class Denied extends Error {}
 
 /** One ranch on the server, as one member sees it. */
 export interface RanchServer {

@@ -36,3 +36,10 @@ export interface DownloadCount {
   /** Unknown until the server has counted. */
   total: number | undefined;
 }
+
+/** How sending and receiving tell of the server's replies. */
+export interface Reports {
+  onAnswer(): void;
+  onOffline(): void;
+  onError(error: unknown): void;
+}

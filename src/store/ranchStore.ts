@@ -1,0 +1,176 @@
+import dayjs from 'dayjs';
+import { createStore } from 'zustand/vanilla';
+
+import type { Devices } from '@/src/devices';
+import { Alarm, Pacer, phoneClock, type Clock } from '@/src/offline/clock';
+import { Link } from '@/src/offline/link';
+import { LocalCopy } from '@/src/offline/localCopy';
+import type { RanchServer } from '@/src/offline/server';
+import { Shelf } from '@/src/offline/shelf';
+import { SIZES, type Sizes } from '@/src/offline/sizes';
+import { isSame } from '@/src/offline/versions';
+import { dayOf } from '@/src/records/days';
+import { KINDS, mayRead } from '@/src/records/kinds';
+import type { RanchSettings } from '@/src/records/ranch';
+
+import { createSaving } from './saving';
+import { unsentOf } from './storedRanch';
+import { SyncReport } from './syncReport';
+import type { Identity, RanchStore } from './types';
+import { Views } from './views';
+
+export { SaveCancelled } from '@/src/offline/types';
+export type * from './types';
+
+/** Each view makes the open screens work everything out again, so a long pull gets few. */
+const PULLING_VIEW_MS = 2_000;
+const LIVE_VIEW_MS = 300;
+
+export interface StoreSetup {
+  identity: Identity;
+  /** Shown until the ranch's own have been received. */
+  initialSettings: RanchSettings;
+  server: RanchServer;
+  devices: Pick<Devices, 'storage' | 'spares' | 'network' | 'foreground' | 'randomBytes' | 'numberStyle'>;
+  clock?: Clock;
+  sizes?: Sizes;
+}
+
+/** Resolves once the herd list can be drawn. The rest is read after, and then sync starts. */
+export async function openRanchStore(setup: StoreSetup): Promise<RanchStore> {
+  const { identity, server, devices, clock = phoneClock, sizes = SIZES } = setup;
+  const shelf = new Shelf(devices, identity);
+  const views = new Views(identity, setup.initialSettings, dayOf(clock.now()), devices);
+  const copy: LocalCopy = new LocalCopy(shelf, clock, sizes, ({ kind, document: { id } }) =>
+    views.change(kind, id, copy.versions(kind, id)),
+  );
+  const kinds = KINDS.filter((kind) => mayRead(identity.role, kind));
+  const link = new Link({ copy, server, kinds, clock, sizes, onChange: () => void hearLink() });
+  const report = new SyncReport(shelf, copy, link);
+  const pacer = new Pacer(clock);
+  let isRead = false;
+  let isClosed = false;
+
+  await Promise.all([report.open(), copy.open()]);
+  await copy.load('first', () => pacer.breathe());
+  await views.prepare(pacer);
+
+  let disputes = views.disputes();
+  const ranch = createStore(() => views.current());
+  const sync = createStore(() => report.status(disputes));
+  let isResting = false;
+  const rest = new Alarm(clock, () => {
+    isResting = false;
+    void hearLink();
+  });
+  const midnight = new Alarm(clock, moveToday);
+
+  function publishView(): void {
+    const view = views.current();
+    if (view === ranch.getState()) return;
+    const now = views.disputes();
+    if (!isSame(now, disputes)) disputes = now;
+    ranch.setState(view, true);
+  }
+
+  function publishStatus(): void {
+    const status = report.status(disputes);
+    if (!isSame(status, sync.getState())) sync.setState(status, true);
+  }
+
+  async function hearLink(): Promise<void> {
+    await views.prepare(pacer);
+    if (isClosed) return;
+    const { isCaughtUp, download, connection } = link;
+    const isCutOff = connection === 'offline' || connection === 'refused';
+    const becomesLoaded = isRead && !ranch.getState().loaded && (!download || isCutOff);
+    if (becomesLoaded) views.update({ loaded: true });
+    const isDue = becomesLoaded || (isCaughtUp && !sync.getState().isCaughtUp) || (isRead && !isResting);
+    if (isDue && views.current() !== ranch.getState()) {
+      isResting = true;
+      rest.clear();
+      rest.set(isCaughtUp ? LIVE_VIEW_MS : PULLING_VIEW_MS);
+      publishView();
+    }
+    report.noteLastSync();
+    publishStatus();
+  }
+
+  function moveToday(): void {
+    const now = clock.now();
+    views.update({ today: dayOf(now) });
+    publishView();
+    midnight.clear();
+    midnight.set(dayjs(now).add(1, 'day').startOf('day').valueOf() - now);
+  }
+
+  const whenRead = (async () => {
+    // The herd list gets the thread first.
+    await new Promise<void>((resolve) => clock.after(0, resolve));
+    await copy.load('later', () => pacer.breathe());
+    if (isClosed) return;
+    isRead = true;
+    void copy.writeDown();
+    link.start();
+  })();
+
+  const saving = createSaving({
+    identity,
+    copy,
+    views,
+    clock,
+    whenRead,
+    onChange() {
+      publishView();
+      publishStatus();
+      // The SDK's work on a batch can wait until the screen has said "saved".
+      clock.after(0, () => link.send());
+    },
+  });
+
+  let wasConnected: boolean | undefined;
+  const subscriptions = [
+    devices.network.subscribe((isConnected) => {
+      // The first call may only say how things stand.
+      const isNews = isConnected !== (wasConnected ?? link.connection !== 'offline');
+      wasConnected = isConnected;
+      if (isNews) link.redial();
+    }),
+    devices.foreground.subscribe(() => {
+      moveToday();
+      link.redial();
+    }),
+  ];
+  moveToday();
+
+  return {
+    ...saving,
+    ranch,
+    sync,
+    phoneNotes: {
+      get: (name) => shelf.readNote(`app/${name}`),
+      set: async (name, value) => (isClosed ? undefined : shelf.writeNote(`app/${name}`, value)),
+    },
+    whenLoaded: () =>
+      new Promise((resolve) => {
+        if (ranch.getState().loaded) return resolve();
+        const stop = ranch.subscribe(({ loaded }) => {
+          if (!loaded) return;
+          stop();
+          resolve();
+        });
+      }),
+    syncNow: () => link.redial(),
+    resume: () => link.resume(),
+    dismissUnreadable: () => report.dismissUnreadable().finally(publishStatus),
+    unsent: () => unsentOf(copy),
+    close() {
+      isClosed = true;
+      link.close();
+      rest.clear();
+      midnight.clear();
+      for (const unsubscribe of subscriptions) unsubscribe();
+      return saving.close();
+    },
+  };
+}

@@ -1,0 +1,99 @@
+import type { Devices } from '@/src/devices';
+import type { Pacer } from '@/src/offline/clock';
+import { MEMBERS, SETTINGS } from '@/src/offline/server';
+import { fieldsOf, isSame, shownVersion, type Versions } from '@/src/offline/versions';
+import { RanchIndex, type Change, type Ranch, type RanchContext } from '@/src/ranch/core';
+import type { Day } from '@/src/records/days';
+import { createIdSource, type Id } from '@/src/records/ids';
+import { PARENT_KINDS, SCHEMAS, type Kind } from '@/src/records/kinds';
+import { createMeasures } from '@/src/records/measures';
+import type { Member, RanchSettings } from '@/src/records/ranch';
+
+import type { Dispute, Identity } from './types';
+
+const CHANGES_AT_ONCE = 500;
+const ANIMALS_AT_ONCE = 500;
+
+/** Feeds changed documents to the ranch's indexes, and makes a new view only when something changed. */
+export class Views {
+  private readonly index = new RanchIndex();
+  private context: RanchContext;
+  private changes: Change[] = [];
+  /** Those with a rival, and every deleted parent, in view or not. */
+  private readonly contested = new Map<Id, Dispute>();
+  private view: Ranch | undefined;
+
+  constructor(
+    { ranchId, userId, role }: Identity,
+    settings: RanchSettings,
+    today: Day,
+    private readonly devices: Pick<Devices, 'numberStyle' | 'randomBytes'>,
+  ) {
+    const newId = createIdSource((count) => devices.randomBytes(count));
+    this.context = {
+      id: ranchId,
+      userId,
+      role,
+      today,
+      members: [],
+      loaded: false,
+      newId,
+      ...this.set(settings),
+    };
+  }
+
+  change(kind: string, id: Id, versions: Versions): void {
+    const shown = shownVersion(versions);
+    if (kind in SCHEMAS) this.changeRecord(kind as Kind, id, shown as Change['record']);
+    else if (shown && kind === SETTINGS) {
+      const settings = fieldsOf(shown) as RanchSettings;
+      if (!isSame(settings, this.context.settings)) this.update(this.set(settings));
+    } else if (shown && kind === MEMBERS) {
+      const others = this.context.members.filter(({ userId }) => userId !== id);
+      const member = fieldsOf(shown) as unknown as Member;
+      this.update({ members: [...others, member].sort((a, b) => a.joinedAt - b.joinedAt) });
+    }
+  }
+
+  update(changes: Partial<RanchContext>): void {
+    const names = Object.keys(changes) as (keyof RanchContext)[];
+    if (names.every((name) => changes[name] === this.context[name])) return;
+    this.context = { ...this.context, ...changes };
+    this.view = undefined;
+  }
+
+  /** Does in slices the work that the next read of the herd would do at once. */
+  async prepare(pacer: Pacer): Promise<void> {
+    this.apply();
+    while (this.index.prepare(ANIMALS_AT_ONCE)) await pacer.breathe();
+  }
+
+  current(): Ranch {
+    this.apply();
+    return (this.view ??= this.index.view(this.context));
+  }
+
+  disputes(): Dispute[] {
+    const { get } = this.current();
+    return [...this.contested.values()].filter(({ kind, id }) => get(kind, id));
+  }
+
+  private changeRecord(kind: Kind, id: Id, shown: Change['record']): void {
+    const record = shown?.deleted && !PARENT_KINDS.includes(kind) ? undefined : shown;
+    if (record?.deleted || record?.rival) this.contested.set(id, { kind, id });
+    else this.contested.delete(id);
+    this.view = undefined;
+    if (this.changes.push({ kind, id, record }) === CHANGES_AT_ONCE) this.apply();
+  }
+
+  private apply(): void {
+    if (this.changes.length > 0) this.index.apply(this.changes.splice(0));
+  }
+
+  private set(settings: RanchSettings): Pick<RanchContext, 'settings' | 'measures'> {
+    return {
+      settings,
+      measures: createMeasures(settings.units, settings.currency, this.devices.numberStyle),
+    };
+  }
+}
