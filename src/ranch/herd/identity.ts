@@ -107,3 +107,12 @@ export function suggestCalfTag(
     .map((letter) => stem + letter)
     .find((tag) => !taken.includes(tagKey(tag)) && !tagHolder(ranch, tag));
 }
+
+/** The animal that a reader has just scanned: the active one, if the EID has been used again. */
+export function scannedAnimal(ranch: Ranch, text: string): Animal | undefined {
+  const eid = readEid(text);
+  const holders = eid ? animalsWithId(ranch, eid) : NONE;
+  const active = holders.filter((animal) => animal.status === 'active');
+  const [only, other] = active.length > 0 ? active : holders;
+  return other ? undefined : only;
+}

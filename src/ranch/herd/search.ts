@@ -18,6 +18,10 @@ function formerlyHeld(animal: Animal, needle: string): Shift<string | undefined>
   );
 }
 
+function isOnlyInId({ keys }: Animal, needle: string): boolean {
+  return !keys.tag.includes(needle) && !keys.name.includes(needle) && keys.externalId.includes(needle);
+}
+
 /** An index into `MATCHES`, or -1. */
 function rankOf(animal: Animal, needle: string): number {
   const { tag, name, externalId } = animal.keys;
@@ -37,7 +41,7 @@ export function searchAnimals(animals: readonly Animal[], query: string): readon
     const rank = rankOf(animal, needle);
     if (rank < 0) continue;
     // Any two digits lie somewhere in most EIDs, so such a match gives way to one that can be seen.
-    const isHidden = rank === 2 && !animal.keys.tag.includes(needle) && !animal.keys.name.includes(needle);
+    const isHidden = rank === 2 && isOnlyInId(animal, needle);
     places[rank * 4 + (animal.status === 'active' ? 0 : 2) + (isHidden ? 1 : 0)]?.push(animal);
   }
   return ([] as Animal[]).concat(...places);
@@ -52,4 +56,9 @@ export function matchOf(animal: Animal, query: string): Match | undefined {
 /** The retag behind a `former` match: "Was tag 141 until May 2". */
 export function formerTagMatch(animal: Animal, query: string): Shift<string | undefined> | undefined {
   return matchOf(animal, query) === 'former' ? formerlyHeld(animal, needleOf(query)) : undefined;
+}
+
+/** Whether a search found this animal by its ID alone, which a list doesn't otherwise show. */
+export function isIdMatch(animal: Animal, query: string): boolean {
+  return isOnlyInId(animal, needleOf(query));
 }

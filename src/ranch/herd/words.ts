@@ -117,3 +117,10 @@ export function ageLabel({ record: { birthDate, birthAccuracy } }: Animal, on: D
   if (months < 2) return `${about}${daysBetween(birthDate, on)} d`;
   return months < 24 ? `${about}${months} mo` : `${about}${Math.floor(months / 12)} yr`;
 }
+
+/** Its age, or for one that is gone, its birth year, which tells apart the animals that wore one tag. */
+export function ageOrYear(animal: Animal, today: Day): string | undefined {
+  const { status, record } = animal;
+  if (status === 'active' || status === 'missing') return ageLabel(animal, today);
+  return record.birthDate && `born ${yearOf(record.birthDate)}`;
+}

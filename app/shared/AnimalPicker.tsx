@@ -1,0 +1,157 @@
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  ActionButton,
+  Chip,
+  ChipBar,
+  EmptyState,
+  FieldFrame,
+  Sheet,
+  TextLink,
+  useFeedback,
+} from '@/components';
+import { SPACE } from '@/constants/theme';
+import { groupBy, type Ranch } from '@/src/ranch/core';
+import type { Animal } from '@/src/ranch/herd/animal';
+import { groupsInUse } from '@/src/ranch/herd/groups';
+import { ACTIVE_ANIMALS, EVERY_ANIMAL } from '@/src/ranch/herd/listing';
+import { fullName } from '@/src/ranch/herd/words';
+import type { Id } from '@/src/records/ids';
+import { dotted } from '@/src/records/text';
+
+import { AnimalLine } from './AnimalLine';
+import { AnimalList } from './finding/AnimalList';
+import { AnimalSearchBox } from './finding/AnimalSearchBox';
+import { FilterChips } from './finding/FilterChips';
+import { MatchCount } from './finding/MatchCount';
+import { NoMatch } from './finding/NoMatch';
+import { useListing } from './finding/useListing';
+import { selectAllAction, useSelection } from './finding/useSelection';
+
+export interface PickerOptions {
+  ranch: Ranch;
+  /** Which animals can be chosen at all. */
+  only?(animal: Animal): boolean;
+  /** Opens on animals of any status. Otherwise those that have left are behind the Status filter. */
+  anyStatus?: boolean;
+}
+
+interface Props extends PickerOptions {
+  title: string;
+  /** Those chosen already, in a picker of several. Without it, the first tap chooses. */
+  several?: readonly Id[];
+  onPick(ids: Id[]): void;
+  onClose(): void;
+}
+
+/** The sheet for choosing animals. Mount it to open it. */
+export function AnimalPicker({ ranch, only, anyStatus, title, several, onPick, onClose }: Props): ReactNode {
+  const { toast } = useFeedback();
+  const selection = useSelection(several);
+  const candidates = useMemo(() => chosenFirst(ranch.animals(), several, only), [ranch, several, only]);
+  const hasPast = anyStatus || several?.some((id) => ranch.animal(id)?.status !== 'active');
+  const listing = useListing(ranch, candidates, hasPast ? EVERY_ANIMAL : ACTIVE_ANIMALS);
+  const { matches, query } = listing;
+  const count = selection.ids.size;
+
+  function finish(ids: Id[]): void {
+    onClose();
+    onPick(ids);
+  }
+  const close = several ? (): void => finish([...selection.ids]) : onClose;
+
+  function choose(animal: Animal, isChosen: boolean): void {
+    if (isChosen && only && !only(animal)) toast({ message: `${fullName(animal)} can’t be chosen here.` });
+    else if (several) selection.set([animal], isChosen);
+    else finish([animal.id]);
+  }
+
+  return (
+    <Sheet
+      visible
+      tall
+      title={title}
+      onClose={close}
+      footer={several && <ActionButton label={count > 0 ? `Use ${count} head` : 'Done'} onPress={close} />}
+    >
+      <AnimalSearchBox ranch={ranch} onQuery={listing.setQuery} onScan={(animal) => choose(animal, true)} />
+      <FilterChips ranch={ranch} filter={listing.filter} onChange={listing.setFilter} />
+      <MatchCount ranch={ranch} listing={listing}>
+        {several && matches.length > 0 && <TextLink {...selectAllAction(selection, matches)} />}
+      </MatchCount>
+      <AnimalList
+        view={listing.view}
+        data={matches}
+        ListHeaderComponent={
+          several && !query ? (
+            <WholeGroups
+              ranch={ranch}
+              animals={matches}
+              onPick={(ids) => finish([...new Set([...selection.ids, ...ids])])}
+            />
+          ) : undefined
+        }
+        renderItem={({ item }) => (
+          <AnimalLine
+            ranch={ranch}
+            animal={item}
+            query={query}
+            selected={several && selection.ids.has(item.id)}
+            onPress={() => choose(item, !selection.ids.has(item.id))}
+          />
+        )}
+        ListEmptyComponent={
+          query.trim() ? (
+            <NoMatch ranch={ranch} query={query} beforeAdding={close} />
+          ) : (
+            <EmptyState
+              icon="cow"
+              title="No animals to choose from"
+              message="Try other filters, or type a tag to add one."
+            />
+          )
+        }
+      />
+    </Sheet>
+  );
+}
+
+function chosenFirst(
+  animals: readonly Animal[],
+  ids: readonly Id[] = [],
+  only?: Props['only'],
+): readonly Animal[] {
+  if (ids.length === 0) return only ? animals.filter(only) : animals;
+  const chosen = new Set(ids);
+  return [
+    ...animals.filter(({ id }) => chosen.has(id)),
+    ...animals.filter((animal) => !chosen.has(animal.id) && (!only || only(animal))),
+  ];
+}
+
+/** One tap takes a whole group and closes the sheet. */
+function WholeGroups(props: {
+  ranch: Ranch;
+  animals: readonly Animal[];
+  onPick(ids: Id[]): void;
+}): ReactNode {
+  const { ranch, animals, onPick } = props;
+  const members = groupBy(animals, ({ status, groupId }) => status === 'active' && groupId);
+  const groups = groupsInUse(ranch).filter(({ id }) => members.has(id));
+  if (groups.length === 0) return null;
+  return (
+    <View style={styles.groups}>
+      <FieldFrame label="Add a whole group">
+        <ChipBar>
+          {groups.map(({ id, name }) => {
+            const ids = members.get(id)?.map((animal) => animal.id) ?? [];
+            return <Chip key={id} label={dotted(name, `${ids.length}`)} onPress={() => onPick(ids)} />;
+          })}
+        </ChipBar>
+      </FieldFrame>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ groups: { paddingBottom: SPACE.sm } });
