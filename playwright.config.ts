@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { chromiumOptions } from './dev/harness/chromium';
 
@@ -6,7 +7,7 @@ export default defineConfig({
   testDir: 'tests/e2e',
   tsconfig: 'tsconfig.json',
   fullyParallel: true,
-  workers: 2,
+  workers: availableParallelism() < 4 ? 2 : 3,
   retries: 0,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
