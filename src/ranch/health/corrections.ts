@@ -76,7 +76,7 @@ export function corrected(
   changes: EventChanges,
 ): Fields<'events'> {
   const { dosePerKg, unitPrice, weightKg, weightsKg, dueDate, ...plain } = changes;
-  const fields: Fields<'events'> = { ...contentOf(event), ...plain };
+  const fields: Fields<'events'> = { ...contentOf<'events'>(event), ...plain };
   const touches = (...names: (keyof EventChanges)[]): boolean => names.some((name) => name in changes);
   if (touches('dose', 'dosePerKg', 'unitPrice')) {
     const details = { ...fields, dosePerKg, unitPrice };
@@ -114,7 +114,7 @@ export function correctEvent(ranch: Ranch, input: EventScope & { changes: EventC
   if (!opened) return refuse(GONE);
   const events = eventsIn(ranch, input);
   const animals = animalsIn(ranch, events);
-  const details = { ...contentOf(opened), ...changes };
+  const details = { ...contentOf<'events'>(opened), ...changes };
   const dated = 'date' in changes ? checkEventDate(ranch, animals, changes.date) : undefined;
   if (dated?.problems.date) return refuse(dated.problems);
   return propose(ranch, {
