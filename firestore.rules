@@ -274,14 +274,17 @@ service cloud.firestore {
     }
 
     function fitsWorkings(d) {
-      return contentFields(d).hasOnly(['name', 'date', 'weigh', 'pregCheck', 'productIds', 'groupId', 'finished'])
+      return contentFields(d).hasOnly(['name', 'date', 'weigh', 'pregCheck', 'products', 'tasks', 'groupId', 'finished', 'amends', 'revision'])
         && d.name.matches('(?s).{1,80}')
         && d.date.matches('(19|20|21)\\d\\d-(0[1-9]|1[0-2])-(0[1-9]|[12]\\d|3[01])')
         && d.weigh is bool
         && d.pregCheck is bool
-        && d.productIds is list && d.productIds.size() <= 12 && allMatch(d.productIds, '[A-Za-z0-9-]{1,64}')
+        && d.products is list && d.products.size() <= 12 && (d.products == [] || d.products[0].keys().hasOnly(['productId', 'lot', 'lotExpiry']) && d.products[0].productId.matches('[A-Za-z0-9-]{1,64}') && ('lot' in d.products[0] ? d.products[0].lot.matches('(?s).{1,80}') : true) && ('lotExpiry' in d.products[0] ? d.products[0].lotExpiry.matches('(19|20|21)\\d\\d-(0[1-9]|1[0-2])-(0[1-9]|[12]\\d|3[01])') : true) && d.products[d.products.size() - 1].keys().hasOnly(['productId', 'lot', 'lotExpiry']) && d.products[d.products.size() - 1].productId.matches('[A-Za-z0-9-]{1,64}') && ('lot' in d.products[d.products.size() - 1] ? d.products[d.products.size() - 1].lot.matches('(?s).{1,80}') : true) && ('lotExpiry' in d.products[d.products.size() - 1] ? d.products[d.products.size() - 1].lotExpiry.matches('(19|20|21)\\d\\d-(0[1-9]|1[0-2])-(0[1-9]|[12]\\d|3[01])') : true))
+        && d.tasks is list && d.tasks.size() <= 4 && (d.tasks == [] || d.tasks[0].keys().hasOnly(['type', 'subject', 'site', 'method']) && d.tasks[0].type.matches('branding|castration|weaning|other') && ('subject' in d.tasks[0] ? d.tasks[0].subject.matches('(?s).{1,80}') : true) && ('site' in d.tasks[0] ? d.tasks[0].site.matches('(?s).{1,80}') : true) && ('method' in d.tasks[0] ? d.tasks[0].method.matches('(?s).{1,80}') : true) && d.tasks[d.tasks.size() - 1].keys().hasOnly(['type', 'subject', 'site', 'method']) && d.tasks[d.tasks.size() - 1].type.matches('branding|castration|weaning|other') && ('subject' in d.tasks[d.tasks.size() - 1] ? d.tasks[d.tasks.size() - 1].subject.matches('(?s).{1,80}') : true) && ('site' in d.tasks[d.tasks.size() - 1] ? d.tasks[d.tasks.size() - 1].site.matches('(?s).{1,80}') : true) && ('method' in d.tasks[d.tasks.size() - 1] ? d.tasks[d.tasks.size() - 1].method.matches('(?s).{1,80}') : true))
         && ('groupId' in d ? d.groupId.matches('[A-Za-z0-9-]{1,64}') : true)
-        && ('finished' in d ? d.finished is bool : true);
+        && ('finished' in d ? d.finished is bool : true)
+        && ('amends' in d ? d.amends.matches('[A-Za-z0-9-]{1,64}') : true)
+        && ('revision' in d ? d.revision is int && d.revision >= 1 && d.revision <= 100000 : true);
     }
 
     function fitsEvents(d) {

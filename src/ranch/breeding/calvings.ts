@@ -5,6 +5,7 @@ import { compareText } from '@/src/records/text';
 
 import type { Ranch } from '../core';
 import type { Animal } from '../herd/animal';
+import { childrenBy } from '../herd/family';
 
 /** How one pregnancy ended. */
 export interface Calving {
@@ -21,14 +22,6 @@ export interface Calving {
 /** Twins can be born, or found, on different days. */
 export const SAME_CALVING_DAYS = 3;
 
-/** Born to her, in no set order. */
-export function calvesOf(ranch: Ranch, dam: Animal): Animal[] {
-  const records = dam.ids.flatMap((id) => ranch.where('animals', 'damId', id));
-  return [...new Set(records.map(({ id }) => ranch.animal(id)))].filter(
-    (calf): calf is Animal => !!calf && ranch.animal(calf.record.damId)?.id === dam.id,
-  );
-}
-
 export function isAbortion({ calves, losses }: Calving): boolean {
   return calves.length === 0 && losses.every((loss) => loss.result === 'abortion');
 }
@@ -36,7 +29,7 @@ export function isAbortion({ calves, losses }: Calving): boolean {
 /** Oldest first. */
 export function calvingsOf(ranch: Ranch, dam: Animal): Calving[] {
   const outcomes = [
-    ...calvesOf(ranch, dam)
+    ...childrenBy(ranch, dam, 'damId')
       .sort((a, b) => compareText(a.keys.order, b.keys.order))
       .map((calf) => ({ date: calf.record.birthDate, calves: [calf], losses: [] })),
     ...ranch

@@ -5,6 +5,7 @@ import { compareText } from '@/src/records/text';
 
 import { compareDated, groupBy, memoOnInputs, NONE, type Ranch } from '../core';
 import type { Animal } from '../herd/animal';
+import { LONGEST_NURSING_DAYS } from '../herd/family';
 
 /** A bull's time with a group. It has no end while he is still in. */
 export interface Turnout {
@@ -20,9 +21,6 @@ export interface Exposure {
   from: Day;
   to: Day;
 }
-
-/** Weaning often goes unrecorded, and no calf nurses past this age. */
-const WEANED_BY_DAYS = 365;
 
 function earliest(days: (Day | undefined)[]): Day | undefined {
   return days.filter((day) => day !== undefined).sort()[0];
@@ -57,11 +55,11 @@ export const turnoutsByGroup = memoOnInputs(turnoutInputs, (ranch) => {
   return groupBy(turnouts, (turnout) => turnout.groupId);
 });
 
-function weanedSince({ weanedOn, fosterDamId, record }: Animal): Day {
+function weanedSince({ weanedOn, fosterDamId, species, record }: Animal): Day {
   const { birthDate, damId, origin, sex } = record;
   const wasNursedHere = damId ?? fosterDamId ?? (origin === 'born' && sex === 'heifer');
   if (!wasNursedHere || !birthDate) return weanedOn ?? '';
-  return weanedOn ?? addDays(birthDate, WEANED_BY_DAYS);
+  return weanedOn ?? addDays(birthDate, LONGEST_NURSING_DAYS[species]);
 }
 
 const later = (a: Day, b: Day): Day => (a > b ? a : b);

@@ -38,7 +38,7 @@ export interface Refusal {
 export type Outcome = Plan | Refusal;
 
 /** Text is trimmed, and what is blank is left out. */
-function tidy<Content extends object>(fields: Content): Content {
+export function tidy<Content extends object>(fields: Content): Content {
   const kept: Partial<Content> = {};
   for (const name in fields) {
     const given = fields[name];

@@ -11,7 +11,7 @@ import { animalsOf, bornWhen, earliestBirth, type Birth } from './checks';
 import { callName, classWord } from './words';
 
 /** Past this age an animal is taken as weaned, though nobody logged it. */
-const LONGEST_NURSING_DAYS: Record<Species, number> = {
+export const LONGEST_NURSING_DAYS: Record<Species, number> = {
   cattle: 330,
   horse: 330,
   sheep: 180,

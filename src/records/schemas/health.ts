@@ -107,12 +107,25 @@ export const event = z.object({
   }),
 });
 
-/** One day's set-up at the chute. The events and weights of that day point back to it. */
+export const CHUTE_TASKS = ['branding', 'castration', 'weaning', 'other'] as const;
+
+/** A set-up at the chute. The events and weights that were taken there point back to it. */
 export const working = z.object({
   name: label,
   date: day,
   weigh: z.boolean(),
   pregCheck: z.boolean(),
-  productIds: z.array(id).max(12),
-  ...optional({ groupId: id, finished: z.boolean() }),
+  products: z.array(z.object({ productId: id, ...optional({ lot: label, lotExpiry: day }) })).max(12),
+  tasks: z
+    .array(
+      z.object({ type: z.enum(CHUTE_TASKS), ...optional({ subject: label, site: label, method: label }) }),
+    )
+    .max(CHUTE_TASKS.length),
+  ...optional({
+    groupId: id,
+    finished: z.boolean(),
+    /** Anyone changes or finishes a working with a record of their own. The highest revision stands. */
+    amends: id,
+    revision: z.int().min(1).max(100_000),
+  }),
 });
