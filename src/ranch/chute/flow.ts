@@ -1,9 +1,8 @@
 import type { Id } from '@/src/records/ids';
 
 import type { Question } from '../core';
-import { readEid } from '../herd/identity';
+import { readEid, scannedAnimal } from '../herd/identity';
 import { openEntry, takesWeight, visitOfEntry, type Chute, type Entry } from './entry';
-import { scannedAnimal } from './roster';
 import { saveVisit } from './visit';
 
 /** What arrives whether or not anyone is looking at the screen. */

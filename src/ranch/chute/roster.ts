@@ -4,7 +4,7 @@ import type { Id } from '@/src/records/ids';
 import type { Ranch } from '../core';
 import { statusOn, type Animal } from '../herd/animal';
 import { animalsWith, groupMembers } from '../herd/counts';
-import { animalsTagged, animalsWithId, eidHolder } from '../herd/identity';
+import { animalsTagged } from '../herd/identity';
 import { matchOf, searchAnimals } from '../herd/search';
 import type { Working } from './workings';
 
@@ -86,9 +86,4 @@ export function candidatesFor(ranch: Ranch, working: Working, query: string, mos
   const isWorn = tagged.some(({ status }) => status === 'active');
   const gone = tagged.filter(({ status }) => status === 'missing' || (!isWorn && status !== 'reference'));
   return [named, namedElsewhere, gone, ...rest].flatMap((animals) => animals.slice(0, most)).slice(0, most);
-}
-
-/** An EID is never used twice, so it finds an animal that has left as well. */
-export function scannedAnimal(ranch: Ranch, eid: string): Animal | undefined {
-  return eidHolder(ranch, eid) ?? animalsWithId(ranch, eid)[0];
 }
