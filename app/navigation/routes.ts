@@ -23,6 +23,11 @@ export type Routes = {
   Sync: undefined;
 
   // Account and crew
+  Account: undefined;
+  Crew: undefined;
+  Privacy: undefined;
+  RanchSettings: undefined;
+  DeleteRanch: undefined;
 
   // Herd
   Animal: { id: Id };

@@ -1,5 +1,10 @@
 import type { ComponentType } from 'react';
 
+import { AccountScreen } from '../more/AccountScreen';
+import { CrewScreen } from '../more/CrewScreen';
+import { DeleteRanchScreen } from '../more/DeleteRanchScreen';
+import { PrivacyScreen } from '../more/PrivacyScreen';
+import { RanchSettingsScreen } from '../more/RanchSettingsScreen';
 import { RecordScreen } from '../record/RecordScreen';
 import type { Routes, ScreenProps } from './routes';
 import { Tabs } from './Tabs';
@@ -13,6 +18,9 @@ export const SCREENS: Screens = {
   // Sync
 
   // Account and crew
+  Account: AccountScreen,
+  Crew: CrewScreen,
+  Privacy: PrivacyScreen,
 
   // Herd
 
@@ -34,6 +42,8 @@ export const OWNER_SCREENS: Screens = {
   // Sync
 
   // Account and crew
+  RanchSettings: RanchSettingsScreen,
+  DeleteRanch: DeleteRanchScreen,
 
   // Herd
 

@@ -1,4 +1,5 @@
 import type { Unsubscribe } from '@/src/devices';
+import type { RanchServer } from '@/src/offline/server';
 import type { CallInput, CallName, Pointer } from '@/src/records/accounts';
 import type { Id } from '@/src/records/ids';
 import type { Problems } from '@/src/records/problems';
@@ -12,19 +13,20 @@ export interface Account {
 }
 
 /** A request that failed, in words for the user. */
-export class Refused extends Error {
+export class RequestFailed extends Error {
   constructor(readonly problems: Problems) {
     super(Object.values(problems).join(' '));
   }
 }
 
-/** What the app asks of its server. A request rejects with `Refused`; a watch waits out a lost signal. */
+/** What the app asks of its server. A request rejects with `RequestFailed`; a watch waits out a lost signal. */
 export interface Backend {
   signIn(credentials: Credentials): Promise<Account>;
   signUp(credentials: Credentials): Promise<Account>;
   sendPasswordReset(email: string): Promise<void>;
   signOut(): Promise<void>;
   call<Name extends CallName>(name: Name, input: CallInput<Name>): Promise<void>;
+  ranchServer(member: { ranchId: Id; userId: Id }): RanchServer;
 
   /** On one bar, the first answer can take a minute. */
   watchAccount(listener: (account: Account | undefined) => void): Unsubscribe;

@@ -25,7 +25,8 @@ import type { Account, Backend } from '@/src/auth/backend';
 import { PATHS, type Invite } from '@/src/records/accounts';
 import type { RanchDocument } from '@/src/records/ranch';
 
-import { throwRefused } from './refusals';
+import { firestoreRanchServer } from './ranchServer';
+import { throwInPlainWords } from './refusals';
 
 const CALL_TIMEOUT = 30_000;
 
@@ -69,18 +70,19 @@ export function firebaseBackend({ auth, firestore, functions }: FirebaseServices
 
   return {
     signIn: ({ email, password }) =>
-      signInWithEmailAndPassword(auth, email, password).then(accountOf, throwRefused),
+      signInWithEmailAndPassword(auth, email, password).then(accountOf, throwInPlainWords),
     signUp: ({ email, password }) =>
-      createUserWithEmailAndPassword(auth, email, password).then(accountOf, throwRefused),
+      createUserWithEmailAndPassword(auth, email, password).then(accountOf, throwInPlainWords),
     sendPasswordReset: (email) =>
       sendPasswordResetEmail(auth, email).catch((error: FirebaseError) => {
         // Whether an address has an account is not for a stranger to learn.
-        if (error.code !== 'auth/user-not-found') throwRefused(error);
+        if (error.code !== 'auth/user-not-found') throwInPlainWords(error);
       }),
     signOut: () => signOut(auth),
     call: async (name, input) => {
-      await httpsCallable(functions, name, { timeout: CALL_TIMEOUT })(input).catch(throwRefused);
+      await httpsCallable(functions, name, { timeout: CALL_TIMEOUT })(input).catch(throwInPlainWords);
     },
+    ranchServer: (member) => firestoreRanchServer(firestore, member),
 
     watchAccount: (listener) =>
       onAuthStateChanged(auth, (user) => listener(user ? accountOf({ user }) : undefined)),

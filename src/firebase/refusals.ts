@@ -1,4 +1,4 @@
-import { Refused } from '@/src/auth/backend';
+import { RequestFailed } from '@/src/auth/backend';
 import { NOT_AN_EMAIL } from '@/src/auth/credentials';
 import type { Problems } from '@/src/records/problems';
 
@@ -25,6 +25,6 @@ const PROBLEMS_BY_CODE: Record<string, Problems> = {
 };
 
 /** For `catch`. The project's own functions word their refusals themselves. */
-export function throwRefused(error: { code?: string; details?: { problems?: Problems } }): never {
-  throw new Refused(error.details?.problems ?? PROBLEMS_BY_CODE[error.code ?? ''] ?? UNEXPECTED);
+export function throwInPlainWords(error: { code?: string; details?: { problems?: Problems } }): never {
+  throw new RequestFailed(error.details?.problems ?? PROBLEMS_BY_CODE[error.code ?? ''] ?? UNEXPECTED);
 }

@@ -18,9 +18,11 @@ const joinCode = z
 
 const typedName = z.string().trim().pipe(label);
 
+export const typedSettings = ranchSettings.extend({ name: typedName });
+
 /** What each Cloud Function takes. The forms check the same schemas before they call. */
 export const CALL_INPUTS = {
-  createRanch: ranchSettings.extend({ name: typedName, displayName: typedName }),
+  createRanch: typedSettings.extend({ displayName: typedName }),
   joinRanch: z.object({ code: joinCode, displayName: typedName }),
   renewJoinCode: z.object({}),
   removeMember: z.object({ userId: id }),

@@ -1,0 +1,96 @@
+import type { ReactNode } from 'react';
+
+import { ListLine, Section, Text, type IconName } from '@/components';
+import { useDevices } from '@/src/hooks/useDevices';
+import { useRanch } from '@/src/hooks/useRanch';
+import { useSession } from '@/src/hooks/useSession';
+
+import { useNavigator, type Routes } from '../navigation/routes';
+import { TabPage } from '../shared/TabPage';
+import { SignOutLine } from './SignOutLine';
+import { ThemeLine } from './ThemeLine';
+
+interface MenuLine {
+  title: string;
+  detail: string;
+  icon: IconName;
+  /** One that needs no parameters. */
+  route: { [Name in keyof Routes]: undefined extends Routes[Name] ? Name : never }[keyof Routes];
+  ownerOnly?: boolean;
+}
+
+const MENU: Record<string, MenuLine[]> = {
+  Herd: [
+    // Groups, products and workings
+  ],
+  Books: [
+    // Reports, sales and purchases, expenses
+  ],
+  Ranch: [
+    { title: 'Crew', detail: 'Who keeps these records', icon: 'account-multiple-outline', route: 'Crew' },
+    {
+      title: 'Ranch settings',
+      detail: 'Name, units and currency',
+      icon: 'barn',
+      route: 'RanchSettings',
+      ownerOnly: true,
+    },
+  ],
+  Data: [
+    // Import and export
+    {
+      title: 'What is stored where',
+      detail: 'And who can see it',
+      icon: 'shield-lock-outline',
+      route: 'Privacy',
+    },
+    {
+      title: 'Request data deletion',
+      detail: 'Erase the ranch for everyone',
+      icon: 'delete-forever-outline',
+      route: 'DeleteRanch',
+      ownerOnly: true,
+    },
+  ],
+};
+
+export function MoreScreen(): ReactNode {
+  const navigator = useNavigator();
+  const ranch = useRanch();
+  const { account } = useSession();
+  const { appVersion } = useDevices();
+  return (
+    <TabPage title="More">
+      {Object.entries(MENU).map(([heading, lines]) => (
+        <Section key={heading} title={heading}>
+          {lines
+            .filter(({ ownerOnly }) => ranch.role === 'owner' || !ownerOnly)
+            .map(({ title, detail, icon, route }) => (
+              <ListLine
+                key={route}
+                title={title}
+                detail={detail}
+                icon={icon}
+                chevron
+                onPress={() => navigator.navigate(route as never)}
+              />
+            ))}
+        </Section>
+      ))}
+      <Section title="You">
+        <ListLine
+          title="Your account"
+          detail={account?.email}
+          icon="account-circle-outline"
+          chevron
+          onPress={() => navigator.navigate('Account')}
+        />
+        <ThemeLine />
+        <SignOutLine />
+      </Section>
+      <Text variant="caption" tone="muted">
+        Headgate {appVersion}
+      </Text>
+    </TabPage>
+  );
+}
