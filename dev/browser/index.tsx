@@ -1,0 +1,10 @@
+import { registerRootComponent } from 'expo';
+import { browserLocalPersistence } from 'firebase/auth';
+import { App } from '@/app/App';
+import { emulatedBackend } from '@/dev/emulators/backend';
+import { DEV_PORTS, LOOPBACK } from '@/dev/emulators/project';
+import { browserDevices } from './devices';
+
+const backend = emulatedBackend(LOOPBACK, window.emulatorPorts ?? DEV_PORTS, browserLocalPersistence);
+
+registerRootComponent(() => <App devices={browserDevices} backend={backend} />);
