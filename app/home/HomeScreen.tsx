@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useRanch } from '@/src/hooks/useRanch';
 
 import { TabPage } from '../shared/TabPage';
+import { DownloadProgress } from '../sync/DownloadProgress';
 import { HeadCount } from './HeadCount';
 import { NeedsAttention } from './NeedsAttention';
 
@@ -10,6 +11,7 @@ export function HomeScreen(): ReactNode {
   const ranch = useRanch();
   return (
     <TabPage title={ranch.settings.name}>
+      <DownloadProgress />
       <HeadCount ranch={ranch} />
       <NeedsAttention ranch={ranch} />
     </TabPage>

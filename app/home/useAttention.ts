@@ -1,9 +1,10 @@
 import type { Ranch } from '@/src/ranch/core';
 
 import type { AttentionItem } from '../shared/attention';
+import { useSyncAttention } from '../sync/useSyncAttention';
 
 /** Everything that needs attention, alerts first. */
 export function useAttention(ranch: Ranch): AttentionItem[] {
-  const items: AttentionItem[] = [];
+  const items: AttentionItem[] = [...useSyncAttention()];
   return [...items.filter((item) => item.alert), ...items.filter((item) => !item.alert)];
 }

@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { CrashBoundary, Page, Waiting } from '@/components';
 import { useRanchStore } from '@/src/hooks/useRanch';
 
+import { DownloadProgress } from '../sync/DownloadProgress';
 import { useNavigator, type Routes, type TabRoutes } from './routes';
 
 /** These can be drawn from the records that load first. Any other screen would show a wrong "none". */
@@ -22,6 +23,7 @@ export function ScreenGuard({ name, children }: { name: string; children: ReactN
   if (isReady) return <CrashBoundary onBack={onBack}>{children}</CrashBoundary>;
   return (
     <Page onBack={onBack}>
+      <DownloadProgress />
       <Waiting label="Reading your records" />
     </Page>
   );

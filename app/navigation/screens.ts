@@ -6,6 +6,7 @@ import { DeleteRanchScreen } from '../more/DeleteRanchScreen';
 import { PrivacyScreen } from '../more/PrivacyScreen';
 import { RanchSettingsScreen } from '../more/RanchSettingsScreen';
 import { RecordScreen } from '../record/RecordScreen';
+import { SyncScreen } from '../sync/SyncScreen';
 import type { Routes, ScreenProps } from './routes';
 import { Tabs } from './Tabs';
 
@@ -16,6 +17,7 @@ export const SCREENS: Screens = {
   Record: RecordScreen,
 
   // Sync
+  Sync: SyncScreen,
 
   // Account and crew
   Account: AccountScreen,

@@ -2,7 +2,9 @@ import type { ComponentProps, ReactNode } from 'react';
 
 import { Page } from '@/components';
 
+import { SyncBadge } from './SyncBadge';
+
 /** A tab's page, with the sync badge in its header. */
 export function TabPage(props: Omit<ComponentProps<typeof Page>, 'actions' | 'tab'>): ReactNode {
-  return <Page tab {...props} />;
+  return <Page tab actions={<SyncBadge />} {...props} />;
 }

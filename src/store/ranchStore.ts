@@ -49,6 +49,7 @@ export async function openRanchStore(setup: StoreSetup): Promise<RanchStore> {
   const report = new SyncReport(shelf, copy, link);
   const pacer = new Pacer(clock);
   let isRead = false;
+  let isImpatient = false;
   let isClosed = false;
 
   await Promise.all([report.open(), copy.open()]);
@@ -83,7 +84,7 @@ export async function openRanchStore(setup: StoreSetup): Promise<RanchStore> {
     if (isClosed) return;
     const { isCaughtUp, download, connection } = link;
     const isCutOff = connection === 'offline' || connection === 'refused';
-    const becomesLoaded = isRead && !ranch.getState().loaded && (!download || isCutOff);
+    const becomesLoaded = isRead && !ranch.getState().loaded && (!download || isCutOff || isImpatient);
     if (becomesLoaded) views.update({ loaded: true });
     const isDue = becomesLoaded || (isCaughtUp && !sync.getState().isCaughtUp) || (isRead && !isResting);
     if (isDue && views.current() !== ranch.getState()) {
@@ -128,14 +129,8 @@ export async function openRanchStore(setup: StoreSetup): Promise<RanchStore> {
     },
   });
 
-  let wasConnected: boolean | undefined;
   const subscriptions = [
-    devices.network.subscribe((isConnected) => {
-      // The first call may only say how things stand.
-      const isNews = isConnected !== (wasConnected ?? link.connection !== 'offline');
-      wasConnected = isConnected;
-      if (isNews) link.redial();
-    }),
+    devices.network.subscribe(() => link.redial()),
     devices.foreground.subscribe(() => {
       moveToday();
       link.redial();
@@ -160,9 +155,16 @@ export async function openRanchStore(setup: StoreSetup): Promise<RanchStore> {
           resolve();
         });
       }),
+    stopWaiting() {
+      isImpatient = true;
+      void hearLink();
+    },
     syncNow: () => link.redial(),
     resume: () => link.resume(),
-    dismissUnreadable: () => report.dismissUnreadable().finally(publishStatus),
+    dismissUnreadable() {
+      report.dismissUnreadable();
+      publishStatus();
+    },
     unsent: () => unsentOf(copy),
     close() {
       isClosed = true;

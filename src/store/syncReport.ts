@@ -50,16 +50,16 @@ export class SyncReport {
   noteLastSync(): void {
     const { caughtUpAt } = this.link;
     if (!caughtUpAt || Math.abs(caughtUpAt - (this.note.lastSyncedAt ?? 0)) < NOTE_EVERY_MS) return;
-    // On a full phone the stored time stays older than the truth, which is the safe side.
-    this.change({ lastSyncedAt: caughtUpAt }).catch(() => {});
+    this.change({ lastSyncedAt: caughtUpAt });
   }
 
-  dismissUnreadable(): Promise<void> {
-    return this.change({ seen: Object.values(this.copy.unreadable).flat() });
+  dismissUnreadable(): void {
+    this.change({ seen: Object.values(this.copy.unreadable).flat() });
   }
 
-  private change(changes: SyncNote): Promise<void> {
+  private change(changes: SyncNote): void {
     this.note = { ...this.note, ...changes };
-    return this.shelf.writeNote(NOTE, this.note);
+    // On a full phone the next start shows an older time or an old notice, which errs on the safe side.
+    this.shelf.writeNote(NOTE, this.note).catch(() => {});
   }
 }

@@ -62,6 +62,8 @@ export interface RanchStore {
   sync: StoreApi<SyncStatus>;
   phoneNotes: PhoneNotes;
   whenLoaded(): Promise<void>;
+  /** Counts the ranch as loaded though its first download is still under way. */
+  stopWaiting(): void;
   /** All or nothing, and on disk before it resolves. */
   commit(plan: Pick<Plan, 'label' | 'writes'>, options?: SaveOptions): Promise<Receipt>;
   /** Leaves alone whatever has changed since, and then rejects to say so. */
@@ -74,7 +76,7 @@ export interface RanchStore {
   syncNow(): void;
   /** Starts afresh after a new sign-in. */
   resume(): void;
-  dismissUnreadable(): Promise<void>;
+  dismissUnreadable(): void;
   unsent(): UnsentSave[];
   close(): Promise<void>;
 }

@@ -2,7 +2,7 @@ import type { Saved } from '@/src/records/documents';
 import type { Id } from '@/src/records/ids';
 import { SCHEMAS, type Kind } from '@/src/records/kinds';
 
-import { mayEdit, remove, update, type Ranch, type Write } from './core';
+import { mayEdit, remove, update, type Ranch, type Write } from '../core';
 
 /** Without these a record means nothing, though its schema lets them be absent. */
 function isAboutIt(kind: Kind, record: Saved<Kind>, field: string): boolean {
