@@ -65,7 +65,7 @@ export function canBeSire(animal: Animal): boolean {
   return animal.record.sex === 'male' || (animal.sex === 'steer' && animal.castratedOn !== undefined);
 }
 
-function descendsFrom(ranch: Ranch, animal: Animal, ancestorId: Id): boolean {
+export function descendsFrom(ranch: Ranch, animal: Animal, ancestorId: Id): boolean {
   const line = new Set([animal]);
   for (const { ids, record } of line) {
     if (ids.includes(ancestorId)) return true;

@@ -27,6 +27,11 @@ export function groupName(ranch: Ranch, groupId: Id | undefined): string | undef
   return ranch.get('groups', groupId)?.name;
 }
 
+export function grazedFieldName(ranch: Ranch, groupId: Id | undefined): string | undefined {
+  const lastMove = groupId ? inOrder(ranch.where('rotations', 'groupId', groupId)).at(-1) : undefined;
+  return ranch.get('fields', lastMove?.fieldId)?.name;
+}
+
 /** Creates, renames, retires or restores a group. Its record is the plan's first write. */
 export function saveGroup(ranch: Ranch, input: { id?: Id; name: string; retired?: boolean }): Outcome {
   const existing = ranch.get('groups', input.id);
@@ -35,7 +40,7 @@ export function saveGroup(ranch: Ranch, input: { id?: Id; name: string; retired?
   const namesake = isRenamed && ranch.all('groups').find((group) => fold(group.name) === fold(fields.name));
   const retiring = fields.retired && !existing?.retired ? existing : undefined;
   const head = retiring ? groupMembers(ranch, retiring.id).length : 0;
-  const isGrazing = retiring && inOrder(ranch.where('rotations', 'groupId', retiring.id)).at(-1)?.fieldId;
+  const isGrazing = retiring && grazedFieldName(ranch, retiring.id);
   return propose(ranch, {
     label: `Group ${fields.name} ${retiring ? 'retired' : existing ? 'updated' : 'added'}`,
     writes: [

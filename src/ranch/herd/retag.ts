@@ -91,18 +91,27 @@ export function draftReturn(
   return { writes, problems };
 }
 
-/** The animal as it would be without this event, if that puts it, or an old tag or ID, back in the herd. */
-export function returningWithout(ranch: Ranch, eventId: Id): Animal[] {
-  const animal = ranch.animal(ranch.get('events', eventId)?.animalId);
-  if (!animal) return [];
-  const after = afterWrites(ranch, animal, [remove('events', { id: eventId })]);
-  const isSame =
-    animal.status === 'active' && after.tag === animal.tag && after.externalId === animal.externalId;
-  return after.status === 'active' && !isSame ? [after] : [];
+/** The animals, as they would then be, that deleting these events puts back in the herd or on an old tag. */
+export function returningWithout(ranch: Ranch, eventIds: readonly Id[]): Animal[] {
+  return eventIds.flatMap((id) => {
+    const animal = ranch.animal(ranch.get('events', id)?.animalId);
+    if (!animal) return [];
+    const after = afterWrites(ranch, animal, [remove('events', { id })]);
+    const isSame =
+      animal.status === 'active' && after.tag === animal.tag && after.externalId === animal.externalId;
+    return after.status === 'active' && !isSame ? [after] : [];
+  });
 }
 
-/** Deletes one event, which undoes its effect. */
-export function deleteEntry(ranch: Ranch, { id, newTags }: { id: Id; newTags?: NewTags }): Outcome {
-  const { writes, problems } = draftReturn(ranch, returningWithout(ranch, id), newTags);
-  return propose(ranch, { label: 'Entry deleted', writes: [remove('events', { id }), ...writes], problems });
+/** Deleting an event undoes its effect. */
+export function deleteEntries(
+  ranch: Ranch,
+  { ids, newTags }: { ids: readonly Id[]; newTags?: NewTags },
+): Outcome {
+  const { writes, problems } = draftReturn(ranch, returningWithout(ranch, ids), newTags);
+  return propose(ranch, {
+    label: ids.length === 1 ? 'Entry deleted' : `${ids.length} entries deleted`,
+    writes: [...ids.map((id) => remove('events', { id })), ...writes],
+    problems,
+  });
 }

@@ -3,6 +3,7 @@ import type { Problems } from '@/src/records/problems';
 import type { HerdStatus, Status } from '@/src/records/schemas/herd';
 
 import { propose, remove, type Outcome, type Question, type Ranch, type Write } from '../core';
+import { holdStop, type HoldStop } from '../health/withdrawal';
 import { statusOn, type Animal } from './animal';
 import { animalsOf, checkEventDate, selectionProblem, type Checks } from './checks';
 import { afterWrites, eventWrites, type EntryInput, type EventContent } from './entries';
@@ -15,6 +16,8 @@ export interface StatusInput extends EntryInput {
   /** The cause of death, or the reason for culling. */
   reason?: string;
   newTags?: NewTags;
+  /** The owner's reason for culling in spite of a withdrawal hold. It is kept in the event's notes. */
+  holdReason?: string;
 }
 
 const isFinal = (status: Status | undefined): boolean => status === 'sold' || status === 'dead';
@@ -80,6 +83,19 @@ export function returningWith(ranch: Ranch, input: StatusInput): Animal[] {
   return draftStatus(ranch, input).returning;
 }
 
+/** What stands in the way of a cull. One that is on record for that day has been answered for already. */
+export function cullStop(ranch: Ranch, { id, animalIds, status, date }: StatusInput): HoldStop | undefined {
+  const saved = ranch.get('events', id);
+  if (status !== 'culled' || (saved?.status === status && saved.date === date)) return undefined;
+  return holdStop(ranch, animalsOf(ranch, animalIds), date);
+}
+
+function holdProblems(ranch: Ranch, stop: HoldStop | undefined, reason: string | undefined): Problems {
+  if (!stop) return {};
+  if (ranch.role !== 'owner') return { form: `${stop.message} Only the owner can cull in spite of that.` };
+  return reason ? {} : { holdReason: 'Take out the animals on hold, or give a reason.' };
+}
+
 export function changeStatus(ranch: Ranch, input: StatusInput): Outcome {
   const { id, status, date } = input;
   const animals = animalsOf(ranch, input.animalIds);
@@ -87,12 +103,20 @@ export function changeStatus(ranch: Ranch, input: StatusInput): Outcome {
     ? animals.map((animal) => afterWrites(ranch, animal, [remove('events', { id })]))
     : animals;
   const { problems, questions } = checkStatusChange(ranch, before, status, date);
-  const { writes, returning } = draftStatus(ranch, input);
+  const stop = cullStop(ranch, input);
+  const holdReason = stop && input.holdReason?.trim();
+  const notes = holdReason ? `Culled while on hold: ${holdReason}\n${input.notes ?? ''}` : input.notes;
+  const { writes, returning } = draftStatus(ranch, { ...input, notes });
   const retags = draftReturn(ranch, returning, input.newTags);
   return propose(ranch, {
     label: `${headLabel(animals)} ${status === 'active' ? 'back in the herd' : `marked ${status}`}`,
     writes: [...writes, ...retags.writes],
-    problems: { ...retags.problems, ...problems, animalIds: selectionProblem(animals) ?? problems.animalIds },
+    problems: {
+      ...holdProblems(ranch, stop, holdReason),
+      ...retags.problems,
+      ...problems,
+      animalIds: selectionProblem(animals) ?? problems.animalIds,
+    },
     questions,
   });
 }
