@@ -34,6 +34,8 @@ export interface Measures {
   area: Measure;
   temperature: Measure;
   money: Measure & { digits: number };
+  /** Money for each unit of something, which can hold a fraction of a cent. */
+  unitPrice: Measure;
 }
 
 interface Scale {
@@ -73,13 +75,13 @@ function measure(style: NumberStyle, scale: Scale): Measure {
   };
 }
 
-function moneyMeasure(style: NumberStyle, currency: CurrencyCode): Measures['money'] {
+function moneyMeasure(style: NumberStyle, currency: CurrencyCode, finerDigits = 0): Measures['money'] {
   const { symbol, digits } = CURRENCIES[currency];
   const money = measure(style, {
     unit: symbol,
     factor: 10 ** -digits,
-    decimals: () => [digits, digits],
-    settle: roundTo,
+    decimals: () => [digits + finerDigits, digits],
+    settle: (stored) => roundTo(stored, finerDigits),
     withUnit: (figure) => (figure.startsWith('-') ? `-${symbol}${figure.slice(1)}` : symbol + figure),
   });
   return {
@@ -116,5 +118,6 @@ export function createMeasures(units: UnitSystem, currency: CurrencyCode, style:
       decimals: () => [1],
     }),
     money: moneyMeasure(style, currency),
+    unitPrice: moneyMeasure(style, currency, 3),
   };
 }

@@ -71,6 +71,12 @@ function stillHolding(hold: Hold, day: Day): Hold | undefined {
 const END_OF_TIME = '9999-12-31';
 const holdFromAll = memoOn((events: readonly Saved<'events'>[]) => holdFrom(events, END_OF_TIME));
 
+/** The first day that one dose allows a sale: its own day at 0 days, and undefined when not recorded. */
+export function clearOf(dose: Saved<'events'>): Day | undefined {
+  const { clearOn = dose.date, unrecorded } = holdFrom([dose], END_OF_TIME);
+  return unrecorded.length > 0 ? undefined : clearOn;
+}
+
 /** Undefined means clear, but only once the ranch is loaded. */
 export function holdOn(ranch: Ranch, animal: Animal, day: Day = ranch.today): Hold | undefined {
   const events = ranch.events(animal);

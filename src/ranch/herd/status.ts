@@ -21,7 +21,7 @@ export interface StatusInput extends EntryInput {
 }
 
 const isFinal = (status: Status | undefined): boolean => status === 'sold' || status === 'dead';
-const wasOrWere = (animals: readonly Animal[]): string =>
+export const wasOrWere = (animals: readonly Animal[]): string =>
   `${nameList(animals)} ${animals.length === 1 ? 'was' : 'were'}`;
 
 /** One status event for each animal, unchecked. */

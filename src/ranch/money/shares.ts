@@ -1,12 +1,11 @@
 import type { Day } from '@/src/records/days';
-import type { Saved } from '@/src/records/documents';
 import type { Id } from '@/src/records/ids';
 import { sum } from '@/src/records/numbers';
 
 import { inOrder, memoOn, type Ranch } from '../core';
 import { groupOn, statusOn, type Animal } from '../herd/animal';
-
-type Expense = Saved<'expenses'>;
+import type { Expense } from './expenses';
+import type { Trade } from './trades';
 
 /** One of `count` even shares. The first places take the odd cents, so that the shares add up. */
 export function shareOf(amount: number, count: number, place: number): number {
@@ -15,7 +14,7 @@ export function shareOf(amount: number, count: number, place: number): number {
 }
 
 /** Amount ÷ head. With more animals linked than head, it is split over those, to stay within the whole. */
-export function tradeShare({ amount, head, animalIds }: Saved<'transactions'>, animal: Animal): number {
+export function tradeShare({ amount, head, animalIds }: Trade, animal: Animal): number {
   const places = animal.ids.map((id) => animalIds.indexOf(id)).filter((place) => place >= 0);
   return sum(places.map((place) => shareOf(amount, Math.max(head, animalIds.length), place)));
 }

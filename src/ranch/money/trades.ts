@@ -1,11 +1,28 @@
+import type { Day } from '@/src/records/days';
 import type { Saved } from '@/src/records/documents';
+import type { Id } from '@/src/records/ids';
 
 import { compareDated, type Ranch } from '../core';
 import type { Animal } from '../herd/animal';
+import type { NewTags } from '../herd/retag';
+import type { Terms } from './price';
 
 /** A sale or a purchase. */
 export type Trade = Saved<'transactions'>;
 export type TradeKind = Trade['kind'];
+
+/** Without `head`, the animals are counted. */
+export interface TradeInput extends Terms, Pick<Trade, 'counterparty' | 'holdReason' | 'notes'> {
+  id?: Id;
+  date: Day;
+  animalIds: readonly Id[];
+  /** Gives each animal the load's average as an estimated weight. */
+  recordsWeights?: boolean;
+  /** Makes a purchase's date its animals' arrival date. */
+  setsArrival?: boolean;
+  /** For animals taken off a sale whose tags have gone to others. */
+  newTags?: NewTags;
+}
 
 /** Oldest first. */
 export function tradesOf(ranch: Ranch, animal: Animal, kind: TradeKind): Trade[] {

@@ -1,0 +1,88 @@
+import { formatDay } from '@/src/records/days';
+import type { Saved } from '@/src/records/documents';
+import { capitalized, dotted } from '@/src/records/text';
+
+import { calvesOf } from '../breeding/calvings';
+import { adjustedWeaningWeight } from '../breeding/growth';
+import { pregnancyOf } from '../breeding/pregnancy';
+import { BIRTHING_WORDS, describePregnancy } from '../breeding/words';
+import { memberName, type Ranch } from '../core';
+import { describeEvent } from '../health/describe';
+import { clearOf, holdOn, holdWords } from '../health/withdrawal';
+import type { Animal } from '../herd/animal';
+import { bornWhen } from '../herd/checks';
+import { dailyGain } from '../herd/gain';
+import { groupName } from '../herd/groups';
+import { classWord, fullName, STATUS_WORDS } from '../herd/words';
+import { measured, type Figure, type Report } from './report';
+import { byDay } from './scope';
+
+function factsOf(ranch: Ranch, animal: Animal): Figure[] {
+  const { record } = animal;
+  const [dam, sire, fosterDam] = [record.damId, record.sireId, animal.fosterDamId].map((id) =>
+    ranch.animal(id),
+  );
+  const hold = holdOn(ranch, animal);
+  const pregnancy = pregnancyOf(ranch, animal);
+  const adjustedKg = adjustedWeaningWeight(ranch, animal)?.weightKg;
+  const facts = {
+    ID: animal.externalId,
+    Born: bornWhen(record)?.replace(/^on /, ''),
+    Origin:
+      record.origin === 'born'
+        ? 'Born on the ranch'
+        : dotted('Purchased', animal.enteredOn && formatDay(animal.enteredOn)),
+    Dam: dam && fullName(dam),
+    Sire: sire && fullName(sire),
+    'Foster dam': fosterDam && fullName(fosterDam),
+    Group: groupName(ranch, animal.groupId),
+    'Former tags': animal.tagShifts.flatMap(({ from }) => from ?? []).join(', '),
+    Breeding: pregnancy && describePregnancy(pregnancy, ranch.today),
+    '205-day weight': adjustedKg && ranch.measures.weight.format(adjustedKg),
+    Withdrawal: hold ? Object.values(holdWords(hold, ranch.today)).join(' ') : 'No hold on record',
+  };
+  return Object.entries(facts).flatMap(([label, value]) => (value ? { label, value } : []));
+}
+
+function eventCells(ranch: Ranch, event: Saved<'events'>): string[] {
+  const { title, detail } = describeEvent(ranch, event);
+  const clearOn = clearOf(event);
+  const clear = !!clearOn && clearOn > event.date && `Clear on ${formatDay(clearOn)}`;
+  const details = dotted(detail, event.lot && `Lot ${event.lot}`, clear, event.notes);
+  return [title, details, event.givenBy ?? memberName(ranch, event.createdBy)];
+}
+
+/** Everything on record about one animal, for a buyer or a vet. It holds no cost, price or buyer. */
+export function animalRecord(ranch: Ranch, animal: Animal): Report {
+  const { weight, gain } = ranch.measures;
+  const { breed, color, notes } = animal.record;
+  const weights = ranch.weights(animal);
+  const history = byDay([
+    ...ranch.events(animal).map((event) => ({ date: event.date, cells: eventCells(ranch, event) })),
+    ...weights.map(({ date, weightKg, method, createdBy }) => ({
+      date,
+      cells: [`Weighed ${weight.format(weightKg)}`, capitalized(method), memberName(ranch, createdBy)],
+    })),
+    ...calvesOf(ranch, animal).map((calf) => ({
+      date: calf.record.birthDate ?? '',
+      cells: [
+        BIRTHING_WORDS[animal.species],
+        dotted(fullName(calf), classWord(calf)),
+        memberName(ranch, calf.record.createdBy),
+      ],
+    })),
+    ...(notes ? [{ date: '', cells: ['Notes', notes, ''] }] : []),
+  ]);
+  return {
+    title: `Record of ${fullName(animal)}`,
+    subtitle: dotted(classWord(animal), breed, color, `As of ${formatDay(ranch.today)}`),
+    figures: [
+      { label: 'Status', value: STATUS_WORDS[animal.status] },
+      measured('Last weight', weight, weights.at(-1)?.weightKg),
+      measured('Daily gain', gain, dailyGain(weights)?.kgPerDay),
+    ],
+    facts: factsOf(ranch, animal),
+    columns: [{ title: 'Date', isDay: true }, { title: 'Entry' }, { title: 'Details' }, { title: 'By' }],
+    rows: history.map(({ date, cells }) => ({ cells: [date, ...cells] })),
+  };
+}

@@ -1,0 +1,107 @@
+import type { Role } from '@/src/records/ranch';
+import { SPECIES, type Species } from '@/src/records/schemas/herd';
+import { dotted } from '@/src/records/text';
+
+import { memoOn, type Ranch } from '../core';
+import type { Animal } from '../herd/animal';
+import { groupName } from '../herd/groups';
+import { SPECIES_WORDS } from '../herd/words';
+import { birthingReport } from './birthing';
+import { financialReport } from './financial';
+import { inventoryReport } from './inventory';
+import { formatRange } from './ranges';
+import type { Report, ReportBody, ReportScope } from './report';
+import { tradesReport } from './trades';
+import { treatmentsReport } from './treatments';
+import { weightGainReport } from './weightGain';
+
+interface ReportKind {
+  title: string;
+  about: string;
+  /** What would give it rows. */
+  needs: string;
+  /** The owner's alone. Money is not kept by group or species, so these take neither filter. */
+  isFinancial?: boolean;
+  build(ranch: Ranch, scope: ReportScope): ReportBody;
+}
+
+const KINDS = {
+  inventory: {
+    title: 'Cattle inventory',
+    about: 'Head by class and group, opening to closing',
+    needs: 'No animals were in the herd',
+    build: inventoryReport,
+  },
+  weightGain: {
+    title: 'Weight gain',
+    about: 'Daily gain of each animal',
+    needs: 'No animal was weighed on two days',
+    build: weightGainReport,
+  },
+  birthing: {
+    title: 'Birthing',
+    about: 'Births, losses and weaning weights',
+    needs: 'No births were recorded',
+    build: birthingReport,
+  },
+  treatments: {
+    title: 'Treatment record',
+    about: 'Every dose, with its lot and clear date',
+    needs: 'No vaccinations or treatments were recorded',
+    build: treatmentsReport,
+  },
+  sales: {
+    title: 'Sales',
+    about: 'Buyers, weights and prices',
+    needs: 'No sales were recorded',
+    isFinancial: true,
+    build: (ranch, scope) => tradesReport(ranch, scope, 'sale'),
+  },
+  purchases: {
+    title: 'Purchases',
+    about: 'Sellers, weights and prices',
+    needs: 'No purchases were recorded',
+    isFinancial: true,
+    build: (ranch, scope) => tradesReport(ranch, scope, 'purchase'),
+  },
+  financial: {
+    title: 'Financial summary',
+    about: 'Money in and out, by source',
+    needs: 'No sales or costs were recorded',
+    isFinancial: true,
+    build: financialReport,
+  },
+} satisfies Record<string, ReportKind>;
+
+export type ReportName = keyof typeof KINDS;
+export const REPORTS: Record<ReportName, ReportKind> = KINDS;
+
+export function reportsFor(role: Role): ReportName[] {
+  return (Object.keys(REPORTS) as ReportName[]).filter(
+    (name) => role === 'owner' || !REPORTS[name].isFinancial,
+  );
+}
+
+export const speciesAmong = memoOn((animals: readonly Animal[]): Species[] => {
+  const kept = new Set(animals.map(({ species }) => species));
+  return SPECIES.filter((species) => kept.has(species));
+});
+
+export function reportTitle(ranch: Ranch, name: ReportName, species?: Species): string {
+  const counted = species ? [species] : speciesAmong(ranch.animals());
+  const isMixed = name === 'inventory' && counted.some((each) => each !== 'cattle');
+  return isMixed ? 'Livestock inventory' : REPORTS[name].title;
+}
+
+export function buildReport(ranch: Ranch, name: ReportName, scope: ReportScope): Report {
+  const { range, groupId, species } = scope;
+  return {
+    title: reportTitle(ranch, name, species),
+    subtitle: dotted(
+      formatRange(range),
+      groupName(ranch, groupId),
+      species && SPECIES_WORDS[species].species,
+    ),
+    ...REPORTS[name].build(ranch, scope),
+  };
+}

@@ -1,0 +1,93 @@
+import { formatDay } from '@/src/records/days';
+import { sum } from '@/src/records/numbers';
+
+import type { Ranch } from '../core';
+import { mapInSlices } from '../core/slices';
+import type { Cell } from './csv';
+import { linesOf, paginate, planSheet, type Paper } from './pdfLayout';
+import { HEIGHT, printStyle } from './pdfStyle';
+import { cellText, type Chart, type Figure, type Report } from './report';
+
+const FACTS_ACROSS = 3;
+
+function escaped(text: string): string {
+  return text.replace(/[&<>"']/g, (mark) => `&#${mark.charCodeAt(0)};`);
+}
+
+function figureList(kind: 'figures' | 'facts', figures: readonly Figure[]): string {
+  const items = figures.map(
+    ({ label, value, unit = '' }) =>
+      `<div><dt>${escaped(label)}</dt><dd>${escaped(value)} <small>${escaped(unit)}</small></dd></div>`,
+  );
+  return items.length > 0 ? `<dl class="${kind}">${items.join('')}</dl>` : '';
+}
+
+function chartHtml({ title, columns }: Chart): string {
+  const most = Math.max(...columns.map(({ value }) => value));
+  const bars = columns.map(
+    ({ label, value }) =>
+      `<div>${value}<i style="border-top-width:${(HEIGHT.bar * value) / most}pt"></i>${escaped(label)}</div>`,
+  );
+  return `<figure><figcaption>${escaped(title)}</figcaption><div class="bars">${bars.join('')}</div></figure>`;
+}
+
+/** One table for each page, because iOS does not repeat a table's heading when it breaks one itself. */
+export async function printReport(ranch: Ranch, report: Report): Promise<{ html: string; page: Paper }> {
+  const { title, subtitle, figures, facts = [], chart, columns, rows, totals, note = '' } = report;
+  const { style } = ranch.measures;
+  const sheet = planSheet(ranch, report);
+
+  const line = (tag: 'td' | 'th', texts: readonly string[]): { html: string; height: number } => {
+    const cells = texts.map(
+      (text, index) => `<${tag}${columns[index]?.decimals ? ' class="n"' : ''}>${escaped(text)}</${tag}>`,
+    );
+    const lines = Math.max(...texts.map((text, index) => linesOf(text, sheet.letters[index] ?? 1)));
+    return { html: `<tr>${cells.join('')}</tr>`, height: lines * HEIGHT.line + HEIGHT.rowPadding };
+  };
+  // Thousands of rows share a few dates and products, so each is put into words once.
+  const wordings = columns.map((column) => {
+    const known = new Map<Cell, string>();
+    return (cell: Cell): string =>
+      known.get(cell) ?? (known.set(cell, cellText(cell, column, style)).get(cell) as string);
+  });
+  const heading = line(
+    'th',
+    columns.map((column) => column.title),
+  );
+  const footing =
+    totals &&
+    line(
+      'td',
+      wordings.map((word, index) => word(totals[index] ?? '')),
+    );
+  const body = await mapInSlices(rows, ({ cells }) =>
+    line(
+      'td',
+      wordings.map((word, index) => word(cells[index])),
+    ),
+  );
+
+  const room = sheet.height - sum([HEIGHT.header, heading.height, footing?.height ?? 0, HEIGHT.footer]);
+  const summary =
+    figureList('figures', figures) + figureList('facts', facts) + (chart ? chartHtml(chart) : '');
+  const summaryHeight =
+    HEIGHT.figures + Math.ceil(facts.length / FACTS_ACROSS) * HEIGHT.fact + (chart ? HEIGHT.chart : 0);
+  const pages = paginate(body, room - summaryHeight, room);
+
+  const widths = sheet.widths.map((width) => `<col style="width:${width.toFixed(1)}pt">`).join('');
+  const sections = pages.map(
+    (lines, index) => `<section>
+<header><h1>${escaped(title)}</h1><b>${escaped(ranch.settings.name)}</b><p>${escaped(subtitle)}</p></header>
+${index === 0 ? summary : ''}
+<table><colgroup>${widths}</colgroup><thead>${heading.html}</thead>
+<tbody>${lines.map(({ html }) => html).join('')}</tbody><tfoot>${footing?.html ?? ''}</tfoot></table>
+<footer><p>${escaped(note)}${totals && pages.length > 1 ? ' The last line covers all pages.' : ''}</p>
+<span>Printed ${formatDay(ranch.today)} · Page ${index + 1} of ${pages.length}</span></footer>
+</section>`,
+  );
+  const head = `<meta charset="utf-8"><title>${escaped(title)}</title><style>${printStyle(sheet, FACTS_ACROSS)}</style>`;
+  return {
+    html: `<!doctype html><html lang="en"><head>${head}</head><body>${sections.join('')}</body></html>`,
+    page: sheet.paper,
+  };
+}

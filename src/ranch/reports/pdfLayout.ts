@@ -1,0 +1,88 @@
+import { sum } from '@/src/records/numbers';
+
+import type { Ranch } from '../core';
+import { longestCells, type Report } from './report';
+
+/** All lengths here are in points. */
+export interface Paper {
+  width: number;
+  height: number;
+}
+
+export interface SheetPlan {
+  paper: Paper;
+  /** Inside the margins. */
+  height: number;
+  fontSize: number;
+  widths: number[];
+  /** How many letters fit on a line of each column. */
+  letters: number[];
+}
+
+export const MARGIN = 36;
+export const CELL_PADDING = 3;
+
+const PAPERS = { imperial: { width: 612, height: 792 }, metric: { width: 595, height: 842 } };
+const FONT_SIZE = 9;
+/** A little over a digit's width, in ems, so that a page is never fuller than it was reckoned. */
+const LETTER_WIDTH = 0.6;
+const WRAP_BEYOND = 22;
+
+/** Upright while the columns fit, then on its side, then in smaller type. */
+export function planSheet(ranch: Ranch, report: Report): SheetPlan {
+  const longest = longestCells(report, ranch.measures.style);
+  const needs = report.columns.map(({ title }, index) =>
+    Math.max(Math.min(longest[index] ?? 0, WRAP_BEYOND), ...title.split(' ').map((word) => word.length + 1)),
+  );
+  const roomOn = ({ width }: Paper): number => width - 2 * MARGIN - 2 * CELL_PADDING * needs.length;
+  const fittingSize = (paper: Paper): number => roomOn(paper) / sum(needs) / LETTER_WIDTH;
+
+  const upright = PAPERS[ranch.settings.units];
+  const paper =
+    fittingSize(upright) >= FONT_SIZE - 1 ? upright : { width: upright.height, height: upright.width };
+  const fontSize = Math.min(FONT_SIZE, fittingSize(paper));
+  const letter = fontSize * LETTER_WIDTH;
+  // Spare room goes to the columns that would wrap, and evenly when none would.
+  const wants = needs.map((need, index) => Math.max((longest[index] ?? 0) - need, 1));
+  const spare = Math.max(roomOn(paper) / letter - sum(needs), 0);
+  const letters = needs.map((need, index) => need + (spare * (wants[index] ?? 0)) / sum(wants));
+  return {
+    paper,
+    height: paper.height - 2 * MARGIN,
+    fontSize,
+    widths: letters.map((count) => count * letter + 2 * CELL_PADDING),
+    letters: letters.map(Math.floor),
+  };
+}
+
+/** How many lines the text takes, wrapped at spaces. */
+export function linesOf(text: string, letters: number): number {
+  if (text.length <= letters) return 1;
+  let lines = 1;
+  let used = -1;
+  for (const { length } of text.split(/\s+/)) {
+    if (used >= 0 && used + 1 + length > letters) [lines, used] = [lines + 1, -1];
+    for (used += 1 + length; used > letters; used -= letters) lines++;
+  }
+  return lines;
+}
+
+/** There is always a first page, which has less room than the others. */
+export function paginate<Line extends { height: number }>(
+  lines: readonly Line[],
+  firstRoom: number,
+  room: number,
+): Line[][] {
+  let page: Line[] = [];
+  let left = firstRoom;
+  const pages = [page];
+  for (const line of lines) {
+    if (line.height > left) {
+      pages.push((page = []));
+      left = room;
+    }
+    page.push(line);
+    left -= line.height;
+  }
+  return pages;
+}

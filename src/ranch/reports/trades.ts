@@ -1,0 +1,100 @@
+import { isWithin } from '@/src/records/days';
+import { sum } from '@/src/records/numbers';
+import { dotted } from '@/src/records/text';
+
+import { inOrder, type Ranch } from '../core';
+import { animalsOf } from '../herd/checks';
+import { nameList } from '../herd/words';
+import { averageWeightKg, settle } from '../money/price';
+import type { Trade, TradeKind } from '../money/trades';
+import { BASIS_WORDS, TRADE_WORDS } from '../money/words';
+import { periodChart } from './charts';
+import {
+  countColumn,
+  measured,
+  moneyColumn,
+  shown,
+  sumKnown,
+  weightColumn,
+  type ReportBody,
+  type ReportScope,
+} from './report';
+
+export function tradesReport(ranch: Ranch, { range }: ReportScope, kind: TradeKind): ReportBody {
+  const { money, weight, number } = ranch.measures;
+  const trades = inOrder(ranch.all('transactions')).filter(
+    (trade) => trade.kind === kind && isWithin(trade.date, range),
+  );
+  const total = (pick: (trade: Trade) => number | undefined): number | undefined =>
+    sumKnown(trades.map(pick));
+  const head = sum(trades.map((trade) => trade.head));
+  const net = sum(trades.map(({ amount }) => amount));
+  const weighed = {
+    totalWeightKg: total(({ totalWeightKg }) => totalWeightKg),
+    head: total((trade) => trade.totalWeightKg && trade.head),
+  };
+
+  return {
+    figures: [measured('Head', number, head), { label: 'Net', value: money.format(net) }],
+    chart: periodChart(
+      'Head',
+      trades.map(({ date, head: value }) => ({ date, value })),
+    ),
+    columns: [
+      { title: 'Date', isDay: true },
+      countColumn('Head'),
+      moneyColumn(ranch, 'Net'),
+      { title: TRADE_WORDS[kind].party },
+      weightColumn(ranch, 'Total weight', 'Total'),
+      weightColumn(ranch, 'Average weight', 'Average'),
+      { title: 'Shrink (%)', short: 'Shrink %', decimals: [2] },
+      { ...moneyColumn(ranch, 'Price'), decimals: [money.digits + 3, money.digits] },
+      { title: 'Priced' },
+      moneyColumn(ranch, 'Gross'),
+      moneyColumn(ranch, kind === 'sale' ? 'Deductions' : 'Added costs'),
+      moneyColumn(ranch, 'Net per head'),
+      { title: 'Animals' },
+      { title: 'Notes' },
+    ],
+    rows: trades.map((trade) => ({
+      tradeId: trade.id,
+      cells: [
+        trade.date,
+        trade.head,
+        money.toShown(trade.amount),
+        trade.counterparty,
+        shown(weight, trade.totalWeightKg),
+        shown(weight, averageWeightKg(trade)),
+        trade.shrinkPercent,
+        money.toShown(trade.price),
+        BASIS_WORDS[trade.priceBasis],
+        shown(money, settle(trade)?.gross),
+        shown(money, trade.deductions),
+        money.toShown(trade.amount / trade.head),
+        nameList(animalsOf(ranch, trade.animalIds)),
+        dotted(trade.notes, trade.holdReason && `Sold on hold: ${trade.holdReason}`),
+      ],
+    })),
+    totals: [
+      'Total',
+      head,
+      money.toShown(net),
+      undefined,
+      shown(weight, weighed.totalWeightKg),
+      shown(weight, averageWeightKg(weighed)),
+      undefined,
+      undefined,
+      undefined,
+      shown(
+        money,
+        total((trade) => settle(trade)?.gross),
+      ),
+      shown(
+        money,
+        total(({ deductions }) => deductions),
+      ),
+      head > 0 ? money.toShown(net / head) : undefined,
+    ],
+    note: `Weights are before shrink. The net is the gross ${kind === 'sale' ? 'less' : 'plus'} commission and freight.`,
+  };
+}
