@@ -34,12 +34,13 @@ function parsed<Value>(text: string | null): Value | undefined {
 }
 
 /**
- * What lets the app open with no signal. The server can tell all of it again, so a value that can't be
- * read or written costs one more sign-in and stops nothing.
+ * What lets the app open with no signal. The server can tell all of it again, so a value that is
+ * garbled or can't be written costs one more sign-in and stops nothing.
  */
 export class Remembered {
   account: LastAccount | undefined;
   private readonly seatsByKey = new Map<string, Seat>();
+  private isRead = false;
 
   constructor(private readonly storage: KeyValueStore) {}
 
@@ -47,13 +48,15 @@ export class Remembered {
     return Array.from(this.seatsByKey.values());
   }
 
-  async read(): Promise<void> {
+  async readOnce(): Promise<void> {
+    if (this.isRead) return;
     const seatKeys = (await this.storage.getAllKeys()).filter((key) => key.startsWith(SEAT_PREFIX));
     for (const [key, text] of await this.storage.multiGet(seatKeys)) {
       const seat = parsed<Seat>(text);
       if (seat) this.seatsByKey.set(key, seat);
     }
     this.account = parsed(await this.storage.getItem(ACCOUNT_KEY));
+    this.isRead = true;
   }
 
   setAccount(account: LastAccount | undefined): Promise<void> {

@@ -73,7 +73,7 @@ export class Session {
   }
 
   reopen(): Promise<void> {
-    return this.step(() => this.remembered.read());
+    return this.step(async () => {});
   }
 
   /** Takes in someone whom the backend has just signed in or up. */
@@ -103,6 +103,7 @@ export class Session {
   /** Changes come from the user, Auth and the server at any moment, and are taken one at a time. */
   private step(change: () => Promise<void>): Promise<void> {
     return (this.steps = this.steps
+      .then(() => this.remembered.readOnce())
       .then(change)
       .then(() => this.settle())
       .catch((): Stage => ({ name: 'storageFailed' }))
@@ -159,13 +160,14 @@ export class Session {
 
   /** Brings the open store, the stored copies and the watches into line with what is now known. */
   private async settle(): Promise<Stage> {
+    for (const seat of this.remembered.seats) if (seat.ended === 'deleted') await this.wipe(seat);
+
     const current = this.ownSeats().find((seat) => !seat.ended);
     const pointer = this.answer?.pointer;
     this.watchPointers([this.account?.userId]);
     this.watchNewRanches(current || pointer?.ended ? [] : [pointer?.ranchId]);
     this.watchDeletions(this.remembered.seats.map((seat) => seat.ranchId));
 
-    for (const seat of this.remembered.seats) if (seat.ended === 'deleted') await this.wipe(seat);
     for (const seat of this.ownSeats().filter(({ ended }) => ended)) {
       const store = await this.openStore(seat);
       if (store.unsent().length > 0) return { name: 'offCrew', seat, store };
