@@ -5,8 +5,14 @@ import type { Network } from '../signals';
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
 export const network: Network = {
-  subscribe: (listener) =>
-    NetInfo.addEventListener(({ isConnected }) => {
-      if (isConnected !== null) listener(isConnected);
-    }),
+  subscribe(listener) {
+    let last: string | undefined;
+    // NetInfo also calls at once, and at each change of signal strength.
+    return NetInfo.addEventListener(({ isConnected, type }) => {
+      if (isConnected === null) return;
+      const route = isConnected ? type : 'none';
+      if (last !== undefined && route !== last) listener(isConnected);
+      last = route;
+    });
+  },
 };
