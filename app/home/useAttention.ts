@@ -1,10 +1,11 @@
 import type { Ranch } from '@/src/ranch/core';
 
+import { useMoneyAttention } from '../money/useMoneyAttention';
 import type { AttentionItem } from '../shared/attention';
 import { useSyncAttention } from '../sync/useSyncAttention';
 
 /** Everything that needs attention, alerts first. */
 export function useAttention(ranch: Ranch): AttentionItem[] {
-  const items: AttentionItem[] = [...useSyncAttention()];
+  const items: AttentionItem[] = [...useSyncAttention(), ...useMoneyAttention(ranch)];
   return [...items.filter((item) => item.alert), ...items.filter((item) => !item.alert)];
 }

@@ -24,7 +24,26 @@ const MENU: Record<string, MenuLine[]> = {
     // Groups, products and workings
   ],
   Books: [
-    // Reports, sales and purchases, expenses
+    {
+      title: 'Reports',
+      detail: 'To read here, or share as CSV or PDF',
+      icon: 'file-chart-outline',
+      route: 'Reports',
+    },
+    {
+      title: 'Sales and purchases',
+      detail: 'Every load, with its price',
+      icon: 'cash-multiple',
+      route: 'Trades',
+      ownerOnly: true,
+    },
+    {
+      title: 'Expenses',
+      detail: 'Labor, feed, vet and the rest',
+      icon: 'receipt-text-outline',
+      route: 'Expenses',
+      ownerOnly: true,
+    },
   ],
   Ranch: [
     { title: 'Crew', detail: 'Who keeps these records', icon: 'account-multiple-outline', route: 'Crew' },

@@ -1,6 +1,7 @@
 import { useNavigation, type NavigatorScreenParams, type RouteProp } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { ReportName } from '@/src/ranch/reports/catalog';
 import type { Id } from '@/src/records/ids';
 import type { EventType } from '@/src/records/schemas/health';
 import type { HerdStatus, Status } from '@/src/records/schemas/herd';
@@ -45,6 +46,10 @@ export type Routes = {
   ChuteSetup: { repeatId?: Id };
 
   // Money and reports
+  Reports: undefined;
+  Report: { name: ReportName; groupId?: Id };
+  Trades: undefined;
+  Expenses: { targetId: Id } | undefined;
   TradeForm: { id?: Id; kind: 'sale' | 'purchase'; animalIds?: Id[] };
   ExpenseForm: { id?: Id; animalId?: Id; groupId?: Id; equipmentId?: Id };
 

@@ -1,11 +1,17 @@
 import type { ComponentType } from 'react';
 
+import { ExpenseFormScreen } from '../money/ExpenseFormScreen';
+import { ExpensesScreen } from '../money/ExpensesScreen';
+import { TradeFormScreen } from '../money/TradeFormScreen';
+import { TradesScreen } from '../money/TradesScreen';
 import { AccountScreen } from '../more/AccountScreen';
 import { CrewScreen } from '../more/CrewScreen';
 import { DeleteRanchScreen } from '../more/DeleteRanchScreen';
 import { PrivacyScreen } from '../more/PrivacyScreen';
 import { RanchSettingsScreen } from '../more/RanchSettingsScreen';
 import { RecordScreen } from '../record/RecordScreen';
+import { ReportScreen } from '../reports/ReportScreen';
+import { ReportsScreen } from '../reports/ReportsScreen';
 import { SyncScreen } from '../sync/SyncScreen';
 import type { Routes, ScreenProps } from './routes';
 import { Tabs } from './Tabs';
@@ -31,6 +37,8 @@ export const SCREENS: Screens = {
   // Calving and the chute
 
   // Reports
+  Reports: ReportsScreen,
+  Report: ReportScreen,
 
   // Fields
 
@@ -50,6 +58,10 @@ export const OWNER_SCREENS: Screens = {
   // Herd
 
   // Money
+  Trades: TradesScreen,
+  TradeForm: TradeFormScreen,
+  Expenses: ExpensesScreen,
+  ExpenseForm: ExpenseFormScreen,
 
   // Import and export
 };

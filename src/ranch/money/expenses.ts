@@ -2,7 +2,6 @@ import { formatDay, isWithin, type DayRange } from '@/src/records/days';
 import type { Saved } from '@/src/records/documents';
 import type { Id } from '@/src/records/ids';
 import type { Fields } from '@/src/records/kinds';
-import type { ExpenseCategory } from '@/src/records/schemas/money';
 
 import { create, inOrder, propose, update, type Outcome, type Ranch } from '../core';
 import { groupMembers } from '../herd/counts';
@@ -52,16 +51,10 @@ export function expenseTargetName(
   return animal ? fullName(animal) : (groupName(ranch, groupId) ?? ranch.get('equipment', equipmentId)?.name);
 }
 
-export interface ExpenseFilter {
-  range: DayRange;
-  category?: ExpenseCategory;
-  targetId?: Id;
-}
-
 /** Newest first. */
-export function expensesMatching(ranch: Ranch, { range, category, targetId }: ExpenseFilter): Expense[] {
+export function expensesMatching(ranch: Ranch, range: DayRange, targetId?: Id): Expense[] {
   return inOrder(ranch.all('expenses'))
-    .filter((expense) => isWithin(expense.date, range) && (!category || expense.category === category))
+    .filter((expense) => isWithin(expense.date, range))
     .filter((expense) => !targetId || expenseTargetId(ranch, expense) === targetId)
     .reverse();
 }

@@ -5,12 +5,11 @@ import { counted } from '@/src/records/text';
 import { create, propose, refuse, remove, update, type Outcome, type Ranch } from '../core';
 import { animalsOf, selectionProblem } from '../herd/checks';
 import { draftReturn, type NewTags } from '../herd/retag';
-import { headLabel } from '../herd/words';
 import { holdStop } from '../health/withdrawal';
 import { settle } from './price';
 import { checkTradedAnimals, headQuestion, termsProblems } from './tradeChecks';
 import { arrivalWrites, estimateWrites, returningFrom, soldWrites } from './tradeWrites';
-import type { TradeInput } from './trades';
+import { tradeTitle, type TradeInput } from './trades';
 import { TRADE_WORDS } from './words';
 
 /** Records or edits a sale or a purchase, and brings its animals' statuses and weights into line with it. */
@@ -36,9 +35,8 @@ export function saveTrade(ranch: Ranch, input: TradeInput): Outcome {
     holdReason: stop && input.holdReason,
     heldIds: stop?.held.map(({ animal }) => animal.id),
   };
-  const what = animals.length === fields.head ? headLabel(animals) : `${fields.head} head`;
   return propose(ranch, {
-    label: `${TRADE_WORDS[input.kind].one} of ${what}`,
+    label: tradeTitle(ranch, fields),
     writes: [
       existing ? update('transactions', existing, fields) : create('transactions', id, fields),
       ...(input.kind === 'sale' ? soldWrites(ranch, animals, terms) : []),

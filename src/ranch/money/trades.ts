@@ -2,10 +2,12 @@ import type { Day } from '@/src/records/days';
 import type { Saved } from '@/src/records/documents';
 import type { Id } from '@/src/records/ids';
 
-import { compareDated, type Ranch } from '../core';
+import { compareDated, inOrder, type Ranch } from '../core';
 import type { Animal } from '../herd/animal';
 import type { NewTags } from '../herd/retag';
+import { callName } from '../herd/words';
 import type { Terms } from './price';
+import { TRADE_WORDS } from './words';
 
 /** A sale or a purchase. */
 export type Trade = Saved<'transactions'>;
@@ -28,4 +30,19 @@ export interface TradeInput extends Terms, Pick<Trade, 'counterparty' | 'holdRea
 export function tradesOf(ranch: Ranch, animal: Animal, kind: TradeKind): Trade[] {
   const linked = new Set(animal.ids.flatMap((id) => ranch.where('transactions', 'animalIds', id)));
   return [...linked].filter((trade) => trade.kind === kind).sort(compareDated);
+}
+
+/** Buyers or sellers, the latest first. */
+export function recentParties(ranch: Ranch, kind: TradeKind): string[] {
+  const trades = inOrder(ranch.all('transactions')).filter((trade) => trade.kind === kind);
+  return [...new Set(trades.flatMap(({ counterparty }) => counterparty ?? []).reverse())];
+}
+
+/** "Sale of 641", "Purchase of 84 head". */
+export function tradeTitle(
+  ranch: Ranch,
+  { kind, head, animalIds }: Pick<Trade, 'kind' | 'head' | 'animalIds'>,
+): string {
+  const only = head === 1 && ranch.animal(animalIds[0]);
+  return `${TRADE_WORDS[kind].one} of ${only ? callName(only) : `${head} head`}`;
 }

@@ -18,6 +18,6 @@ export const BASIS_WORDS: Record<PriceBasis, string> = {
 };
 
 export const TRADE_WORDS = {
-  sale: { one: 'Sale', many: 'Sales', party: 'Buyer' },
-  purchase: { one: 'Purchase', many: 'Purchases', party: 'Seller' },
+  sale: { one: 'Sale', many: 'Sales', party: 'Buyer', deductions: 'Deductions' },
+  purchase: { one: 'Purchase', many: 'Purchases', party: 'Seller', deductions: 'Added costs' },
 } as const;

@@ -1,21 +1,18 @@
 import { formatDay } from '@/src/records/days';
-import type { Saved } from '@/src/records/documents';
 import { capitalized, dotted } from '@/src/records/text';
 
-import { calvesOf } from '../breeding/calvings';
 import { adjustedWeaningWeight } from '../breeding/growth';
 import { pregnancyOf } from '../breeding/pregnancy';
-import { BIRTHING_WORDS, describePregnancy } from '../breeding/words';
+import { describePregnancy } from '../breeding/words';
 import { memberName, type Ranch } from '../core';
-import { describeEvent } from '../health/describe';
 import { clearOf, holdOn, holdWords } from '../health/withdrawal';
 import type { Animal } from '../herd/animal';
 import { bornWhen } from '../herd/checks';
 import { dailyGain } from '../herd/gain';
 import { groupName } from '../herd/groups';
+import { dateAccuracy, describeEntry, timelineOf, type Entry } from '../herd/timeline';
 import { classWord, fullName, STATUS_WORDS } from '../herd/words';
 import { measured, type Figure, type Report } from './report';
-import { byDay } from './scope';
 
 function factsOf(ranch: Ranch, animal: Animal): Figure[] {
   const { record } = animal;
@@ -44,12 +41,18 @@ function factsOf(ranch: Ranch, animal: Animal): Figure[] {
   return Object.entries(facts).flatMap(([label, value]) => (value ? { label, value } : []));
 }
 
-function eventCells(ranch: Ranch, event: Saved<'events'>): string[] {
-  const { title, detail } = describeEvent(ranch, event);
-  const clearOn = clearOf(event);
-  const clear = !!clearOn && clearOn > event.date && `Clear on ${formatDay(clearOn)}`;
-  const details = dotted(detail, event.lot && `Lot ${event.lot}`, clear, event.notes);
-  return [title, details, event.givenBy ?? memberName(ranch, event.createdBy)];
+function entryCells(ranch: Ranch, animal: Animal, entry: Entry): string[] {
+  const { title, detail } = describeEntry(ranch, entry);
+  const event = entry.source === 'event' ? entry.record : undefined;
+  const clearOn = event && clearOf(event);
+  const clear = !!clearOn && clearOn > entry.date && `Clear on ${formatDay(clearOn)}`;
+  const birthAccuracy = dateAccuracy(animal, entry);
+  return [
+    birthAccuracy ? capitalized(bornWhen({ birthDate: entry.date, birthAccuracy }) ?? '') : entry.date,
+    title,
+    dotted(detail, event?.lot && `Lot ${event.lot}`, clear, event?.notes),
+    event?.givenBy ?? memberName(ranch, entry.record.createdBy),
+  ];
 }
 
 /** Everything on record about one animal, for a buyer or a vet. It holds no cost, price or buyer. */
@@ -57,22 +60,11 @@ export function animalRecord(ranch: Ranch, animal: Animal): Report {
   const { weight, gain } = ranch.measures;
   const { breed, color, notes } = animal.record;
   const weights = ranch.weights(animal);
-  const history = byDay([
-    ...ranch.events(animal).map((event) => ({ date: event.date, cells: eventCells(ranch, event) })),
-    ...weights.map(({ date, weightKg, method, createdBy }) => ({
-      date,
-      cells: [`Weighed ${weight.format(weightKg)}`, capitalized(method), memberName(ranch, createdBy)],
-    })),
-    ...calvesOf(ranch, animal).map((calf) => ({
-      date: calf.record.birthDate ?? '',
-      cells: [
-        BIRTHING_WORDS[animal.species],
-        dotted(fullName(calf), classWord(calf)),
-        memberName(ranch, calf.record.createdBy),
-      ],
-    })),
-    ...(notes ? [{ date: '', cells: ['Notes', notes, ''] }] : []),
-  ]);
+  const history = timelineOf(ranch, animal)
+    .filter(({ source }) => source !== 'expense' && source !== 'photo')
+    .map((entry) => entryCells(ranch, animal, entry))
+    .reverse();
+  if (notes) history.push(['', 'Notes', notes, '']);
   return {
     title: `Record of ${fullName(animal)}`,
     subtitle: dotted(classWord(animal), breed, color, `As of ${formatDay(ranch.today)}`),
@@ -83,6 +75,6 @@ export function animalRecord(ranch: Ranch, animal: Animal): Report {
     ],
     facts: factsOf(ranch, animal),
     columns: [{ title: 'Date', isDay: true }, { title: 'Entry' }, { title: 'Details' }, { title: 'By' }],
-    rows: history.map(({ date, cells }) => ({ cells: [date, ...cells] })),
+    rows: history.map((cells) => ({ cells })),
   };
 }

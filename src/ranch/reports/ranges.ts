@@ -1,36 +1,22 @@
 import { addDays, addMonths, formatDay, yearOf, type Day, type DayRange } from '@/src/records/days';
 
-const FIRST_DAY = '1900-01-01';
+export const FIRST_DAY = '1900-01-01';
 
-export interface Preset {
-  label: string;
-  range: DayRange;
-}
+const firstOfMonth = (day: Day): Day => `${day.slice(0, 7)}-01`;
 
-function yearToDate(today: Day): DayRange {
-  return { from: `${yearOf(today)}-01-01`, to: today };
-}
+export const RANGE_PRESETS = {
+  'This month': (today) => ({ from: firstOfMonth(today), to: today }),
+  'Last month': (today) => ({
+    from: addMonths(firstOfMonth(today), -1),
+    to: addDays(firstOfMonth(today), -1),
+  }),
+  'Last 12 months': (today) => ({ from: addDays(addMonths(today, -12), 1), to: today }),
+  'This year': (today) => ({ from: `${yearOf(today)}-01-01`, to: today }),
+  'Last year': (today) => ({ from: `${yearOf(today) - 1}-01-01`, to: `${yearOf(today) - 1}-12-31` }),
+  'All time': (today) => ({ from: FIRST_DAY, to: today }),
+} satisfies Record<string, (today: Day) => DayRange>;
 
-export function lastTwelveMonths(today: Day): DayRange {
-  return { from: addDays(addMonths(today, -12), 1), to: today };
-}
-
-export function allTime(today: Day): DayRange {
-  return { from: FIRST_DAY, to: today };
-}
-
-export function rangePresets(today: Day): Preset[] {
-  const lastYear = yearOf(today) - 1;
-  const firstOfMonth = `${today.slice(0, 7)}-01`;
-  return [
-    { label: 'This month', range: { from: firstOfMonth, to: today } },
-    { label: 'Last month', range: { from: addMonths(firstOfMonth, -1), to: addDays(firstOfMonth, -1) } },
-    { label: 'Last 12 months', range: lastTwelveMonths(today) },
-    { label: 'This year', range: yearToDate(today) },
-    { label: 'Last year', range: { from: `${lastYear}-01-01`, to: `${lastYear}-12-31` } },
-    { label: 'All time', range: allTime(today) },
-  ];
-}
+export type RangePreset = keyof typeof RANGE_PRESETS;
 
 /** "May 16 – Oct 15". Years are named unless both days lie in the year of `today`. */
 export function formatRange({ from, to }: DayRange, today?: Day): string {

@@ -5,7 +5,7 @@ import { formatNumber, sum, UNKNOWN, type NumberStyle } from '@/src/records/numb
 import type { Species } from '@/src/records/schemas/herd';
 
 import type { Ranch } from '../core';
-import type { Cell, CsvColumn } from './csv';
+import { writeCsv, type Cell, type CsvColumn } from './csv';
 
 export interface ReportScope {
   range: DayRange;
@@ -103,4 +103,13 @@ export function longestCells({ columns, rows, totals }: Report, style: NumberSty
     const distinct = [...new Set(sample.map((cells) => cells[index]))];
     return Math.max(...distinct.map((cell) => cellText(cell, column, style, today).length));
   });
+}
+
+/** Totals are left out, so that a spreadsheet can sort and sum the rows. */
+export function reportCsv(ranch: Ranch, { columns, rows }: Report): Promise<string> {
+  return writeCsv(
+    columns,
+    rows.map(({ cells }) => cells),
+    ranch.measures.style,
+  );
 }

@@ -51,7 +51,7 @@ export function tradesReport(ranch: Ranch, { range }: ReportScope, kind: TradeKi
       { ...moneyColumn(ranch, 'Price'), decimals: [money.digits + 3, money.digits] },
       { title: 'Priced' },
       moneyColumn(ranch, 'Gross'),
-      moneyColumn(ranch, kind === 'sale' ? 'Deductions' : 'Added costs'),
+      moneyColumn(ranch, TRADE_WORDS[kind].deductions),
       moneyColumn(ranch, 'Net per head'),
       { title: 'Animals' },
       { title: 'Notes' },

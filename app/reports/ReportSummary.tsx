@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ColumnChart, FigureStrip, FigureTile, ResultsBox, Section } from '@/components';
+import { LAYOUT, SPACE } from '@/constants/theme';
+import type { Report } from '@/src/ranch/reports/report';
+
+export function ReportSummary({ report: { figures, facts = [], chart } }: { report: Report }): ReactNode {
+  return (
+    <View style={styles.summary}>
+      <FigureStrip>
+        {figures.map((figure) => (
+          <FigureTile key={figure.label} {...figure} />
+        ))}
+      </FigureStrip>
+      <ResultsBox lines={facts} />
+      {chart && (
+        <Section title={chart.title}>
+          <ColumnChart label={chart.title} columns={chart.columns} height={112} />
+        </Section>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: LAYOUT.gap, paddingBottom: SPACE.xs, overflow: 'hidden' },
+});

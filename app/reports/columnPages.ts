@@ -1,0 +1,46 @@
+import type { Column, Report } from '@/src/ranch/reports/report';
+import { sum } from '@/src/records/numbers';
+
+export interface PlacedColumn {
+  column: Column;
+  index: number;
+  width: number;
+}
+
+export const COLUMN_GAP = 10;
+
+// Poppins at 16 for cells and 14 for headings.
+const CELL_LETTER = 10;
+const HEADING_LETTER = 7.6;
+const WRAP_BEYOND = 11;
+
+/**
+ * Splits a wide table into pages that each fit the screen, every one led by the columns that name a row.
+ * `longest` is each column's longest cell, in letters.
+ */
+export function columnPages(
+  report: Report,
+  longest: readonly number[],
+  room: number,
+  fontScale: number,
+): PlacedColumn[][] {
+  const { columns, keyColumns = 1 } = report;
+  const placed = columns.map((column, index) => {
+    const letters = Math.min(longest[index] ?? 0, column.decimals ? Infinity : WRAP_BEYOND);
+    const heading = (column.short ?? column.title).length * HEADING_LETTER;
+    const needed = Math.max(letters * CELL_LETTER, heading) * fontScale + COLUMN_GAP;
+    return {
+      column,
+      index,
+      width: index < keyColumns ? Math.min(needed, room / (keyColumns + 1.5)) : needed,
+    };
+  });
+  const widthOf = (page: PlacedColumn[]): number => sum(page.map(({ width }) => width));
+  const pages: PlacedColumn[][] = [];
+  for (const next of placed.slice(keyColumns)) {
+    const page = pages.at(-1);
+    if (page && widthOf(page) + next.width <= room + COLUMN_GAP) page.push(next);
+    else pages.push([...placed.slice(0, keyColumns), next]);
+  }
+  return pages;
+}
