@@ -26,7 +26,7 @@ export { ResultsBox, type ResultLine } from './display/ResultsBox';
 export { Section, SectionHeading } from './display/SectionHeading';
 export { Strong, Text } from './display/Text';
 
-export { useEntryForm, useFormChanged, useFormValues, withForm, type EntryForm } from './forms/entryForm';
+export { useEntryForm, useFormChanged, useFormValues, type EntryForm } from './forms/entryForm';
 export { useEntryField } from './forms/fieldState';
 export { showProblems } from './forms/showProblems';
 

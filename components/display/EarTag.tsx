@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { PixelRatio, Text, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { TAG_HOLE, TAG_SIDE, TAG_TEXT_CENTRE, tagOutline } from '@/constants/tagOutline';
@@ -19,7 +19,6 @@ interface Props {
 
 /** An animal, drawn as its ear tag. One with no tag gets a dashed, empty outline. */
 export function EarTag({ tag, size = 'small', filled = false }: Props): ReactNode {
-  const palette = usePalette();
   const styles = useStyles();
   const { fontSize, width } = fitTag(tag ?? '');
   const height = HEIGHTS[size] * Math.min(PixelRatio.getFontScale(), MOST_GROWTH);
@@ -28,21 +27,7 @@ export function EarTag({ tag, size = 'small', filled = false }: Props): ReactNod
   const lineHeight = 26 * scale;
   return (
     <View>
-      <Svg aria-hidden width={width * scale} height={TAG_SIDE * scale} viewBox={`0 0 ${width} ${TAG_SIDE}`}>
-        <Path
-          d={tagOutline(width)}
-          fill={solid ? palette.ink : palette.tile}
-          stroke={tag ? palette.ink : palette.idle}
-          strokeWidth={solid ? 0 : 1.3}
-          strokeDasharray={tag ? undefined : '3 3'}
-        />
-        <Circle
-          cx={width / 2}
-          cy={TAG_HOLE.y}
-          r={TAG_HOLE.radius}
-          fill={solid ? palette.background : palette.ink}
-        />
-      </Svg>
+      <TagShape width={width} scale={scale} solid={solid} blank={!tag} />
       <Text
         allowFontScaling={false}
         numberOfLines={1}
@@ -62,6 +47,35 @@ export function EarTag({ tag, size = 'small', filled = false }: Props): ReactNod
     </View>
   );
 }
+
+interface ShapeProps {
+  width: number;
+  scale: number;
+  solid: boolean;
+  blank: boolean;
+}
+
+// Kept apart from the lettering, so that a recycled list row redraws only its text.
+const TagShape = memo(function TagShape({ width, scale, solid, blank }: ShapeProps): ReactNode {
+  const palette = usePalette();
+  return (
+    <Svg aria-hidden width={width * scale} height={TAG_SIDE * scale} viewBox={`0 0 ${width} ${TAG_SIDE}`}>
+      <Path
+        d={tagOutline(width)}
+        fill={solid ? palette.ink : palette.tile}
+        stroke={blank ? palette.idle : palette.ink}
+        strokeWidth={solid ? 0 : 1.3}
+        strokeDasharray={blank ? '3 3' : undefined}
+      />
+      <Circle
+        cx={width / 2}
+        cy={TAG_HOLE.y}
+        r={TAG_HOLE.radius}
+        fill={solid ? palette.background : palette.ink}
+      />
+    </Svg>
+  );
+});
 
 const useStyles = themedStyles((palette) => ({
   text: { position: 'absolute', textAlign: 'center', fontFamily: TYPEFACE.semibold, color: palette.ink },

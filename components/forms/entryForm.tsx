@@ -12,11 +12,7 @@ import { fieldComponents, type ChoiceFieldProps, type SelectFieldProps } from '.
 import { fieldContext, formContext } from './fieldState';
 import { CLEARING_PROBLEMS } from './showProblems';
 
-const formHook = createFormHook({ fieldContext, formContext, fieldComponents, formComponents: {} });
-const { useAppForm } = formHook;
-
-/** TanStack Form's way to split a form into parts. */
-export const { withForm } = formHook;
+const { useAppForm } = createFormHook({ fieldContext, formContext, fieldComponents, formComponents: {} });
 
 type Fields = typeof fieldComponents;
 /** Validation is the actions' job, so every one of the library's validator slots is empty. */

@@ -1,4 +1,4 @@
-import { createContext, useContext, useId, useLayoutEffect } from 'react';
+import { createContext, useContext, useId, useLayoutEffect, useRef } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import { createFeedbackStore, type Feedback } from './feedbackStore';
 
@@ -14,14 +14,17 @@ export function useFeedback(): Feedback {
 export function useToastFloor(clearance: number): (event: LayoutChangeEvent) => void {
   const store = useContext(FeedbackContext);
   const page = useId();
+  // A screen that was frozen while hidden runs its effects again, but is not laid out again.
+  const measured = useRef<number>(undefined);
   useLayoutEffect(() => {
-    store.setState(({ floors }) => ({ floors: [...floors, { page }] }));
+    store.setState(({ floors }) => ({ floors: [...floors, { page, y: measured.current }] }));
     return () => store.setState(({ floors }) => ({ floors: floors.filter((floor) => floor.page !== page) }));
   }, [store, page]);
   return ({ nativeEvent: { layout } }) => {
     const hidden = layout.width === 0;
     if (hidden) return;
     const y = layout.y + layout.height - clearance;
+    measured.current = y;
     store.setState(({ floors }) => ({
       floors: floors.map((floor) => (floor.page === page ? { page, y } : floor)),
     }));

@@ -1,3 +1,4 @@
+import { AccessibilityInfo } from 'react-native';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 /** A yes-or-no question. `confirm` and `cancel` are the words on its buttons. */
@@ -43,6 +44,7 @@ export function createFeedbackStore(): FeedbackStore {
     const dismiss = (): void => set({ toast: null });
 
     function toast(next: Toast): void {
+      AccessibilityInfo.announceForAccessibility(next.message);
       clearTimeout(timer);
       timer = setTimeout(dismiss, next.action ? ACTING_MS : READING_MS);
       set({ toast: { ...next, sheet: get().sheets.at(-1), dismiss } });
