@@ -5,6 +5,7 @@ import type { Fields } from '@/src/records/kinds';
 import { create, remove, update, type Ranch, type Write } from '../core';
 import type { Animal } from '../herd/animal';
 import { returningWithout } from '../herd/retag';
+import { weightProblem } from '../herd/weights';
 import { averageWeightKg, type Terms } from './price';
 
 type DatedTerms = Terms & { id: Id; date: Day };
@@ -48,7 +49,7 @@ export function estimateWrites(ranch: Ranch, animals: readonly Animal[], terms: 
   const weightKg = averageWeightKg(terms) ?? 0;
   const wasWeighed = (animal: Animal): boolean =>
     ranch.weights(animal).some((own) => own.date === date && own.transactionId !== transactionId);
-  const unweighed = weightKg > 0 ? animals.filter((animal) => !wasWeighed(animal)) : [];
+  const unweighed = weightProblem(ranch, weightKg) ? [] : animals.filter((animal) => !wasWeighed(animal));
   return alignRecords(ranch, 'weights', unweighed, { date, weightKg, method: 'estimate', transactionId });
 }
 
@@ -79,5 +80,5 @@ export function returningFrom(ranch: Ranch, id: Id, kept: readonly Animal[]): An
   return ranch
     .where('events', 'transactionId', id)
     .filter(({ animalId }) => !staying.has(ranch.animal(animalId)))
-    .flatMap((event) => returningWithout(ranch, event.id));
+    .flatMap((event) => returningWithout(ranch, [event.id]));
 }
