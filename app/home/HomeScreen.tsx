@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useRanch } from '@/src/hooks/useRanch';
 
+import { DueSoon } from '../health/DueSoon';
 import { TabPage } from '../shared/TabPage';
 import { DownloadProgress } from '../sync/DownloadProgress';
 import { HeadCount } from './HeadCount';
@@ -14,6 +15,7 @@ export function HomeScreen(): ReactNode {
       <DownloadProgress />
       <HeadCount ranch={ranch} />
       <NeedsAttention ranch={ranch} />
+      <DueSoon ranch={ranch} />
     </TabPage>
   );
 }

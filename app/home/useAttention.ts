@@ -1,11 +1,16 @@
 import type { Ranch } from '@/src/ranch/core';
 
+import { useHealthAttention } from '../health/useHealthAttention';
 import { useMoneyAttention } from '../money/useMoneyAttention';
 import type { AttentionItem } from '../shared/attention';
 import { useSyncAttention } from '../sync/useSyncAttention';
 
 /** Everything that needs attention, alerts first. */
 export function useAttention(ranch: Ranch): AttentionItem[] {
-  const items: AttentionItem[] = [...useSyncAttention(), ...useMoneyAttention(ranch)];
+  const items: AttentionItem[] = [
+    ...useSyncAttention(),
+    ...useHealthAttention(ranch),
+    ...useMoneyAttention(ranch),
+  ];
   return [...items.filter((item) => item.alert), ...items.filter((item) => !item.alert)];
 }

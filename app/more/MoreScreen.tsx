@@ -21,7 +21,13 @@ interface MenuLine {
 
 const MENU: Record<string, MenuLine[]> = {
   Herd: [
-    // Groups, products and workings
+    { title: 'Products', detail: 'Vaccines and drugs, from their labels', icon: 'needle', route: 'Products' },
+    {
+      title: 'What is due',
+      detail: 'Boosters, follow-ups and births',
+      icon: 'calendar-clock-outline',
+      route: 'Due',
+    },
   ],
   Books: [
     {

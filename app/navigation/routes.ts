@@ -39,7 +39,19 @@ export type Routes = {
   RetagForm: { id?: Id; animalId?: Id };
 
   // Health
-  EventForm: { id?: Id; type?: EventType; animalIds?: Id[]; workingId?: Id };
+  Event: { id: Id };
+  EventForm: {
+    id?: Id;
+    wholeBatch?: boolean;
+    type?: EventType;
+    animalIds?: Id[];
+    workingId?: Id;
+    followUpIds?: Id[];
+  };
+  WithdrawalForm: { animalIds?: Id[] };
+  Due: undefined;
+  Products: undefined;
+  ProductForm: { id?: Id };
 
   // Calving and the chute
   CalvingForm: { damId?: Id };

@@ -9,6 +9,12 @@ import { CrewScreen } from '../more/CrewScreen';
 import { DeleteRanchScreen } from '../more/DeleteRanchScreen';
 import { PrivacyScreen } from '../more/PrivacyScreen';
 import { RanchSettingsScreen } from '../more/RanchSettingsScreen';
+import { DueScreen } from '../health/DueScreen';
+import { EventFormScreen } from '../health/EventFormScreen';
+import { EventScreen } from '../health/EventScreen';
+import { ProductFormScreen } from '../health/ProductFormScreen';
+import { ProductsScreen } from '../health/ProductsScreen';
+import { WithdrawalFormScreen } from '../health/WithdrawalFormScreen';
 import { RecordScreen } from '../record/RecordScreen';
 import { ReportScreen } from '../reports/ReportScreen';
 import { ReportsScreen } from '../reports/ReportsScreen';
@@ -33,6 +39,12 @@ export const SCREENS: Screens = {
   // Herd
 
   // Health
+  Due: DueScreen,
+  EventForm: EventFormScreen,
+  Event: EventScreen,
+  ProductForm: ProductFormScreen,
+  Products: ProductsScreen,
+  WithdrawalForm: WithdrawalFormScreen,
 
   // Calving and the chute
 

@@ -27,10 +27,12 @@ export function blankWithdrawals(ranch: Ranch, animals: readonly Animal[]): Blan
       mayEdit(ranch, event) || event.createdBy,
     ].join(),
   );
-  return [...alike].flatMap(([key, events]) => {
-    const [first] = events;
-    return first ? { key, first, events, mayFill: mayEdit(ranch, first) } : [];
-  });
+  return [...alike]
+    .flatMap(([key, events]) => {
+      const [first] = events;
+      return first ? { key, first, events, mayFill: mayEdit(ranch, first) } : [];
+    })
+    .sort((a, b) => Number(b.mayFill) - Number(a.mayFill));
 }
 
 /** The product learns the days too if it has none, so that its next dose is not blank. */

@@ -17,8 +17,8 @@ import type { Animal } from '../herd/animal';
 import { animalsOf, checkEventDate } from '../herd/checks';
 import { headLabel, nameList } from '../herd/words';
 import { dosed, followUpDay, type EventDetails } from './buildEvent';
-import { detailProblems } from './eventChecks';
-import { EVENT_KINDS } from './eventTypes';
+import { detailProblems, shippedTooSoon } from './eventChecks';
+import { kindOf } from './eventTypes';
 import { placeInCourse, repeatDay } from './followUps';
 import { typedWeightOf, typedWeightProblem, weaningWeight, type TypedWeights } from './logEvent';
 import { clearDay } from './withdrawal';
@@ -33,6 +33,12 @@ export interface EventScope {
 
 /** Only what is named is changed, so each animal keeps its own dose and cost. Undefined clears a field. */
 export type EventChanges = Partial<Omit<EventDetails, 'type'>> & TypedWeights;
+
+export type Correction = EventScope & { changes: EventChanges };
+
+/** These make sense only together, so a change to the dose or the product carries the rest. */
+const DOSING = ['dose', 'doseUnit', 'dosePerKg', 'unitPrice'] as const;
+const LABEL = [...DOSING, 'route', 'withdrawalDays', 'lot', 'lotExpiry', 'doseCount', 'repeatDays'] as const;
 
 const GONE = { form: 'This entry has been deleted.' };
 
@@ -52,7 +58,7 @@ export function eventsIn(ranch: Ranch, { id, wholeBatch }: EventScope): readonly
   return wholeBatch ? batchOf(ranch, event) : [event];
 }
 
-export function animalsIn(ranch: Ranch, events: readonly Event[]): Animal[] {
+export function animalsIn(ranch: Ranch, events: readonly { animalId: Id }[]): Animal[] {
   return animalsOf(
     ranch,
     events.map(({ animalId }) => animalId),
@@ -68,13 +74,21 @@ export function weightWith(ranch: Ranch, { type, animalId, date }: Event): Saved
   );
 }
 
-/** The event as it will be after these changes. */
-export function corrected(
-  ranch: Ranch,
-  animal: Animal,
-  event: Event,
-  changes: EventChanges,
-): Fields<'events'> {
+export function changesBetween(before: EventChanges, after: EventChanges): EventChanges {
+  const names = Object.keys({ ...before, ...after }) as (keyof EventChanges)[];
+  const changed = names.filter(
+    (name) => name !== 'unitPrice' && name !== 'weightsKg' && before[name] !== after[name],
+  );
+  const isRedosed = changed.includes('dose') || changed.includes('dosePerKg');
+  const carried: (keyof EventChanges)[] = [
+    ...(changed.includes('product') ? LABEL : isRedosed ? DOSING : []),
+  ];
+  if (carried.length > 0 && after.unitPrice !== undefined) carried.push('cost');
+  if (after.dosePerKg !== undefined) carried.push('weightsKg');
+  return Object.fromEntries([...changed, ...carried].map((name) => [name, after[name]]));
+}
+
+function corrected(ranch: Ranch, animal: Animal, event: Event, changes: EventChanges): Fields<'events'> {
   const { dosePerKg, unitPrice, weightKg, weightsKg, dueDate, ...plain } = changes;
   const fields: Fields<'events'> = { ...contentOf<'events'>(event), ...plain };
   const touches = (...names: (keyof EventChanges)[]): boolean => names.some((name) => name in changes);
@@ -97,6 +111,17 @@ export function corrected(
   return fields;
 }
 
+/** Each event that a correction reaches, with what it will say afterwards. */
+export function correctedEvents(
+  ranch: Ranch,
+  correction: Correction,
+): { event: Event; fields: Fields<'events'> }[] {
+  return eventsIn(ranch, correction).flatMap((event) => {
+    const animal = ranch.animal(event.animalId);
+    return animal ? { event, fields: corrected(ranch, animal, event, correction.changes) } : [];
+  });
+}
+
 function weightCorrection(ranch: Ranch, event: Event, changes: EventChanges): Write | false {
   const { date = event.date, weightKg } = changes;
   const weight = weightWith(ranch, event);
@@ -108,30 +133,31 @@ function weightCorrection(ranch: Ranch, event: Event, changes: EventChanges): Wr
     : weaningWeight(ranch, { ...event, date }, weightKg, 'scale');
 }
 
-export function correctEvent(ranch: Ranch, input: EventScope & { changes: EventChanges }): Outcome {
-  const { changes } = input;
-  const opened = ranch.get('events', input.id);
+export function correctEvent(ranch: Ranch, correction: Correction): Outcome {
+  const { changes } = correction;
+  const opened = ranch.get('events', correction.id);
   if (!opened) return refuse(GONE);
-  const events = eventsIn(ranch, input);
-  const animals = animalsIn(ranch, events);
+  const animals = animalsIn(ranch, eventsIn(ranch, correction));
   const details = { ...contentOf<'events'>(opened), ...changes };
   const dated = 'date' in changes ? checkEventDate(ranch, animals, changes.date) : undefined;
   if (dated?.problems.date) return refuse(dated.problems);
+  const results = correctedEvents(ranch, correction);
+  const [dueDate] = results.flatMap(({ fields }) => fields.dueDate ?? []).sort();
   return propose(ranch, {
-    label: `${EVENT_KINDS[opened.type].name} corrected, ${headLabel(animals)}`,
-    writes: events.flatMap((event) => {
-      const animal = ranch.animal(event.animalId);
-      if (!animal) return [];
-      return [
-        update('events', event, corrected(ranch, animal, event, changes)),
-        weightCorrection(ranch, event, changes),
-      ];
-    }),
+    label: `${kindOf(opened.type).name} corrected, ${headLabel(animals)}`,
+    writes: results.flatMap(({ event, fields }) => [
+      update('events', event, fields),
+      // One calf's weight is never the whole batch's.
+      weightCorrection(ranch, event, event === opened ? changes : { date: changes.date }),
+    ]),
     problems: {
-      ...detailProblems(ranch, animals, details),
+      ...detailProblems(ranch, animals, { ...details, dueDate }),
       weightKg: typedWeightProblem(ranch, animals, details),
     },
-    questions: dated?.questions,
+    questions: [
+      ...(dated?.questions ?? []),
+      (dated || 'withdrawalDays' in changes) && shippedTooSoon(animals, details),
+    ],
   });
 }
 
@@ -139,7 +165,7 @@ export function deleteEvent(ranch: Ranch, scope: EventScope): Outcome {
   const events = eventsIn(ranch, scope);
   const [first] = events;
   if (!first) return refuse(GONE);
-  const { name } = EVENT_KINDS[first.type];
+  const { name } = kindOf(first.type);
   const whose = headLabel(animalsIn(ranch, events));
   const held = animalsIn(
     ranch,

@@ -4,7 +4,7 @@ import { dotted } from '@/src/records/text';
 
 import type { Ranch } from '../core';
 import { doseText, ROUTE_WORDS } from './doses';
-import { EVENT_KINDS } from './eventTypes';
+import { kindOf } from './eventTypes';
 import { lacksWithdrawal } from './withdrawal';
 
 /** "2 of 3". */
@@ -14,8 +14,7 @@ export function doseOfCourse(event: Pick<Fields<'events'>, 'doseNumber' | 'doseC
 
 /** An event's two lines in a history. Its date, cost and notes are the caller's to show. */
 export function describeEvent(ranch: Ranch, event: Saved<'events'>): { title: string; detail: string } {
-  // A newer version of the app can log kinds that this one has never heard of.
-  const kind = EVENT_KINDS[event.type] ?? EVENT_KINDS.other;
+  const kind = kindOf(event.type);
   const course = doseOfCourse(event);
   return {
     title: kind.title?.(event, ranch) || kind.name,

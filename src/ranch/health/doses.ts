@@ -1,4 +1,4 @@
-import { daysBetween, type Day } from '@/src/records/days';
+import { daysBetween, formatDay, type Day } from '@/src/records/days';
 import type { Saved } from '@/src/records/documents';
 import type { Fields } from '@/src/records/kinds';
 import { roundTo } from '@/src/records/numbers';
@@ -66,6 +66,8 @@ export interface DosingWeight {
   weightKg: number;
   date: Day;
   estimated: boolean;
+  /** Typed just now, and not yet on record. */
+  isNew?: boolean;
 }
 
 /** The latest weight in the 30 days up to that day, or else an estimate made for a dose in them. */
@@ -94,7 +96,9 @@ export interface Dose {
 export function doseFor(ranch: Ranch, animal: Animal, dosing: Dosing, day: Day, weightKg?: number): Dose {
   const { dose, dosePerKg, unitPrice } = dosing;
   if (!dose || !dosePerKg) return { dose, cost: doseCost(dose, unitPrice), needsWeight: false };
-  const weight = weightKg ? { weightKg, date: day, estimated: false } : recentWeight(ranch, animal, day);
+  const weight = weightKg
+    ? { weightKg, date: day, estimated: false, isNew: true }
+    : recentWeight(ranch, animal, day);
   if (!weight) return { needsWeight: true };
   // Both weights were rounded for storage, which could tip a dose that falls exactly on a half.
   const exact = roundTo((dose * weight.weightKg) / dosePerKg, 5);
@@ -111,4 +115,15 @@ export function doseText({ measures }: Ranch, { dose, doseUnit, dosePerKg }: Dos
   if (dose === undefined) return undefined;
   const amount = `${measures.number.figure(dose)} ${doseUnit ?? ''}`.trim();
   return dosePerKg ? `${amount} per ${measures.weight.format(dosePerKg)}` : amount;
+}
+
+/** "25.5 mL for 562 lb, weighed Oct 1". Undefined unless the dose goes by weight. */
+export function doseWorking(
+  ranch: Ranch,
+  { dose, weight }: Dose,
+  doseUnit: string | undefined,
+): string | undefined {
+  if (!weight) return undefined;
+  const source = `, ${weight.estimated ? 'estimated' : 'weighed'} ${formatDay(weight.date, ranch.today)}`;
+  return `${doseText(ranch, { dose, doseUnit })} for ${ranch.measures.weight.format(weight.weightKg)}${weight.isNew ? '' : source}`;
 }

@@ -11,9 +11,9 @@ import { animalsWith } from '../herd/counts';
 import { groupName } from '../herd/groups';
 import { headLabel } from '../herd/words';
 import { animalsIn } from './corrections';
-import { doseOfCourse } from './describe';
-import { EVENT_KINDS } from './eventTypes';
-import { expectsRepeat, followUpType, openFollowUps, type FollowUp } from './followUps';
+import { followUpName, followUpType, openFollowUps, type FollowUp } from './followUps';
+
+export const SOON_DAYS = 7;
 
 /** One line of what is due: a batch's follow-up, or the births expected together. */
 export interface DueItem {
@@ -27,21 +27,6 @@ export interface DueItem {
   animals: readonly Animal[];
   /** Empty for births. */
   followUpIds: Id[];
-}
-
-/** "Booster", "Dose 2 of 3", "Recheck pinkeye". */
-export function followUpName(due: FollowUp): string {
-  if (expectsRepeat(due)) {
-    const next = doseOfCourse({ doseNumber: (due.doseNumber ?? 1) + 1, doseCount: due.doseCount });
-    if (due.type === 'vaccination')
-      return due.doseCount && due.doseCount > 2 ? `Booster, ${next}` : 'Booster';
-    return next ? `Dose ${next}` : 'Repeat dose';
-  }
-  if (due.type === 'vaccination') return 'Booster';
-  if (due.type === 'treatment') return due.subject ? `${due.subject} recheck` : 'Recheck';
-  if (due.type === 'other') return due.subject ?? 'Follow-up';
-  const next = followUpType(due);
-  return next === 'other' ? `${EVENT_KINDS[due.type]?.name ?? 'Event'} check` : EVENT_KINDS[next].name;
 }
 
 /** The follow-ups of one save or one working that fall on one day are one line. Soonest first. */
@@ -98,7 +83,31 @@ export function isOverdue({ due }: DueItem, today: Day): boolean {
   return due.to < today;
 }
 
-export function dueWhen(item: DueItem, today: Day): string {
+export function isSoon({ due }: DueItem, today: Day): boolean {
+  return daysBetween(today, due.from) <= SOON_DAYS;
+}
+
+/** The week ahead and what is overdue. Its births are one line, and those that are late another. */
+export function dueSoon(ranch: Ranch): { followUps: DueItem[]; births: DueItem[] } {
+  const soon = herdDue(ranch).filter((item) => isSoon(item, ranch.today));
+  const alike = groupBy(
+    soon.filter(({ type }) => type === 'birth'),
+    (item) => `${item.name} ${isOverdue(item, ranch.today)}`,
+  );
+  const births = [...alike.values()].flatMap((items) => {
+    const [first] = items;
+    const to = items
+      .map(({ due }) => due.to)
+      .sort()
+      .at(-1);
+    return first && to
+      ? { ...first, due: { from: first.due.from, to }, animals: items.flatMap(({ animals }) => animals) }
+      : [];
+  });
+  return { followUps: soon.filter(({ type }) => type !== 'birth'), births };
+}
+
+function dueWhen(item: DueItem, today: Day): string {
   const { from, to } = item.due;
   if (isOverdue(item, today)) return `Overdue by ${counted(daysBetween(to, today), 'day')}`;
   return from === to ? formatNearDay(from, today) : formatDue(item.due, today);

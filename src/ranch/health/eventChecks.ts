@@ -117,7 +117,7 @@ export function expiredLot({ today }: Ranch, details: EventDetails): string | un
 }
 
 /** A dose entered late can reach past a sale that is already made. */
-function shippedTooSoon(animals: readonly Animal[], details: EventDetails): Question | false {
+export function shippedTooSoon(animals: readonly Animal[], details: EventDetails): Question | false {
   const { date, withdrawalDays } = details;
   const clearOn = clearDay({ date, withdrawalDays }) ?? date;
   const shipped = animals.filter(({ statusShifts }) =>

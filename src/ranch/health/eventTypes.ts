@@ -2,6 +2,7 @@ import { formatDay, type Day } from '@/src/records/days';
 import type { Saved } from '@/src/records/documents';
 import type { Id } from '@/src/records/ids';
 import { EVENT_TYPES, type EventType } from '@/src/records/schemas/health';
+import type { Species } from '@/src/records/schemas/herd';
 import { counted } from '@/src/records/text';
 
 import { dueDateFor } from '../breeding/gestation';
@@ -10,6 +11,7 @@ import type { Ranch } from '../core';
 import { isFemale, sexOn, type Animal } from '../herd/animal';
 import { groupName } from '../herd/groups';
 import { classWord, fullName, STATUS_WORDS } from '../herd/words';
+import { isDayCount } from './doses';
 
 type Event = Saved<'events'>;
 type Words = string | false | undefined;
@@ -43,19 +45,28 @@ const unlessEntire = (animal: Animal, date?: Day): Words =>
 
 const worded = (lead: string, rest: Words): Words => rest && `${lead} ${rest}`;
 
-function nameOf(ranch: Ranch, id: Id | undefined): Words {
+export function nameOf(ranch: Ranch, id: Id | undefined): string | undefined {
   const animal = ranch.animal(id);
   return animal && fullName(animal);
 }
 
-function dueWords({ animalId, date, daysBred }: Event, ranch: Ranch): Words {
-  const animal = ranch.animal(animalId);
-  const due = animal && dueDateFor(animal.species, date, daysBred);
+/** The birth that this event alone points to. */
+export function birthDue(
+  species: Species,
+  { type, date, daysBred }: Pick<Event, 'type' | 'date' | 'daysBred'>,
+): Day | undefined {
+  if (type === 'breeding' || type === 'bullIn') return dueDateFor(species, date);
+  return isDayCount(daysBred) ? dueDateFor(species, date, daysBred) : undefined;
+}
+
+function dueWords(event: Event, ranch: Ranch): Words {
+  const animal = ranch.animal(event.animalId);
+  const due = animal && birthDue(animal.species, event);
   return due && `Due ${formatDay(due, ranch.today)}`;
 }
 
 /** Asked along with any product, unless the kind has its own use for the field. */
-export const DOSE_FIELDS = [
+const DOSE_FIELDS = [
   { name: 'site', label: 'Site', usual: ['Left neck', 'Right neck', 'Ear', 'Topline'] },
   { name: 'givenBy', label: 'Given by', usual: [] },
 ] as const satisfies readonly OwnField[];
@@ -221,6 +232,19 @@ export const EVENT_KINDS: Record<EventType, EventKind & Pick<(typeof KINDS)[Even
 
 /** The kinds that the event form logs. */
 export const LOGGED_TYPES = EVENT_TYPES.filter((type) => EVENT_KINDS[type].fields);
+
+/** A newer version of the app can log kinds that this one has never heard of. */
+export function kindOf(type: EventType): (typeof EVENT_KINDS)[EventType] {
+  return EVENT_KINDS[type] ?? EVENT_KINDS.other;
+}
+
+export function doseFieldsOf(type: EventType): OwnField[] {
+  return DOSE_FIELDS.filter((field) => !kindOf(type).fields?.some(({ name }) => name === field.name));
+}
+
+export function fieldsOf(type: EventType, withDose: boolean): OwnField[] {
+  return [...(kindOf(type).fields ?? []), ...(withDose ? doseFieldsOf(type) : [])];
+}
 
 export function leftOutBecause(type: EventType, animal: Animal, date: Day): string | undefined {
   return EVENT_KINDS[type].rulesOut?.(animal, date) || undefined;

@@ -6,8 +6,9 @@ import { fold } from '@/src/records/text';
 
 import { memoOn, NONE, type Ranch } from '../core';
 import type { Animal } from '../herd/animal';
-import { isDayCount, isSameProduct } from './doses';
-import { EVENT_KINDS } from './eventTypes';
+import { doseOfCourse } from './describe';
+import { isDayCount, isSameProduct, productDetails, type ProductDetails } from './doses';
+import { EVENT_KINDS, kindOf } from './eventTypes';
 
 type Event = Saved<'events'>;
 type Entry = Omit<Fields<'events'>, 'animalId'>;
@@ -33,6 +34,21 @@ export function followUpType(due: Entry): EventType {
   const kind = EVENT_KINDS[due.type];
   if (!kind?.fields) return 'other';
   return !kind.doses && expectsRepeat(due) ? 'treatment' : (kind.followedBy ?? due.type);
+}
+
+/** "Booster", "Dose 2 of 3", "Recheck pinkeye". */
+export function followUpName(due: Entry): string {
+  if (expectsRepeat(due)) {
+    const next = doseOfCourse({ doseNumber: (due.doseNumber ?? 1) + 1, doseCount: due.doseCount });
+    if (due.type === 'vaccination')
+      return due.doseCount && due.doseCount > 2 ? `Booster, ${next}` : 'Booster';
+    return next ? `Dose ${next}` : 'Repeat dose';
+  }
+  if (due.type === 'vaccination') return 'Booster';
+  if (due.type === 'treatment') return due.subject ? `${due.subject} recheck` : 'Recheck';
+  if (due.type === 'other') return due.subject ?? 'Follow-up';
+  const next = followUpType(due);
+  return next === 'other' ? `${kindOf(due.type).name} check` : EVENT_KINDS[next].name;
 }
 
 /** Whether this entry does the follow-up's work, though it was not logged from the reminder. */
@@ -79,5 +95,33 @@ export function placeInCourse(entry: Entry, earlier: readonly Event[]): Place {
     doseNumber: doseCount && doseCount > 1 ? Math.min(number, doseCount) : undefined,
     doseCount,
     repeatDays: entry.repeatDays ?? before?.repeatDays,
+  };
+}
+
+/** The same product again, as it was given. A vet's longer withdrawal outlasts the label's. */
+function repeatOf(ranch: Ranch, due: Event): ProductDetails {
+  const { product, productId, dose, doseUnit, route, withdrawalDays, doseCount, repeatDays } = due;
+  const given = { product, productId, dose, doseUnit, route, withdrawalDays, doseCount, repeatDays };
+  const listed = ranch.get('products', productId);
+  if (!listed) return given;
+  const label = productDetails(ranch, listed);
+  const periods = [withdrawalDays, label.withdrawalDays].filter((days) => days !== undefined);
+  return {
+    ...label,
+    ...(!label.dosePerKg && dose && doseUnit === label.doseUnit && { dose }),
+    route: route ?? label.route,
+    withdrawalDays: periods.length > 0 ? Math.max(...periods) : undefined,
+    doseCount,
+    repeatDays,
+  };
+}
+
+/** What the form is filled in with when it is opened from a reminder. */
+export function followUpDetails(ranch: Ranch, due: Event): ProductDetails & Pick<Entry, 'subject'> {
+  const type = followUpType(due);
+  const isSameWork = type === due.type;
+  return {
+    ...((isSameWork || expectsRepeat(due)) && repeatOf(ranch, due)),
+    subject: isSameWork ? due.subject : type === 'other' ? followUpName(due) : undefined,
   };
 }

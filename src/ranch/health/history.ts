@@ -7,7 +7,7 @@ import { compareDated, memoOn, type Ranch } from '../core';
 import type { Animal } from '../herd/animal';
 import type { WordedField } from './eventTypes';
 
-const RECENT_DAYS = 90;
+export const RECENT_DAYS = 90;
 const MOST_RECENT = 3;
 
 /** Latest first. */

@@ -142,8 +142,8 @@ describe('withdrawal days left blank', () => {
     const own = dose('2026-03-02');
     const mayFill = (id: string) => fillWithdrawal(draft.ranch, { eventIds: [id], withdrawalDays: 0 }).ok;
     expect(blankWithdrawals(draft.ranch, draft.ranch.animals()).map((blank) => blank.mayFill)).toEqual([
-      false,
       true,
+      false,
     ]);
     expect([mayFill(owners.id), mayFill(own.id)]).toEqual([false, true]);
     draft.role = 'owner';

@@ -1,0 +1,89 @@
+import { useSelector } from '@tanstack/react-form';
+import { useState, type ReactNode } from 'react';
+
+import { ActionButton, Chip, ChipBar, OptionSheet, SelectBox } from '@/components';
+import { useRanchStore } from '@/src/hooks/useRanch';
+import type { Ranch } from '@/src/ranch/core';
+import { productDetails } from '@/src/ranch/health/doses';
+import { EVENT_KINDS } from '@/src/ranch/health/eventTypes';
+import { describeProduct, productsByLastUse } from '@/src/ranch/health/products';
+import type { Id } from '@/src/records/ids';
+
+import { ProductSheet } from '../ProductSheet';
+import { chosenProductValues, type FieldGroupProps } from './values';
+
+const MOST_OFFERED = 6;
+
+/** Fills in everything that the product knows, or with no product empties it. */
+export function fillFromProduct(form: FieldGroupProps['form'], ranch: Ranch, id?: Id): void {
+  const product = ranch.get('products', id);
+  const filled = chosenProductValues(ranch, product && productDetails(ranch, product));
+  for (const name of Object.keys(filled) as (keyof typeof filled)[]) form.setFieldValue(name, filled[name]);
+  if (product?.unitPrice !== undefined) form.setFieldValue('cost', null);
+}
+
+export function ProductField({ form, ranch }: FieldGroupProps): ReactNode {
+  const store = useRanchStore();
+  const type = useSelector(form.store, ({ values }) => values.type);
+  const name = useSelector(form.store, ({ values }) => values.product);
+  const productId = useSelector(form.store, ({ values }) => values.productId);
+  const [isChoosing, setChoosing] = useState(false);
+  const [isAdding, setAdding] = useState(false);
+  const products = productsByLastUse(ranch);
+  const likely = products.filter(({ use }) => use === type);
+
+  // A product that was added a moment ago is not yet in the ranch that this was drawn from.
+  function choose(id?: Id): void {
+    setChoosing(false);
+    fillFromProduct(form, store.ranch.getState(), id);
+  }
+
+  const adding = isAdding && (
+    <ProductSheet
+      ranch={ranch}
+      use={type === 'vaccination' ? type : 'treatment'}
+      onAdded={choose}
+      onClose={() => setAdding(false)}
+    />
+  );
+  return (
+    <>
+      <SelectBox
+        label="Product"
+        value={name}
+        placeholder={EVENT_KINDS[type].doses ? 'Choose or add' : 'None given'}
+        onPress={() => (products.length > 0 ? setChoosing(true) : setAdding(true))}
+        onClear={() => choose()}
+      />
+      {!name && likely.length > 0 && (
+        <ChipBar scroll>
+          {likely.slice(0, MOST_OFFERED).map((product) => (
+            <Chip key={product.id} label={product.name} onPress={() => choose(product.id)} />
+          ))}
+        </ChipBar>
+      )}
+      {isChoosing ? (
+        <OptionSheet
+          visible
+          title="Product"
+          options={[...new Set([...likely, ...products])].map((product) => ({
+            value: product.id,
+            label: product.name,
+            detail: describeProduct(ranch, product),
+          }))}
+          value={productId}
+          onChange={choose}
+          onClose={() => setChoosing(false)}
+          footer={
+            <>
+              <ActionButton look="outline" icon="plus" label="New product" onPress={() => setAdding(true)} />
+              {adding}
+            </>
+          }
+        />
+      ) : (
+        adding
+      )}
+    </>
+  );
+}
