@@ -90,7 +90,7 @@ function HandExits({ ranchName }: { ranchName: string }): ReactNode {
     const warning = unsent ? ` ${unsent}: you’ll be offered an export.` : '';
     const isSure = await ask({
       title: `Leave ${ranchName}?`,
-      message: `The ranch is removed from this phone. What you recorded stays with it, under your name.${warning}`,
+      message: `The ranch and its photos are removed from this phone. What you recorded stays with it, under your name.${warning}`,
       confirm: 'Leave ranch',
       danger: true,
     });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { IconAction, ListLine, Section, Text, useFeedback } from '@/components';
+import { Chip, ListLine, Section, Text, useFeedback } from '@/components';
 import { useRanch } from '@/src/hooks/useRanch';
 import { useSession } from '@/src/hooks/useSession';
 import type { Ranch } from '@/src/ranch/core';
@@ -61,12 +61,7 @@ function MemberLine({ ranch, member }: { ranch: Ranch; member: Member }): ReactN
       detail={dotted(ROLE_WORDS[role], since)}
       action={
         isRemovable && (
-          <IconAction
-            icon="account-remove-outline"
-            label={`Remove ${displayName}`}
-            disabled={busy}
-            onPress={() => run(remove)}
-          />
+          <Chip label="Remove" spoken={`Remove ${displayName}`} disabled={busy} onPress={() => run(remove)} />
         )
       }
     />

@@ -17,7 +17,7 @@ export type UploadState = 'uploaded' | 'pending' | 'failed' | 'phoneOnly';
 
 type Store = Pick<RanchStore, 'ranch' | 'sync' | 'phoneNotes' | 'whenLoaded' | 'commit' | 'syncNow'>;
 
-const NOTE = 'photos';
+export const PHOTOS_NOTE = 'photos';
 const MOST_FAILURES = 3;
 export const RETRY_MS = 1_500;
 
@@ -84,7 +84,7 @@ export class PhotoQueue {
 
   /** Resolves to the files whose photos were deleted before this start, and so are past any Undo. */
   private async open(): Promise<Id[]> {
-    const held = await this.store.phoneNotes.get<Record<Id, Held>>(NOTE).catch(() => undefined);
+    const held = await this.store.phoneNotes.get<Record<Id, Held>>(PHOTOS_NOTE).catch(() => undefined);
     this.held.setState(held ?? {});
     await this.store.whenLoaded();
     return Object.keys(held ?? {}).filter((id) => !this.store.ranch.getState().get('photos', id));
@@ -94,7 +94,7 @@ export class PhotoQueue {
     await this.opened;
     const { [id]: _, ...others } = this.held.getState();
     this.held.setState(entry ? { ...others, [id]: entry } : others, true);
-    await this.store.phoneNotes.set(NOTE, this.held.getState());
+    await this.store.phoneNotes.set(PHOTOS_NOTE, this.held.getState());
   }
 
   private async work(): Promise<void> {

@@ -14,7 +14,7 @@ import { KINDS, mayRead } from '@/src/records/kinds';
 import type { RanchSettings } from '@/src/records/ranch';
 
 import { createSaving } from './saving';
-import { unsentOf } from './storedRanch';
+import { appNote, unsentOf } from './storedRanch';
 import { SyncReport } from './syncReport';
 import type { Identity, RanchStore } from './types';
 import { Views } from './views';
@@ -143,8 +143,8 @@ export async function openRanchStore(setup: StoreSetup): Promise<RanchStore> {
     ranch,
     sync,
     phoneNotes: {
-      get: (name) => shelf.readNote(`app/${name}`),
-      set: async (name, value) => (isClosed ? undefined : shelf.writeNote(`app/${name}`, value)),
+      get: (name) => shelf.readNote(appNote(name)),
+      set: async (name, value) => (isClosed ? undefined : shelf.writeNote(appNote(name), value)),
     },
     whenLoaded: () =>
       new Promise((resolve) => {

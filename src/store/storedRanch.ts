@@ -1,27 +1,24 @@
-import { phoneClock } from '@/src/offline/clock';
-import { LocalCopy } from '@/src/offline/localCopy';
+import type { Devices } from '@/src/devices';
+import type { LocalCopy } from '@/src/offline/localCopy';
 import { Shelf, type Disks, type Holder } from '@/src/offline/shelf';
-import { SIZES } from '@/src/offline/sizes';
+import { photoFileName } from '@/src/ranch/herd/photos';
 
+import { PHOTOS_NOTE } from './photoQueue';
 import type { UnsentSave } from './types';
+
+/** Keeps the app's phone notes apart from the store's own. */
+export function appNote(name: string): string {
+  return `app/${name}`;
+}
 
 export function unsentOf({ queue }: LocalCopy): UnsentSave[] {
   return queue.summaries().map(({ id, label, savedAt }) => ({ label, savedAt, records: queue.unsentOf(id) }));
 }
 
-// These three are for a ranch whose store is not open.
-
-export async function readUnsent(disks: Disks, holder: Holder): Promise<UnsentSave[]> {
-  const copy = new LocalCopy(new Shelf(disks, holder), phoneClock, SIZES, () => {});
-  await copy.open();
-  return unsentOf(copy);
-}
-
-/** Pending and rejected records together. */
-export async function countUnsent(disks: Disks, holder: Holder): Promise<number> {
-  return (await readUnsent(disks, holder)).reduce((count, { records }) => count + records.length, 0);
-}
-
-export function wipeRanch(disks: Disks, holder: Holder): Promise<void> {
-  return new Shelf(disks, holder).wipe();
+/** For a ranch whose store is not open. Photos go first, while the list of them is still there. */
+export async function wipeRanch(disks: Disks & Pick<Devices, 'photoFiles'>, holder: Holder): Promise<void> {
+  const shelf = new Shelf(disks, holder);
+  const photos = await shelf.readNote<object>(appNote(PHOTOS_NOTE));
+  for (const id of Object.keys(photos ?? {})) await disks.photoFiles.remove(photoFileName(id));
+  await shelf.wipe();
 }
