@@ -6,7 +6,7 @@ export { ActionButton } from './controls/ActionButton';
 export { Chip, ChipBar } from './controls/Chip';
 export { FeatureButton } from './controls/FeatureButton';
 export { IconAction } from './controls/IconAction';
-export { Keypad } from './controls/Keypad';
+export { Keypad, LetterPad } from './controls/Keypad';
 export { MenuTile, TileGrid } from './controls/MenuTile';
 export { RECORD_CLEARANCE, RecordButton } from './controls/RecordButton';
 export { StatusCapsule } from './controls/StatusCapsule';

@@ -54,8 +54,12 @@ export type Routes = {
   ProductForm: { id?: Id };
 
   // Calving and the chute
-  CalvingForm: { damId?: Id };
-  ChuteSetup: { repeatId?: Id };
+  CalvingForm: { id?: Id; damId?: Id };
+  GraftForm: { id?: Id; calfId?: Id; fosterDamId?: Id };
+  ChuteSetup: { id?: Id; repeatId?: Id };
+  Chute: { id: Id };
+  Working: { id: Id; list?: 'worked' | 'notSeen' };
+  Workings: undefined;
 
   // Money and reports
   Reports: undefined;

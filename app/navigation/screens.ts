@@ -1,5 +1,11 @@
 import type { ComponentType } from 'react';
 
+import { CalvingFormScreen } from '../breeding/CalvingFormScreen';
+import { GraftFormScreen } from '../breeding/GraftFormScreen';
+import { ChuteScreen } from '../chute/ChuteScreen';
+import { ChuteSetupScreen } from '../chute/ChuteSetupScreen';
+import { WorkingScreen } from '../chute/WorkingScreen';
+import { WorkingsScreen } from '../chute/WorkingsScreen';
 import { ExpenseFormScreen } from '../money/ExpenseFormScreen';
 import { ExpensesScreen } from '../money/ExpensesScreen';
 import { TradeFormScreen } from '../money/TradeFormScreen';
@@ -47,6 +53,12 @@ export const SCREENS: Screens = {
   WithdrawalForm: WithdrawalFormScreen,
 
   // Calving and the chute
+  CalvingForm: CalvingFormScreen,
+  GraftForm: GraftFormScreen,
+  ChuteSetup: ChuteSetupScreen,
+  Chute: ChuteScreen,
+  Working: WorkingScreen,
+  Workings: WorkingsScreen,
 
   // Reports
   Reports: ReportsScreen,

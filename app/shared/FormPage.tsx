@@ -21,6 +21,8 @@ interface Props<Values> {
   again?: { label: string; next(values: Values, plan: Plan): Values };
   /** A bin in the header. `onDeleted` leaves the form; without it, the form goes back. */
   deletion?: { label: string; action(ranch: Ranch): Outcome; onDeleted?(): void };
+  /** Saves with no confirmation, when the next screen is one. */
+  quiet?: boolean;
   children: ReactNode;
 }
 
@@ -29,7 +31,7 @@ const DOUBLE_TAP_MS = 600;
 
 /** A form's page: it saves once, puts problems beside their fields, and asks before losing input. */
 export function FormPage<Values extends object>(props: Props<Values>): ReactNode {
-  const { form, title, saveLabel, action, onSaved, again, deletion, children } = props;
+  const { form, title, saveLabel, action, onSaved, again, deletion, quiet, children } = props;
   const navigator = useNavigator();
   const save = useSave();
   const [savedValues, setSavedValues] = useState(() => form.state.values);
@@ -43,6 +45,7 @@ export function FormPage<Values extends object>(props: Props<Values>): ReactNode
     const isSecondTap = !hasChanged && Date.now() - clearedAt.current < DOUBLE_TAP_MS;
     if (isLeaving.current || isSecondTap) return undefined;
     const saved = await save((ranch) => action(ranch, values), {
+      quiet,
       onProblems: (problems) => showProblems(form, problems),
     });
     return saved && [saved.plan, values];

@@ -19,12 +19,16 @@ const DIGIT_ROWS = [
   ['4', '5', '6'],
   ['7', '8', '9'],
 ];
+const LETTERS = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ-/'];
 const TALL_SCREEN = 800;
+const SHORT_SCREEN = 650;
 
 /** Big number keys for gloved hands. Keep it out of scrolling content: a key acts as it is touched. */
 export function Keypad({ onKey, onDelete, corner }: Props): ReactNode {
   const styles = useStyles();
-  const row = [styles.row, useWindowDimensions().height >= TALL_SCREEN && styles.tallRow];
+  const { height } = useWindowDimensions();
+  const isShort = height < SHORT_SCREEN;
+  const row = [styles.row, height >= TALL_SCREEN && styles.tallRow, isShort && styles.shortRow];
   const characterKey = (character: string): ReactNode => (
     <Key
       key={character}
@@ -37,7 +41,7 @@ export function Keypad({ onKey, onDelete, corner }: Props): ReactNode {
     </Key>
   );
   return (
-    <View role="group" aria-label="Keypad" style={styles.pad}>
+    <View role="group" aria-label="Keypad" style={[styles.pad, isShort && styles.shortPad]}>
       {DIGIT_ROWS.map((digits) => (
         <View key={digits[0]} style={row}>
           {digits.map(characterKey)}
@@ -56,6 +60,31 @@ export function Keypad({ onKey, onDelete, corner }: Props): ReactNode {
           <Icon name="backspace-outline" />
         </Key>
       </View>
+    </View>
+  );
+}
+
+/** The letters of a tag, in the keypad's place. A key acts on release, so the pad can be swapped by it. */
+export function LetterPad({ onKey, onDelete, corner }: Required<Props>): ReactNode {
+  const styles = useStyles();
+  const small = [styles.key, styles.smallKey];
+  const letterKey = (letter: string): ReactNode => (
+    <Touchable key={letter} label={letter} onPress={() => onKey(letter)} style={small}>
+      <Text variant="heading" style={styles.digit}>
+        {letter}
+      </Text>
+    </Touchable>
+  );
+  return (
+    <View role="group" aria-label="Keypad" style={styles.letters}>
+      {LETTERS.slice(0, 24).map(letterKey)}
+      <Touchable label={corner.label} onPress={corner.onPress} style={small}>
+        <Text variant="item">{corner.label}</Text>
+      </Touchable>
+      {LETTERS.slice(24).map(letterKey)}
+      <Touchable label="Backspace" onPress={onDelete} style={small}>
+        <Icon name="backspace-outline" />
+      </Touchable>
     </View>
   );
 }
@@ -87,8 +116,14 @@ const useStyles = themedStyles((palette) => ({
   pad: { gap: SPACE.sm },
   row: { flexDirection: 'row', gap: SPACE.sm, height: SIZE.control },
   tallRow: { height: 62 },
+  shortPad: { gap: SPACE.xs },
+  shortRow: { height: SIZE.touch, gap: SPACE.xs },
+  letters: { flexDirection: 'row', flexWrap: 'wrap', margin: -2 },
+  // Its gap is a border, so that six still take a whole fingertip each on the narrowest phone.
+  smallKey: { flexBasis: '16%', borderWidth: 2, borderColor: palette.background },
   key: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 0,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: CORNER.tile,

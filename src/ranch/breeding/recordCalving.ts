@@ -108,7 +108,7 @@ function draftNewborn(
       ...(!tag?.trim() && { tag: 'Give it a tag.' }),
       sex: !sex && 'Choose one.',
       weightKg: weightKg !== undefined && weightProblem(ranch, weightKg),
-      fosterDamId: !!fosterDamId && fosterProblem(foster, { species, motherId: dam.id }, date),
+      fosterDamId: fosterDamId !== undefined && fosterProblem(foster, { species, motherId: dam.id }, date),
     },
   };
 }

@@ -33,6 +33,10 @@ export function openEntry({ ranch, working }: Chute, visitor: Visitor): Entry {
   };
 }
 
+export function isUntouched({ weight, result, extras, notes, groupId, toCull, tag, isNew }: Entry): boolean {
+  return !(weight || result || extras.length > 0 || notes || groupId || toCull || (tag && !isNew));
+}
+
 /** Without a scale, a weight is taken only as a guess for a dose. */
 export function takesWeight({ ranch, working }: Chute, entry: Entry): boolean {
   if (working.weigh || entry.weight) return true;

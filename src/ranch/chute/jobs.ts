@@ -1,9 +1,11 @@
 import type { Saved } from '@/src/records/documents';
 import type { Id } from '@/src/records/ids';
+import type { Problems } from '@/src/records/problems';
 
-import type { Ranch } from '../core';
-import type { EventDetails } from '../health/buildEvent';
+import { propose, type Ranch } from '../core';
+import { buildEvent, type EventDetails } from '../health/buildEvent';
 import { isSameProduct, productDetails } from '../health/doses';
+import { detailProblems } from '../health/eventChecks';
 import { leftOutBecause } from '../health/eventTypes';
 import type { Animal } from '../herd/animal';
 import { taskName, type Working } from './workings';
@@ -76,6 +78,18 @@ export function jobsFor(
     doseJob(productId, { ...own, ...(dose !== undefined && { dose, dosePerKg: undefined }) }),
   );
   return [...doses, ...tasks, ...treatments];
+}
+
+export function extraProblems(ranch: Ranch, animal: Animal, extra: Extra): Problems {
+  const product = ranch.get('products', extra.productId);
+  if (!product) return { productId: 'Choose a product.' };
+  const treatment = { ...extra, doseUnit: product.doseUnit, date: ranch.today, type: 'treatment' } as const;
+  const outcome = propose(ranch, {
+    label: product.name,
+    writes: [buildEvent(ranch, animal, treatment)],
+    problems: { temperatureC: detailProblems(ranch, [animal], treatment).temperatureC },
+  });
+  return outcome.ok ? {} : outcome.problems;
 }
 
 export function isPregChecked(ranch: Ranch, working: Working, animal: Animal): boolean {

@@ -1,0 +1,77 @@
+import { Fragment, useState, type ReactNode } from 'react';
+
+import {
+  ActionButton,
+  IconAction,
+  Inline,
+  ListLine,
+  OptionSheet,
+  SectionHeading,
+  useFormValues,
+} from '@/components';
+import { isExpired } from '@/src/ranch/health/doses';
+import { describeProduct, productsByLastUse } from '@/src/ranch/health/products';
+import type { Id } from '@/src/records/ids';
+
+import type { SetupPartProps } from './SetupTasks';
+import { openBottle } from './setupValues';
+
+export function SetupProducts({ ranch, form }: SetupPartProps): ReactNode {
+  const { products } = useFormValues(form);
+  const [isChoosing, setChoosing] = useState(false);
+  const without = (id: Id): typeof products => products.filter(({ productId }) => productId !== id);
+  return (
+    <>
+      <SectionHeading title="Given to every head" />
+      {products.map((bottle, index) => {
+        const product = ranch.get('products', bottle.productId);
+        return (
+          product && (
+            <Fragment key={`${index}${product.id}`}>
+              <ListLine
+                title={product.name}
+                detail={describeProduct(ranch, product)}
+                action={
+                  <IconAction
+                    icon="close"
+                    label={`Remove ${product.name}`}
+                    onPress={() => form.setFieldValue('products', without(product.id))}
+                  />
+                }
+              />
+              <Inline>
+                <form.Text
+                  name={`products[${index}].lot`}
+                  label="Lot"
+                  aria-label={`Lot of ${product.name}`}
+                  autoCapitalize="characters"
+                />
+                <form.Day
+                  name={`products[${index}].lotExpiry`}
+                  label={isExpired(bottle, ranch.today) ? 'Expired' : 'Expires'}
+                  look="box"
+                  future
+                  clearable
+                />
+              </Inline>
+            </Fragment>
+          )
+        );
+      })}
+      <ActionButton look="outline" icon="plus" label="Add a product" onPress={() => setChoosing(true)} />
+      {isChoosing && (
+        <OptionSheet
+          visible
+          title="Product"
+          options={productsByLastUse(ranch).map((each) => ({
+            value: each.id,
+            label: each.name,
+            detail: describeProduct(ranch, each),
+          }))}
+          onChange={(id) => form.setFieldValue('products', [...without(id), ...openBottle(ranch, id)])}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,128 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { Haptics } from '@/src/devices';
+import { visitOfEntry, type Chute, type Entry } from '@/src/ranch/chute/entry';
+import { advance, IDLE_FLOW, type Flow, type FlowInput } from '@/src/ranch/chute/flow';
+import { saveVisit } from '@/src/ranch/chute/visit';
+import { WORKING_GONE, workingOf } from '@/src/ranch/chute/workings';
+import { dayOf } from '@/src/records/days';
+import type { Id } from '@/src/records/ids';
+import type { RanchStore, Receipt } from '@/src/store/types';
+
+interface Stored {
+  entry: Entry;
+  receipt: Receipt;
+}
+
+export interface DeskState {
+  flow: Flow;
+  /** What Undo can take back, oldest first. */
+  stored: readonly Stored[];
+  /** What has just appeared under the finger, and so must not take the second half of a double tap. */
+  shielded?: 'button' | 'chips';
+}
+
+export type Send = (input: FlowInput) => void;
+
+export interface ChuteDesk {
+  state: StoreApi<DeskState>;
+  send: Send;
+  /** Takes back the last animal, and puts it in the chute again as it was entered. */
+  undo(): Promise<void>;
+  /** Lets Undo reach the last animal from before the app was closed. */
+  recall(): Promise<void>;
+}
+
+const SHIELD_MS = 450;
+const LAST_STORED_NOTE = 'lastAtChute';
+
+function shieldAfter(input: FlowInput, before: Flow, after: Flow): DeskState['shielded'] {
+  if (input.type === 'key' || input.type === 'scan') return undefined;
+  if (before.entry?.animalId === after.entry?.animalId && !before.stop === !after.stop) return undefined;
+  return input.type === 'pick' || (before.stop && input.type !== 'stay') ? 'chips' : 'button';
+}
+
+function needsALook(before: Flow, after: Flow): boolean {
+  return (['stop', 'failure', 'misread', 'newEid'] as const).some(
+    (name) => after[name] && after[name] !== before[name],
+  );
+}
+
+/** Holds the chute's input outside React, so that each key acts on the last one and not on the last frame. */
+export function createChuteDesk(store: RanchStore, haptics: Haptics, workingId: Id): ChuteDesk {
+  const state = createStore<DeskState>(() => ({ flow: IDLE_FLOW, stored: [] }));
+  let isWriting = false;
+  let shieldTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function currentChute(): Chute | undefined {
+    const ranch = store.ranch.getState();
+    const working = workingOf(ranch, workingId);
+    return working && { ranch, working };
+  }
+
+  function send(input: FlowInput): void {
+    const chute = currentChute();
+    if (!chute) return;
+    const { flow: before, shielded: wasShielded } = state.getState();
+    const flow = advance(chute, before, input);
+    const shielded = input.type === 'settled' ? wasShielded : shieldAfter(input, before, flow);
+    state.setState({ flow, shielded });
+    if (shielded !== wasShielded) {
+      clearTimeout(shieldTimer);
+      if (shielded) shieldTimer = setTimeout(() => state.setState({ shielded: undefined }), SHIELD_MS);
+    }
+    if (needsALook(before, flow)) haptics.warn();
+    void writeNext();
+  }
+
+  function setStored(stored: readonly Stored[]): void {
+    state.setState({ stored });
+    // Losing this note loses no record, only an Undo after a restart.
+    store.phoneNotes.set(LAST_STORED_NOTE, { [workingId]: stored.at(-1) }).catch(() => undefined);
+  }
+
+  // Planned again here, after the saves before it, so that two quick passes can't both give a dose.
+  async function write(entry: Entry): Promise<Receipt | undefined> {
+    const chute = currentChute();
+    if (!chute) throw new Error(WORKING_GONE);
+    const plan = saveVisit(chute.ranch, visitOfEntry(chute, entry));
+    if (!plan.ok) throw new Error(Object.values(plan.problems).join(' '));
+    return plan.writes.length > 0 ? store.commit(plan) : undefined;
+  }
+
+  async function writeNext(): Promise<void> {
+    const { outbox, failure } = state.getState().flow;
+    const [entry] = outbox;
+    if (isWriting || !entry || failure) return;
+    isWriting = true;
+    const receipt = await write(entry).catch((error: Error) => error);
+    isWriting = false;
+    if (receipt instanceof Error) return send({ type: 'failed', message: receipt.message });
+    if (receipt) setStored([...state.getState().stored, { entry, receipt }]);
+    haptics.tick();
+    send({ type: 'settled' });
+  }
+
+  async function undo(): Promise<void> {
+    const { flow, stored, shielded } = state.getState();
+    const last = stored.at(-1);
+    if (!last || isWriting || shielded || flow.entry || flow.outbox.length > 0) return;
+    isWriting = true;
+    const failure = await store.undo(last.receipt).catch((error: Error) => error);
+    isWriting = false;
+    if (!failure) {
+      setStored(stored.slice(0, -1));
+      send({ type: 'reopen', entry: last.entry });
+    }
+    void writeNext();
+    if (failure) throw failure;
+  }
+
+  async function recall(): Promise<void> {
+    const last = (await store.phoneNotes.get<Record<Id, Stored | undefined>>(LAST_STORED_NOTE))?.[workingId];
+    const isOfToday = last && dayOf(last.receipt.savedAt) === store.ranch.getState().today;
+    if (isOfToday && state.getState().stored.length === 0) state.setState({ stored: [last] });
+  }
+
+  return { state, send, undo, recall };
+}
