@@ -1,5 +1,6 @@
 import type { Ranch } from '@/src/ranch/core';
 
+import { useChuteAttention } from '../chute/useChuteAttention';
 import { useHealthAttention } from '../health/useHealthAttention';
 import { useMoneyAttention } from '../money/useMoneyAttention';
 import type { AttentionItem } from '../shared/attention';
@@ -9,6 +10,7 @@ import { useSyncAttention } from '../sync/useSyncAttention';
 export function useAttention(ranch: Ranch): AttentionItem[] {
   const items: AttentionItem[] = [
     ...useSyncAttention(),
+    ...useChuteAttention(ranch),
     ...useHealthAttention(ranch),
     ...useMoneyAttention(ranch),
   ];

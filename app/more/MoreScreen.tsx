@@ -28,6 +28,12 @@ const MENU: Record<string, MenuLine[]> = {
       icon: 'calendar-clock-outline',
       route: 'Due',
     },
+    {
+      title: 'Chute workings',
+      detail: 'Who came through, and what they got',
+      icon: 'gate',
+      route: 'Workings',
+    },
   ],
   Books: [
     {
