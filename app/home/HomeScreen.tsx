@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useRanch } from '@/src/hooks/useRanch';
 
 import { DueSoon } from '../health/DueSoon';
+import { HomeSearch } from '../herd/HomeSearch';
 import { TabPage } from '../shared/TabPage';
 import { DownloadProgress } from '../sync/DownloadProgress';
 import { HeadCount } from './HeadCount';
@@ -12,10 +13,12 @@ export function HomeScreen(): ReactNode {
   const ranch = useRanch();
   return (
     <TabPage title={ranch.settings.name}>
-      <DownloadProgress />
-      <HeadCount ranch={ranch} />
-      <NeedsAttention ranch={ranch} />
-      <DueSoon ranch={ranch} />
+      <HomeSearch ranch={ranch}>
+        <DownloadProgress />
+        <HeadCount ranch={ranch} />
+        <NeedsAttention ranch={ranch} />
+        <DueSoon ranch={ranch} />
+      </HomeSearch>
     </TabPage>
   );
 }

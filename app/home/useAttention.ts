@@ -2,6 +2,7 @@ import type { Ranch } from '@/src/ranch/core';
 
 import { useChuteAttention } from '../chute/useChuteAttention';
 import { useHealthAttention } from '../health/useHealthAttention';
+import { useDuplicateAttention } from '../herd/duplicates/useDuplicateAttention';
 import { useMoneyAttention } from '../money/useMoneyAttention';
 import type { AttentionItem } from '../shared/attention';
 import { useSyncAttention } from '../sync/useSyncAttention';
@@ -12,6 +13,7 @@ export function useAttention(ranch: Ranch): AttentionItem[] {
     ...useSyncAttention(),
     ...useChuteAttention(ranch),
     ...useHealthAttention(ranch),
+    ...useDuplicateAttention(ranch),
     ...useMoneyAttention(ranch),
   ];
   return [...items.filter((item) => item.alert), ...items.filter((item) => !item.alert)];

@@ -21,6 +21,7 @@ interface MenuLine {
 
 const MENU: Record<string, MenuLine[]> = {
   Herd: [
+    { title: 'Groups', detail: 'Head counts and moves', icon: 'select-group', route: 'Groups' },
     { title: 'Products', detail: 'Vaccines and drugs, from their labels', icon: 'needle', route: 'Products' },
     {
       title: 'What is due',

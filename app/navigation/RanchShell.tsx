@@ -9,6 +9,7 @@ import { useDevices } from '@/src/hooks/useDevices';
 import { RanchStoreContext } from '@/src/hooks/useRanch';
 import type { RanchStore } from '@/src/store/types';
 
+import { PhotoUploads } from '../herd/photos/PhotoUploads';
 import type { Routes } from './routes';
 import { ScreenGuard } from './ScreenGuard';
 import { OWNER_SCREENS, SCREENS } from './screens';
@@ -24,6 +25,7 @@ export function RanchShell({ store }: { store: RanchStore }): ReactNode {
   const screens = role === 'owner' ? { ...SCREENS, ...OWNER_SCREENS } : SCREENS;
   return (
     <RanchStoreContext value={store}>
+      <PhotoUploads />
       <CalendarProvider today={today} pickDay={pickDay}>
         <NavigationContainer
           theme={navigationTheme(dark ? 'dark' : 'light')}

@@ -8,7 +8,8 @@ import type { HerdStatus, Status } from '@/src/records/schemas/herd';
 
 export type TabRoutes = {
   Home: undefined;
-  Herd: { status?: Status; groupId?: Id; flag?: 'hold' | 'bred' | 'open' | 'toCull' } | undefined;
+  Herd:
+    { query?: string; status?: Status; groupId?: Id; flag?: 'hold' | 'bred' | 'open' | 'toCull' } | undefined;
   Fields: undefined;
   Equipment: undefined;
   Weather: undefined;
@@ -35,8 +36,16 @@ export type Routes = {
   AnimalForm: { id?: Id; tag?: string; externalId?: string };
   BulkAdd: undefined;
   WeightForm: { id?: Id; animalId?: Id };
-  StatusForm: { id?: Id; animalIds?: Id[]; status?: HerdStatus };
+  StatusForm: { id?: Id; animalIds?: Id[]; status?: HerdStatus | 'toCull' };
   RetagForm: { id?: Id; animalId?: Id };
+  MoveForm: { id?: Id; animalIds?: Id[]; groupId?: Id };
+  NoteForm: { id?: Id; animalIds?: Id[] };
+  ReturnForm: { eventIds: Id[] };
+  Photo: { id: Id };
+  Groups: undefined;
+  GroupForm: { id?: Id };
+  Duplicates: undefined;
+  Duplicate: { animalIds: Id[] };
 
   // Health
   Event: { id: Id };

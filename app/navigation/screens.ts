@@ -6,6 +6,20 @@ import { ChuteScreen } from '../chute/ChuteScreen';
 import { ChuteSetupScreen } from '../chute/ChuteSetupScreen';
 import { WorkingScreen } from '../chute/WorkingScreen';
 import { WorkingsScreen } from '../chute/WorkingsScreen';
+import { AnimalScreen } from '../herd/animal/AnimalScreen';
+import { DuplicateScreen } from '../herd/duplicates/DuplicateScreen';
+import { DuplicatesScreen } from '../herd/duplicates/DuplicatesScreen';
+import { AnimalForm } from '../herd/forms/AnimalForm';
+import { BulkAdd } from '../herd/forms/BulkAdd';
+import { MoveForm } from '../herd/forms/MoveForm';
+import { NoteForm } from '../herd/forms/NoteForm';
+import { RetagForm } from '../herd/forms/RetagForm';
+import { ReturnForm } from '../herd/forms/ReturnForm';
+import { StatusForm } from '../herd/forms/StatusForm';
+import { WeightForm } from '../herd/forms/WeightForm';
+import { GroupForm } from '../herd/groups/GroupForm';
+import { GroupsScreen } from '../herd/groups/GroupsScreen';
+import { PhotoScreen } from '../herd/photos/PhotoScreen';
 import { ExpenseFormScreen } from '../money/ExpenseFormScreen';
 import { ExpensesScreen } from '../money/ExpensesScreen';
 import { TradeFormScreen } from '../money/TradeFormScreen';
@@ -43,6 +57,20 @@ export const SCREENS: Screens = {
   Privacy: PrivacyScreen,
 
   // Herd
+  Animal: AnimalScreen,
+  Duplicate: DuplicateScreen,
+  Duplicates: DuplicatesScreen,
+  AnimalForm,
+  BulkAdd,
+  MoveForm,
+  NoteForm,
+  RetagForm,
+  ReturnForm,
+  StatusForm,
+  WeightForm,
+  GroupForm,
+  Groups: GroupsScreen,
+  Photo: PhotoScreen,
 
   // Health
   Due: DueScreen,

@@ -1,16 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  ActionButton,
-  Chip,
-  ChipBar,
-  EmptyState,
-  FieldFrame,
-  Sheet,
-  TextLink,
-  useFeedback,
-} from '@/components';
+import { ActionButton, Chip, ChipBar, FieldFrame, Sheet, TextLink, useFeedback } from '@/components';
 import { SPACE } from '@/constants/theme';
 import { groupBy, type Ranch } from '@/src/ranch/core';
 import type { Animal } from '@/src/ranch/herd/animal';
@@ -101,17 +92,7 @@ export function AnimalPicker({ ranch, only, anyStatus, title, several, onPick, o
             onPress={() => choose(item, !selection.ids.has(item.id))}
           />
         )}
-        ListEmptyComponent={
-          query.trim() ? (
-            <NoMatch ranch={ranch} query={query} beforeAdding={close} />
-          ) : (
-            <EmptyState
-              icon="cow"
-              title="No animals to choose from"
-              message="Try other filters, or type a tag to add one."
-            />
-          )
-        }
+        ListEmptyComponent={<NoMatch ranch={ranch} query={query} beforeAdding={close} />}
       />
     </Sheet>
   );

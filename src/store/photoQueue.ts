@@ -63,19 +63,15 @@ export class PhotoQueue {
     await this.devices.photoFiles.keep(photoFileName(id), pickedUri);
   }
 
-  async retry(id: Id): Promise<void> {
-    await this.note(id, { failures: 0 });
+  async retry(ids: readonly Id[]): Promise<void> {
+    for (const id of ids) await this.note(id, { failures: 0 });
     await this.work();
   }
 
-  stateOf(photo: Photo): UploadState {
+  stateOf(photo: Photo, held = this.held.getState()): UploadState {
     if (photo.storageKey) return 'uploaded';
     if (!this.devices.mediaStore) return 'phoneOnly';
-    return this.failuresOf(photo.id) < MOST_FAILURES ? 'pending' : 'failed';
-  }
-
-  private failuresOf(id: Id): number {
-    return this.held.getState()[id]?.failures ?? 0;
+    return (held[photo.id]?.failures ?? 0) < MOST_FAILURES ? 'pending' : 'failed';
   }
 
   private isOnline(): boolean {
@@ -141,7 +137,7 @@ export class PhotoQueue {
     // Losing signal is no failure, so sync gets a moment to find out before one is counted.
     this.store.syncNow();
     await new Promise((resolve) => setTimeout(resolve, RETRY_MS));
-    if (this.isOnline()) await this.note(id, { failures: this.failuresOf(id) + 1 });
+    if (this.isOnline()) await this.note(id, { failures: (this.held.getState()[id]?.failures ?? 0) + 1 });
     this.isWanted = true;
     return undefined;
   }

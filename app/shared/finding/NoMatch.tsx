@@ -16,9 +16,11 @@ export function NoMatch(props: { ranch: Ranch; query: string; beforeAdding?(): v
   const text = props.query.trim();
   const externalId = readEid(text);
   const holder = tagHolder(ranch, text) ?? eidHolder(ranch, text);
-  const obstacle = holder
-    ? `${fullName(holder)} is in the herd, but not in this list.`
-    : ruinedIdProblem(text);
+  const obstacle = !text
+    ? 'No animals pass these filters. Try others, or type a tag.'
+    : holder
+      ? `${fullName(holder)} is in the herd, but not in this list.`
+      : ruinedIdProblem(text);
 
   function add(): void {
     beforeAdding?.();

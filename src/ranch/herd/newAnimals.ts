@@ -29,6 +29,10 @@ export function cleanAnimal(fields: AnimalFields): AnimalFields {
     tag: fields.tag?.trim() || undefined,
     name: fields.name?.trim() || undefined,
     externalId: cleanExternalId(fields.externalId ?? '') || undefined,
+    damId: fields.damId || undefined,
+    sireId: fields.sireId || undefined,
+    groupId: fields.groupId || undefined,
+    birthDate: fields.birthDate || undefined,
     birthAccuracy: fields.birthDate ? fields.birthAccuracy : undefined,
     arrivalDate: fields.origin === 'purchased' ? fields.arrivalDate : undefined,
   };

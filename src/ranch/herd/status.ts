@@ -20,7 +20,8 @@ export interface StatusInput extends EntryInput {
   holdReason?: string;
 }
 
-const isFinal = (status: Status | undefined): boolean => status === 'sold' || status === 'dead';
+/** Sold and dead stand until their entry is deleted. */
+export const isFinal = (status: Status | undefined): boolean => status === 'sold' || status === 'dead';
 export const wasOrWere = (animals: readonly Animal[]): string =>
   `${nameList(animals)} ${animals.length === 1 ? 'was' : 'were'}`;
 

@@ -105,6 +105,10 @@ export function dateAccuracy(animal: Animal, entry: Entry): Animal['record']['bi
   return isBirth(entry) ? animal.record.birthAccuracy : undefined;
 }
 
+export function notesOf(entry: Entry): string | undefined {
+  return entry.source === 'event' || entry.source === 'expense' ? entry.record.notes : undefined;
+}
+
 export const METHOD_WORDS = { scale: 'Scale', estimate: 'Estimate' };
 export const OCCASION_WORDS = { birth: 'Birth weight', weaning: 'Weaning weight' };
 

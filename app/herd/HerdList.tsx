@@ -1,0 +1,109 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Chip, IconAction, MenuChip, RECORD_CLEARANCE, TextLink, type Option } from '@/components';
+import { SPACE } from '@/constants/theme';
+import type { Ranch } from '@/src/ranch/core';
+import type { Animal } from '@/src/ranch/herd/animal';
+import { animalsOf } from '@/src/ranch/herd/checks';
+import { ACTIVE_ANIMALS, EVERY_ANIMAL, type HerdOrder } from '@/src/ranch/herd/listing';
+
+import { useNavigator, type TabRoutes } from '../navigation/routes';
+import { AnimalLine } from '../shared/AnimalLine';
+import { AnimalList } from '../shared/finding/AnimalList';
+import { AnimalSearchBox } from '../shared/finding/AnimalSearchBox';
+import { FilterChips } from '../shared/finding/FilterChips';
+import { MatchCount } from '../shared/finding/MatchCount';
+import { NoMatch } from '../shared/finding/NoMatch';
+import { useListing } from '../shared/finding/useListing';
+import { selectAllAction, useSelection } from '../shared/finding/useSelection';
+import { TabPage } from '../shared/TabPage';
+import { SelectionBar } from './SelectionBar';
+
+const ORDERS: Option<HerdOrder>[] = [
+  { value: '', label: 'By tag' },
+  { value: 'youngest', label: 'Youngest first' },
+  { value: 'oldest', label: 'Oldest first' },
+  { value: 'heaviest', label: 'Heaviest first' },
+  { value: 'lightest', label: 'Lightest first' },
+];
+
+type Props = NonNullable<TabRoutes['Herd']> & { ranch: Ranch };
+
+export function HerdList({ ranch, query: firstQuery, ...asked }: Props): ReactNode {
+  const navigator = useNavigator();
+  const firstFilter = { ...(firstQuery ? EVERY_ANIMAL : ACTIVE_ANIMALS), ...asked };
+  const listing = useListing(ranch, ranch.animals(), firstFilter, firstQuery);
+  const { query, filter, order, matches, setQuery, setFilter, setOrder } = listing;
+  const selection = useSelection();
+  const [isSelecting, setSelecting] = useState(false);
+  const selected = animalsOf(ranch, [...selection.ids]);
+
+  function choose(animal: Animal, isSelected: boolean): void {
+    if (isSelecting) selection.set([animal], isSelected);
+    else navigator.navigate('Animal', { id: animal.id });
+  }
+
+  function toggleSelecting(): void {
+    selection.set(selected, false);
+    setSelecting(!isSelecting);
+  }
+
+  return (
+    <TabPage
+      title="Herd"
+      scroll={false}
+      footer={selected.length > 0 && <SelectionBar ranch={ranch} animals={selected} />}
+    >
+      <View style={styles.top}>
+        <View style={styles.search}>
+          <AnimalSearchBox
+            ranch={ranch}
+            startWith={firstQuery}
+            onQuery={setQuery}
+            onScan={(animal) => choose(animal, true)}
+          />
+        </View>
+        <IconAction
+          icon={isSelecting ? 'close' : 'checkbox-multiple-marked-outline'}
+          label={isSelecting ? 'Stop selecting' : 'Select animals'}
+          onPress={toggleSelecting}
+        />
+      </View>
+      <FilterChips ranch={ranch} filter={filter} onChange={setFilter}>
+        <MenuChip label="Sort" options={ORDERS} value={order} onChange={setOrder} />
+        <Chip label="Edit groups" icon="pencil-outline" onPress={() => navigator.navigate('Groups')} />
+      </FilterChips>
+      <MatchCount ranch={ranch} listing={listing}>
+        {isSelecting && matches.length > 0 && <TextLink {...selectAllAction(selection, matches)} />}
+        {!isSelecting && listing.hiddenMatches === 0 && (
+          <>
+            <TextLink icon="plus" label="Add animal" onPress={() => navigator.navigate('AnimalForm', {})} />
+            <TextLink icon="playlist-plus" label="Bulk add" onPress={() => navigator.navigate('BulkAdd')} />
+          </>
+        )}
+      </MatchCount>
+      <AnimalList
+        view={listing.view}
+        data={matches}
+        contentContainerStyle={styles.list}
+        renderItem={({ item }) => (
+          <AnimalLine
+            ranch={ranch}
+            animal={item}
+            query={query}
+            selected={isSelecting ? selection.ids.has(item.id) : undefined}
+            onPress={() => choose(item, !selection.ids.has(item.id))}
+          />
+        )}
+        ListEmptyComponent={<NoMatch ranch={ranch} query={query} />}
+      />
+    </TabPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, marginRight: -SPACE.sm },
+  search: { flex: 1 },
+  list: { paddingBottom: RECORD_CLEARANCE },
+});

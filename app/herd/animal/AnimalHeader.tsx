@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useNavigator } from '@/app/navigation/routes';
+import { EarTag, Text, TextLink } from '@/components';
+import { LAYOUT, SPACE } from '@/constants/theme';
+import { grazedFieldName, groupName } from '@/src/ranch/herd/groups';
+import { ageOrYear, classWord, fullName } from '@/src/ranch/herd/words';
+import { dotted } from '@/src/records/text';
+
+import type { SectionProps } from './section';
+
+export function AnimalHeader({ ranch, animal }: SectionProps): ReactNode {
+  const navigator = useNavigator();
+  const { name, record, groupId } = animal;
+  const isActive = animal.status === 'active';
+  const kind = record.breed ? `${record.breed} ${classWord(animal).toLowerCase()}` : classWord(animal);
+  const what = dotted(kind, ageOrYear(animal, ranch.today));
+  const where = isActive && dotted(groupName(ranch, groupId), grazedFieldName(ranch, groupId));
+  const dam = ranch.animal(record.damId);
+  return (
+    <View style={styles.header}>
+      <EarTag tag={animal.tag} size="large" filled={isActive} />
+      <View style={styles.words}>
+        <Text role="heading" aria-level={1} variant="heading">
+          {name ?? what}
+        </Text>
+        {[name && what, !animal.tag && animal.externalId, where].filter(Boolean).map((line, index) => (
+          <Text key={index} variant="detail" tone="muted">
+            {line}
+          </Text>
+        ))}
+        {dam && (
+          <View style={styles.dam}>
+            <Text variant="detail" tone="muted">
+              Dam
+            </Text>
+            <TextLink label={fullName(dam)} onPress={() => navigator.push('Animal', { id: dam.id })} />
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: LAYOUT.inset },
+  words: { flex: 1 },
+  // The link keeps its full touch area, and takes up one line.
+  dam: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACE.xs,
+    marginVertical: -SPACE.md,
+  },
+});

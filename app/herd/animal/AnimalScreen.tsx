@@ -1,0 +1,74 @@
+import { useDeferredValue, useState, type ReactNode } from 'react';
+
+import { FollowUps, HoldNotice } from '@/app/health/AnimalHealth';
+import type { ScreenProps } from '@/app/navigation/routes';
+import { StackPage } from '@/app/shared/StackPage';
+import { ActionButton, EmptyState, Inline, Waiting } from '@/components';
+import { useRanch } from '@/src/hooks/useRanch';
+import type { DayRange } from '@/src/records/days';
+
+import { PhotoStrip } from '../photos/PhotoStrip';
+import { AnimalHeader } from './AnimalHeader';
+import { AnimalMenu } from './AnimalMenu';
+import { Details } from './Details';
+import { Family } from './Family';
+import { Figures } from './Figures';
+import { History } from './History';
+import { StandingNotices } from './StandingNotices';
+import { WeightTrend } from './WeightTrend';
+
+export function AnimalScreen({ route, navigation }: ScreenProps<'Animal'>): ReactNode {
+  const ranch = useRanch();
+  const animal = ranch.animal(route.params.id);
+  const [gainRange, setGainRange] = useState<DayRange>();
+  // Who it is paints first, and the rest of its record a frame later.
+  const hasPainted = useDeferredValue(true, false);
+
+  if (!animal) {
+    return (
+      <StackPage>
+        <EmptyState icon="cow-off" title="This animal was deleted" />
+      </StackPage>
+    );
+  }
+  const { id } = animal;
+  return (
+    <StackPage
+      actions={<AnimalMenu ranch={ranch} animal={animal} />}
+      footer={
+        <Inline>
+          <ActionButton
+            icon="plus"
+            label="Event"
+            onPress={() => navigation.navigate('EventForm', { animalIds: [id] })}
+          />
+          <ActionButton
+            look="outline"
+            icon="scale"
+            label="Weight"
+            onPress={() => navigation.navigate('WeightForm', { animalId: id })}
+          />
+        </Inline>
+      }
+    >
+      <AnimalHeader ranch={ranch} animal={animal} />
+      <HoldNotice ranch={ranch} animal={animal} />
+      <StandingNotices ranch={ranch} animal={animal} />
+      {ranch.loaded ? (
+        <Figures ranch={ranch} animal={animal} gainRange={gainRange} />
+      ) : (
+        <Waiting label="Reading its records" />
+      )}
+      {ranch.loaded && hasPainted && (
+        <>
+          <WeightTrend ranch={ranch} animal={animal} range={gainRange} onRange={setGainRange} />
+          <PhotoStrip ranch={ranch} animal={animal} />
+          <FollowUps ranch={ranch} animal={animal} />
+          <History ranch={ranch} animal={animal} />
+          <Family ranch={ranch} animal={animal} />
+          <Details ranch={ranch} animal={animal} />
+        </>
+      )}
+    </StackPage>
+  );
+}

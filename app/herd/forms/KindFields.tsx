@@ -1,0 +1,35 @@
+import { useSelector } from '@tanstack/react-form';
+import type { ReactNode } from 'react';
+
+import { sexOptions, SPECIES_OPTIONS } from '@/app/shared/herdOptions';
+import type { EntryForm } from '@/components';
+import type { Ranch } from '@/src/ranch/core';
+import { usualBreeds } from '@/src/ranch/herd/usual';
+import type { Sex, Species } from '@/src/records/schemas/herd';
+
+export interface KindValues {
+  species: Species;
+  sex: Sex | '';
+  breed: string;
+}
+
+export const ORIGINS = [
+  { value: 'born', label: 'Born here' },
+  { value: 'purchased', label: 'Purchased' },
+] as const;
+
+/** Species, sex in that species' words, and breed. */
+export function KindFields<Values extends KindValues>(props: {
+  ranch: Ranch;
+  form: EntryForm<Values>;
+}): ReactNode {
+  const form = props.form as unknown as EntryForm<KindValues>;
+  const species = useSelector(form.store, ({ values }) => values.species);
+  return (
+    <>
+      <form.Select name="species" label="Species" options={SPECIES_OPTIONS} />
+      <form.Choice name="sex" label="Sex" hideLabel options={sexOptions(species)} />
+      <form.Text name="breed" label="Breed" autoCapitalize="words" suggestions={usualBreeds(props.ranch)} />
+    </>
+  );
+}

@@ -1,0 +1,138 @@
+import type { ReactNode } from 'react';
+
+import { useNavigator, type Routes, type ScreenProps } from '@/app/navigation/routes';
+import { AnimalsField } from '@/app/shared/AnimalsField';
+import { FormPage } from '@/app/shared/FormPage';
+import { NewTagsField } from '@/app/shared/NewTagsField';
+import { useRecordForm } from '@/app/shared/useRecordForm';
+import { Chip, ChipBar, Notice, useFormValues, type EntryForm, type Option } from '@/components';
+import { useRanch } from '@/src/hooks/useRanch';
+import { refuse, type Outcome, type Ranch } from '@/src/ranch/core';
+import type { HoldStop } from '@/src/ranch/health/withdrawal';
+import { animalsOf } from '@/src/ranch/herd/checks';
+import { unweanedCalves } from '@/src/ranch/herd/family';
+import type { NewTags } from '@/src/ranch/herd/retag';
+import { changeStatus, cullStop, markToCull, returningWith } from '@/src/ranch/herd/status';
+import { usualReasons } from '@/src/ranch/herd/usual';
+import { nameList } from '@/src/ranch/herd/words';
+import type { Id } from '@/src/records/ids';
+
+import { entryValues, type EntryValues } from './entryValues';
+
+type Choice = NonNullable<Routes['StatusForm']['status']>;
+
+interface Values extends EntryValues {
+  status: Choice | '';
+  reason: string;
+  holdReason: string;
+  newTags: NewTags;
+}
+
+const CHOICES: Option<Choice>[] = [
+  { value: 'dead', label: 'Dead' },
+  { value: 'missing', label: 'Missing' },
+  { value: 'active', label: 'Found' },
+  { value: 'culled', label: 'Culled' },
+  { value: 'toCull', label: 'To cull' },
+];
+
+const HINTS: Partial<Record<Values['status'], string>> = {
+  active: 'Puts a missing or culled animal back in the herd.',
+  culled: 'It leaves the head count, and can still be sold.',
+  toCull: 'Only a mark: it stays in the herd.',
+};
+
+function save(ranch: Ranch, { status, ...values }: Values, id: Id | undefined): Outcome {
+  if (!status) return refuse({ status: 'Choose what happened.' });
+  if (status !== 'toCull') return changeStatus(ranch, { ...values, id, status });
+  const { animalIds, date, reason, notes } = values;
+  return markToCull(ranch, { id, animalIds, date, reason, notes, toCull: true });
+}
+
+export function StatusForm({ route: { params } }: ScreenProps<'StatusForm'>): ReactNode {
+  const ranch = useRanch();
+  const { id } = params;
+  const saved = ranch.get('events', id);
+  const isMark = saved?.type === 'cullMark';
+  const form = useRecordForm<Values>(() => ({
+    ...entryValues(ranch, params),
+    status: isMark ? 'toCull' : (saved?.status ?? params.status ?? ''),
+    reason: saved?.reason ?? '',
+    holdReason: '',
+    newTags: {},
+  }));
+  const { animalIds, status, date } = useFormValues(form);
+  const change = status && status !== 'toCull' ? { id, animalIds, status, date } : undefined;
+  const stop = change && cullStop(ranch, change);
+  const orphans =
+    status === 'dead' || status === 'culled' ? unweanedCalves(ranch, animalsOf(ranch, animalIds), date) : [];
+  const word = CHOICES.find(({ value }) => value === status)?.label.toLowerCase();
+  return (
+    <FormPage
+      form={form}
+      title={id ? 'Edit status change' : 'Change status'}
+      saveLabel={
+        word && !id && animalIds.length > 0 ? `Mark ${animalIds.length} head ${word}` : 'Save status'
+      }
+      action={(now, values) => save(now, values, id)}
+    >
+      <form.AppField name="animalIds">
+        {() => <AnimalsField ranch={ranch} disabled={!!id} anyStatus={status === 'active'} />}
+      </form.AppField>
+      <form.Choice
+        name="status"
+        label="Status"
+        hideLabel
+        hint={HINTS[status]}
+        options={id ? CHOICES.filter(({ value }) => (value === 'toCull') === isMark) : CHOICES}
+        onChange={() => form.setFieldValue('reason', '')}
+      />
+      <form.Day name="date" label="Date" showLabel />
+      {stop && <CullStop ranch={ranch} form={form} stop={stop} />}
+      {change && (
+        <form.AppField name="newTags">
+          {() => <NewTagsField ranch={ranch} returning={returningWith(ranch, change)} />}
+        </form.AppField>
+      )}
+      {status === 'dead' && (
+        <form.Text name="reason" label="Cause" suggestions={usualReasons(ranch, 'dead')} />
+      )}
+      {(status === 'culled' || status === 'toCull') && (
+        <form.Text name="reason" label="Reason" suggestions={usualReasons(ranch, 'culled')} />
+      )}
+      {!id && orphans.length > 0 && <Notice icon="cow" title="Not weaned yet:" message={nameList(orphans)} />}
+      <form.Text name="notes" label="Notes" multiline />
+    </FormPage>
+  );
+}
+
+function CullStop({
+  ranch,
+  form,
+  stop,
+}: {
+  ranch: Ranch;
+  form: EntryForm<Values>;
+  stop: HoldStop;
+}): ReactNode {
+  const navigator = useNavigator();
+  const heldIds = stop.held.map(({ animal }) => animal.id);
+  const others = useFormValues(form).animalIds.filter((id) => !heldIds.includes(id));
+  return (
+    <>
+      <Notice alert icon="timer-sand" message={stop.message} />
+      <ChipBar>
+        {others.length > 0 && (
+          <Chip label="Leave them out" onPress={() => form.setFieldValue('animalIds', others)} />
+        )}
+        {stop.held.some(({ hold }) => hold.unrecorded.length > 0) && (
+          <Chip
+            label="Fill in the days"
+            onPress={() => navigator.navigate('WithdrawalForm', { animalIds: heldIds })}
+          />
+        )}
+      </ChipBar>
+      {ranch.role === 'owner' && <form.Text name="holdReason" label="Reason to cull anyway" />}
+    </>
+  );
+}
