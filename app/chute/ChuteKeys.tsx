@@ -1,10 +1,9 @@
-import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useRef, useState, type ComponentProps, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { ActionButton, Keypad, LetterPad, useFeedback } from '@/components';
 import type { Chute } from '@/src/ranch/chute/entry';
-import type { FlowInput } from '@/src/ranch/chute/flow';
 
 import type { ChuteDesk } from './chuteDesk';
 import { nameOfEntry } from './StopPanel';
@@ -39,24 +38,24 @@ export function ChuteKeys({ desk: { state, send } }: { desk: ChuteDesk }): React
 
 /** The one large button, under the keys. */
 export function ChuteButton({ desk, ...chute }: Chute & { desk: ChuteDesk }): ReactNode {
-  const { flow, stored, shielded } = useStore(desk.state);
+  const { state, send } = desk;
+  const { flow, stored, shielded } = useStore(state);
   const { toast } = useFeedback();
-  const press = (input: FlowInput): void => {
-    if (desk.state.getState().shielded !== 'button') desk.send(input);
-  };
+  const touchHasActed = useRef(false);
 
-  function action(): Parameters<typeof ActionButton>[0] {
+  function action(): ComponentProps<typeof ActionButton> {
     const { failure, stop, entry, newEid, outbox } = flow;
-    if (failure) return { label: 'Try again', onPress: () => press({ type: 'retry' }) };
-    if (stop)
+    if (failure) return { label: 'Try again', onPress: () => send({ type: 'retry' }) };
+    if (stop) {
       return {
         look: 'outline',
         label: `Back to ${nameOfEntry(chute, entry)}`,
-        onPress: () => press({ type: 'stay' }),
+        onPress: () => send({ type: 'stay' }),
       };
-    if (entry) return { label: 'Save and next', onPress: () => press({ type: 'save' }) };
+    }
+    if (entry) return { label: 'Save and next', onPress: () => send({ type: 'save' }) };
     if (newEid) {
-      const add = (): void => press({ type: 'pick', animalId: chute.ranch.newId(), isNew: true });
+      const add = (): void => send({ type: 'pick', animalId: chute.ranch.newId(), isNew: true });
       return { look: 'outline', icon: 'plus', label: 'Add as a new animal', onPress: add };
     }
     const last = stored.at(-1);
@@ -69,9 +68,25 @@ export function ChuteButton({ desk, ...chute }: Chute & { desk: ChuteDesk }): Re
     };
   }
 
+  // Keys act as they are touched, so Save must too: the other thumb may start the next tag before this one lifts.
+  function saveAtTouch(): void {
+    const now = state.getState();
+    touchHasActed.current =
+      !!now.flow.entry && !now.flow.stop && !now.flow.failure && now.shielded !== 'button';
+    if (touchHasActed.current) send({ type: 'save' });
+  }
+
+  const button = action();
   return (
-    <View style={{ pointerEvents: shielded === 'button' ? 'none' : 'auto' }}>
-      <ActionButton {...action()} />
+    <View onTouchStart={saveAtTouch} style={shielded === 'button' && styles.shielded}>
+      <ActionButton
+        {...button}
+        onPress={() => {
+          if (!touchHasActed.current && state.getState().shielded !== 'button') button.onPress();
+        }}
+      />
     </View>
   );
 }
+
+const styles = StyleSheet.create({ shielded: { pointerEvents: 'none' } });

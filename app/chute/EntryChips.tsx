@@ -19,6 +19,7 @@ export function EntryChips(props: EntryProps & { onOpen(sheet: SheetName): void 
   const jobs = jobsFor(ranch, working, animal, entry.extras);
   const isGiven = ({ key, done }: Job): boolean => !done && !entry.skipped.includes(key);
   const early = jobs.filter(isGiven).flatMap(({ details }) => earlyRepeat(ranch, [animal], details) ?? []);
+  const isChecked = isPregChecked(ranch, working, animal);
   const sortedTo = groupName(ranch, entry.groupId);
 
   const jobChip = (job: Job): ReactNode => {
@@ -41,67 +42,81 @@ export function EntryChips(props: EntryProps & { onOpen(sheet: SheetName): void 
     );
   };
 
+  // In a single row, the dose that differs from head to head must be the one in view.
+  const byWeight = compact ? jobs.filter(({ details }) => details.dosePerKg) : [];
+  const usual = (
+    <>
+      {entry.isNew &&
+        sexOptions(animal.species)
+          .filter(({ value }) => !entry.sex || value === entry.sex)
+          .map(({ value, label }) => (
+            <Chip
+              key={value}
+              label={label}
+              selected={!!entry.sex}
+              onPress={() => edit({ sex: entry.sex ? undefined : value })}
+            />
+          ))}
+      {isChecked && (
+        <>
+          <Chip
+            label="Bred"
+            selected={entry.result === 'bred'}
+            onPress={() => edit({ result: 'bred', keying: 'daysBred' })}
+          />
+          <Chip
+            label="Open"
+            selected={entry.result === 'open'}
+            onPress={() =>
+              edit({ result: 'open', daysBred: '', keying: working.weigh ? 'weight' : entry.keying })
+            }
+          />
+        </>
+      )}
+      {[...new Set([...byWeight, ...jobs])].map(jobChip)}
+    </>
+  );
+  const alone = (
+    <>
+      <Chip icon="plus" label="Treat" onPress={() => onOpen('treat')} />
+      <Chip
+        icon="note-outline"
+        label="Note"
+        role="button"
+        selected={!!entry.notes}
+        onPress={() => onOpen('note')}
+      />
+      <Chip
+        icon="call-split"
+        label={sortedTo ? `To ${sortedTo}` : 'Sort to'}
+        role="button"
+        selected={!!sortedTo}
+        onPress={() => onOpen('sort')}
+      />
+      <Chip
+        icon="tag-outline"
+        label={entry.tag && !entry.isNew ? `Now ${entry.tag}` : 'Retag'}
+        role="button"
+        selected={!!entry.tag && !entry.isNew}
+        onPress={() => onOpen('retag')}
+      />
+      {animal.status === 'active' && !animal.toCull && (
+        <Chip
+          icon="flag-outline"
+          label="To cull"
+          selected={!!entry.toCull}
+          onPress={() => edit({ toCull: !entry.toCull })}
+        />
+      )}
+    </>
+  );
+
   return (
     <>
-      <ChipBar scroll={compact}>
-        {entry.isNew &&
-          sexOptions(animal.species)
-            .filter(({ value }) => !entry.sex || value === entry.sex)
-            .map(({ value, label }) => (
-              <Chip
-                key={value}
-                label={label}
-                selected={!!entry.sex}
-                onPress={() => edit({ sex: entry.sex ? undefined : value })}
-              />
-            ))}
-        {isPregChecked(ranch, working, animal) && (
-          <>
-            <Chip
-              label="Bred"
-              selected={entry.result === 'bred'}
-              onPress={() => edit({ result: 'bred', keying: 'daysBred' })}
-            />
-            <Chip
-              label="Open"
-              selected={entry.result === 'open'}
-              onPress={() =>
-                edit({ result: 'open', daysBred: '', keying: working.weigh ? 'weight' : entry.keying })
-              }
-            />
-          </>
-        )}
-        {jobs.map(jobChip)}
-        <Chip icon="plus" label="Treat" onPress={() => onOpen('treat')} />
-        <Chip
-          icon="note-outline"
-          label="Note"
-          role="button"
-          selected={!!entry.notes}
-          onPress={() => onOpen('note')}
-        />
-        <Chip
-          icon="call-split"
-          label={sortedTo ? `To ${sortedTo}` : 'Sort to'}
-          role="button"
-          selected={!!sortedTo}
-          onPress={() => onOpen('sort')}
-        />
-        <Chip
-          icon="tag-outline"
-          label={entry.tag && !entry.isNew ? `Now ${entry.tag}` : 'Retag'}
-          role="button"
-          selected={!!entry.tag && !entry.isNew}
-          onPress={() => onOpen('retag')}
-        />
-        {animal.status === 'active' && !animal.toCull && (
-          <Chip
-            icon="flag-outline"
-            label="To cull"
-            selected={!!entry.toCull}
-            onPress={() => edit({ toCull: !entry.toCull })}
-          />
-        )}
+      {!compact && (jobs.length > 0 || entry.isNew || isChecked) && <ChipBar>{usual}</ChipBar>}
+      <ChipBar scroll>
+        {compact && usual}
+        {alone}
       </ChipBar>
       {early.length > 0 && <Notice message={early.join(' ')} />}
     </>

@@ -14,7 +14,7 @@ import type { Animal } from '@/src/ranch/herd/animal';
 import { groupName } from '@/src/ranch/herd/groups';
 import { describeChange, lastWeight, weightChange } from '@/src/ranch/herd/weights';
 import { classWord, STATUS_WORDS } from '@/src/ranch/herd/words';
-import { formatDay } from '@/src/records/days';
+import { daysBetween, formatDay, type Day } from '@/src/records/days';
 import { dotted } from '@/src/records/text';
 
 import type { Send } from './chuteDesk';
@@ -31,6 +31,11 @@ export interface EntryProps extends Chute {
 function titleOf(animal: Animal): string {
   const { breed } = animal.record;
   return animal.name ?? (breed ? `${breed} ${classWord(animal).toLowerCase()}` : classWord(animal));
+}
+
+/** Within ten months the year goes without saying, and there is little room for it. */
+function weighedWhen(date: Day, today: Day): string {
+  return date === today ? 'today' : `on ${formatDay(date, daysBetween(date, today) < 300 ? date : today)}`;
 }
 
 /** What the crew should know before the gate opens. */
@@ -52,7 +57,7 @@ export function AnimalHeading(props: EntryProps): ReactNode {
   const { ranch, animal, entry, compact } = props;
   const hold = holdOn(ranch, animal);
   const last = lastWeight(ranch, animal);
-  const when = last && (last.date === ranch.today ? 'today' : `on ${formatDay(last.date, ranch.today)}`);
+
   const remark = remarks(props);
   return (
     <View role="group" aria-label="In the chute" style={styles.heading}>
@@ -62,7 +67,9 @@ export function AnimalHeading(props: EntryProps): ReactNode {
           {entry.isNew ? `New ${classWord(animal).toLowerCase()}` : titleOf(animal)}
         </Text>
         <Text variant={compact ? 'caption' : 'detail'} tone="muted">
-          {last ? `Last ${ranch.measures.weight.format(last.weightKg)} ${when}` : 'No weight on record'}
+          {last
+            ? `Last ${ranch.measures.weight.format(last.weightKg)} ${weighedWhen(last.date, ranch.today)}`
+            : 'No weight on record'}
         </Text>
         {remark ? <Text variant={compact ? 'badge' : 'label'}>{remark}</Text> : null}
       </View>

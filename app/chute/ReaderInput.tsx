@@ -39,7 +39,7 @@ function FocusedField({ onScan }: Pick<Props, 'onScan'>): ReactNode {
       submitBehavior="submit"
       blurOnSubmit={false}
       onChangeText={(text) => {
-        if (!text.startsWith(taken.current)) taken.current = '';
+        if (text.length <= taken.current.length) taken.current = '';
       }}
       onSubmitEditing={({ nativeEvent }) => submit(nativeEvent.text)}
       onBlur={() => field.current?.focus()}

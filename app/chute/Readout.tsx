@@ -40,7 +40,7 @@ export function Readout({ label, value, unit, prompt, detail, active, compact, o
           numberOfLines={1}
           style={styles.digits}
         >
-          {value || '\u200b'}
+          {value || (active ? '\u200b' : '–')}
         </Text>
         {active && (!value || !unit) && <View style={[styles.caret, isSmall && styles.shortCaret]} />}
         {unit ? (

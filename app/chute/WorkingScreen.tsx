@@ -143,7 +143,7 @@ function NextSteps({ working: { id, finished } }: Pick<Chute, 'working'>): React
 
   return (
     <Inline>
-      <ActionButton look="outline" label={finished ? 'Reopen' : 'Keep working'} onPress={resume} />
+      <ActionButton look="outline" label={finished ? 'Reopen' : 'Resume'} onPress={resume} />
       {finished ? (
         <ActionButton label="Repeat" onPress={() => navigator.navigate('ChuteSetup', { repeatId: id })} />
       ) : (

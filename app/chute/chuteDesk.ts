@@ -38,7 +38,7 @@ const LAST_STORED_NOTE = 'lastAtChute';
 
 function shieldAfter(input: FlowInput, before: Flow, after: Flow): DeskState['shielded'] {
   if (input.type === 'key' || input.type === 'scan') return undefined;
-  if (before.entry?.animalId === after.entry?.animalId && !before.stop === !after.stop) return undefined;
+  if (before.entry?.animalId === after.entry?.animalId && before.stop === after.stop) return undefined;
   return input.type === 'pick' || (before.stop && input.type !== 'stay') ? 'chips' : 'button';
 }
 

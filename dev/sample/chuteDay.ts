@@ -21,13 +21,38 @@ export function eidOf(tag: string | number): string {
 export function penCalves(draft: Draft, head: number): Pen {
   const { toStored } = draft.ranch.measures.weight;
   const groupId = draft.add('groups', { name: 'Spring calves' }).id;
-  const vaccine = draft.add('products', { name: '7-way', use: 'vaccination', dose: 2, doseUnit: 'mL', route: 'sq', withdrawalDays: 21 }).id;
-  const pourOn = draft.add('products', { name: 'Pour-on', use: 'treatment', dose: 1, doseUnit: 'mL', dosePerKg: toStored(22), withdrawalDays: 48 }).id;
+  const vaccine = draft.add('products', {
+    name: '7-way',
+    use: 'vaccination',
+    dose: 2,
+    doseUnit: 'mL',
+    route: 'sq',
+    withdrawalDays: 21,
+  }).id;
+  const pourOn = draft.add('products', {
+    name: 'Pour-on',
+    use: 'treatment',
+    dose: 1,
+    doseUnit: 'mL',
+    dosePerKg: toStored(22),
+    withdrawalDays: 48,
+  }).id;
   const calves = Array.from({ length: head }, (_, index) => {
     const tag = String(601 + index);
     const sex = index % 2 ? 'heifer' : 'male';
-    const animalId = draft.addAnimal(tag, { sex, groupId, origin: 'born', breed: 'Angus', externalId: eidOf(tag) });
-    draft.add('weights', { animalId, date: addDays(draft.today, -70), weightKg: toStored(405), method: 'scale' });
+    const animalId = draft.addAnimal(tag, {
+      sex,
+      groupId,
+      origin: 'born',
+      breed: 'Angus',
+      externalId: eidOf(tag),
+    });
+    draft.add('weights', {
+      animalId,
+      date: addDays(draft.today, -70),
+      weightKg: toStored(405),
+      method: 'scale',
+    });
     return animalId;
   });
   return { groupId, vaccine, pourOn, calves };
@@ -36,7 +61,14 @@ export function penCalves(draft: Draft, head: number): Pen {
 /** Starts a working that weighs the pen and gives both products. Returns a reader of it as it stands. */
 export function startWorking(draft: Draft, pen: Pen, setup: Partial<Setup> = {}): () => Chute {
   const products = [{ productId: pen.vaccine, lot: 'C2291' }, { productId: pen.pourOn }];
-  const usual = { name: 'Fall working', groupId: pen.groupId, weigh: true, pregCheck: false, products, tasks: [] };
+  const usual = {
+    name: 'Fall working',
+    groupId: pen.groupId,
+    weigh: true,
+    pregCheck: false,
+    products,
+    tasks: [],
+  };
   const [start] = draft.run(saveWorking, { ...usual, ...setup }).writes;
   return () => {
     const { ranch } = draft;

@@ -19,8 +19,15 @@ function shed() {
   const draft = createDraft({ today: TODAY });
   const groupId = draft.add('groups', { name: 'Main herd' }).id;
   const damId = draft.addAnimal('41', { groupId, sex: 'heifer', breed: 'Angus', birthDate: '2022-03-01' });
-  draft.add('events', { animalId: damId, type: 'pregCheck', date: '2026-10-15', result: 'bred', daysBred: 120 });
-  const plan = (input: Partial<CalvingInput>) => recordCalving(draft.ranch, { damId, date: TODAY, calves: [HEIFER], ...input });
+  draft.add('events', {
+    animalId: damId,
+    type: 'pregCheck',
+    date: '2026-10-15',
+    result: 'bred',
+    daysBred: 120,
+  });
+  const plan = (input: Partial<CalvingInput>) =>
+    recordCalving(draft.ranch, { damId, date: TODAY, calves: [HEIFER], ...input });
   const dam = () => draft.animal(damId);
   return {
     ...{ draft, groupId, damId, dam, plan },
@@ -38,10 +45,16 @@ describe('a calving', () => {
 
   it('creates twins with their births and weights, and ends her pregnancy, in one save', () => {
     const { draft, groupId, dam, calve, calvings } = shed();
-    const calves = [{ ...HEIFER, weightKg: 30 }, { tag: '41-27B', sex: 'male', weightKg: 32 }] as const;
+    const calves = [
+      { ...HEIFER, weightKg: 30 },
+      { tag: '41-27B', sex: 'male', weightKg: 32 },
+    ] as const;
     expect(calve({ calves, ease: 2, groupId }).questions).toEqual([]);
     const twins = calvings()[0]!.calves;
-    expect(twins).toMatchObject([{ tag: '41-27', groupId }, { tag: '41-27B', enteredOn: TODAY }]);
+    expect(twins).toMatchObject([
+      { tag: '41-27', groupId },
+      { tag: '41-27B', enteredOn: TODAY },
+    ]);
     expect(twins.map((calf) => birthWeightOf(draft.ranch, calf)?.weightKg)).toEqual([30, 32]);
     expect(draft.ranch.events(twins[0]!)).toMatchObject([{ type: 'birth', ease: 2 }]);
     expect(pregnancyOf(draft.ranch, dam())).toBeUndefined();
@@ -54,14 +67,21 @@ describe('a calving', () => {
     expect(calvings()).toMatchObject([{ calves: [], losses: [{ result: 'stillborn' }] }]);
     expect(animalsWith(draft.ranch, 'active')).toHaveLength(1);
     expect(dam().sex).toBe('female');
-    draft.run(correctBirth, { id: calvings()[0]!.losses[0]!.id, result: 'abortion', date: '2027-01-02', ease: 1 });
+    draft.run(correctBirth, {
+      id: calvings()[0]!.losses[0]!.id,
+      result: 'abortion',
+      date: '2027-01-02',
+      ease: 1,
+    });
     expect(calvings()[0]?.losses[0]).not.toHaveProperty('ease');
     expect(dam().sex).toBe('heifer');
   });
 
   it('names the calf that each problem belongs to', () => {
     const { plan } = shed();
-    expect(plan({ calves: [HEIFER, { tag: '41-27', weightKg: NaN }, { sex: 'male', fosterDamId: '' }] })).toEqual({
+    expect(
+      plan({ calves: [HEIFER, { tag: '41-27', weightKg: NaN }, { sex: 'male', fosterDamId: '' }] }),
+    ).toEqual({
       ok: false,
       problems: {
         'calves[1].tag': expect.stringContaining('Duplicate tag'),
@@ -75,17 +95,24 @@ describe('a calving', () => {
 
   it('refuses a future date and a male dam', () => {
     const { draft, plan } = shed();
-    expect(plan({ date: '2027-03-26' })).toEqual({ ok: false, problems: { date: 'Pick today or an earlier day.' } });
+    expect(plan({ date: '2027-03-26' })).toEqual({
+      ok: false,
+      problems: { date: 'Pick today or an earlier day.' },
+    });
     expect(plan({ damId: draft.addAnimal('B1', { sex: 'male' }) })).toHaveProperty('problems.damId');
   });
 
   it('questions a second calving too soon, and a weight that no newborn has', () => {
     const { plan, calve } = shed();
-    expect(plan({ calves: [{ ...HEIFER, weightKg: 360 }] })).toMatchObject({ questions: [{ title: 'Is 793.7 lb right?' }] });
+    expect(plan({ calves: [{ ...HEIFER, weightKg: 360 }] })).toMatchObject({
+      questions: [{ title: 'Is 793.7 lb right?' }],
+    });
     calve({ date: '2027-02-01' });
     const calves = [{ ...HEIFER, tag: '41-27B' }];
     expect(plan({ calves })).toMatchObject({ questions: [{ title: 'Is this the right dam?' }] });
-    expect(plan({ calves, date: '2027-02-02' })).toMatchObject({ questions: [{ title: 'Add to the same birth?' }] });
+    expect(plan({ calves, date: '2027-02-02' })).toMatchObject({
+      questions: [{ title: 'Add to the same birth?' }],
+    });
   });
 
   it('has an interval from her last, where a stillbirth counts and an abortion doesn’t', () => {
@@ -133,8 +160,15 @@ describe('a grafted calf', () => {
     expect(fosterCalvesOf(draft.ranch, draft.animal(fosterDamId))).toHaveLength(1);
     expect(calvingsOf(draft.ranch, draft.animal(fosterDamId))).toEqual([]);
     expect(unweanedCalves(draft.ranch, [dam()])).toEqual([]);
-    for (const wrong of [calfId, fosterDamId, draft.addAnimal('S', { sex: 'steer' }), draft.addAnimal('E', { species: 'sheep' })]) {
-      expect(graftCalf(draft.ranch, { calfId, fosterDamId: wrong, date: TODAY })).toHaveProperty('problems.fosterDamId');
+    for (const wrong of [
+      calfId,
+      fosterDamId,
+      draft.addAnimal('S', { sex: 'steer' }),
+      draft.addAnimal('E', { species: 'sheep' }),
+    ]) {
+      expect(graftCalf(draft.ranch, { calfId, fosterDamId: wrong, date: TODAY })).toHaveProperty(
+        'problems.fosterDamId',
+      );
     }
   });
 });

@@ -7,7 +7,8 @@ import { createDraft } from '@/dev/sample/draft';
 import { advance, IDLE_FLOW, type FlowInput } from './flow';
 import type { Setup } from './workings';
 
-const keys = (text: string | number) => [...String(text)].map((character): FlowInput => ({ type: 'key', character }));
+const keys = (text: string | number) =>
+  [...String(text)].map((character): FlowInput => ({ type: 'key', character }));
 const scan = (tag: number): FlowInput => ({ type: 'scan', text: `LA 982 ${eidOf(tag).slice(3)}` });
 const SAVE: FlowInput = { type: 'save' };
 
@@ -57,7 +58,10 @@ describe('keys at the chute', () => {
     desk.send(scan(601), keys(1562), SAVE, SAVE);
     expect(desk.sent()).toEqual([]);
     desk.send({ type: 'stay' }, keys(0), SAVE, { type: 'save', confirmed: true });
-    expect(desk.flow.stop).toEqual({ why: 'problem', message: expect.stringContaining('at most 4,409.2 lb') });
+    expect(desk.flow.stop).toEqual({
+      why: 'problem',
+      message: expect.stringContaining('at most 4,409.2 lb'),
+    });
     expect(desk.sent()).toEqual([]);
   });
 
@@ -76,7 +80,16 @@ describe('keys at the chute', () => {
 
   it('wait while a save has failed, and lose nothing', () => {
     const desk = atChute();
-    desk.send(scan(601), keys(562), SAVE, scan(602), keys(5), { type: 'failed', message: 'Full' }, keys(40), SAVE);
+    desk.send(
+      scan(601),
+      keys(562),
+      SAVE,
+      scan(602),
+      keys(5),
+      { type: 'failed', message: 'Full' },
+      keys(40),
+      SAVE,
+    );
     expect(desk.inChute()).toEqual(['602', '5']);
     desk.send({ type: 'retry' });
     expect(desk.sent()).toEqual([['601', '562']]);
@@ -126,7 +139,11 @@ describe('a reader', () => {
   });
 
   it('gives every weight to its own animal, however late the crew looks up', () => {
-    const head = fc.record({ lb: fc.integer({ min: 100, max: 1200 }), saves: fc.boolean(), looksUp: fc.boolean() });
+    const head = fc.record({
+      lb: fc.integer({ min: 100, max: 1200 }),
+      saves: fc.boolean(),
+      looksUp: fc.boolean(),
+    });
     fc.assert(
       fc.property(fc.array(head, { minLength: 1, maxLength: 8 }), (run) => {
         const desk = atChute();

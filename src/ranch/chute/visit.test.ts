@@ -47,7 +47,10 @@ describe('an animal through the chute', () => {
     expect(work(bull, undefined, { skipped: [pen.pourOn] })).toMatchObject({ writes: [], questions: [] });
     work(bull, 562);
     expect(events(bull).map(({ dose }) => dose)).toEqual([2, 25.5]);
-    expect(draft.ranch.weights(draft.animal(bull)).map(({ weightKg }) => weight.figure(weightKg))).toEqual(['405', '562']);
+    expect(draft.ranch.weights(draft.animal(bull)).map(({ weightKg }) => weight.figure(weightKg))).toEqual([
+      '405',
+      '562',
+    ]);
   });
 
   it('is not dosed again in a second working of the same day', () => {
@@ -59,26 +62,46 @@ describe('an animal through the chute', () => {
 
   it('counts as seen with everything skipped', () => {
     const { pen, bull, work, progress } = day();
-    expect(work(bull, undefined, { skipped: [pen.vaccine, pen.pourOn] }).questions).toMatchObject([{ title: 'No weight.' }]);
+    expect(work(bull, undefined, { skipped: [pen.vaccine, pen.pourOn] }).questions).toMatchObject([
+      { title: 'No weight.' },
+    ]);
     expect(progress()).toMatchObject({ worked: 1, total: 4 });
   });
 
   it('needs a guess for a dose by weight when there is no scale', () => {
     const { draft, bull, plan, work } = day({ weigh: false });
-    expect(plan(bull)).toMatchObject({ problems: { weightKg: expect.stringContaining('Pour-on goes by weight') } });
+    expect(plan(bull)).toMatchObject({
+      problems: { weightKg: expect.stringContaining('Pour-on goes by weight') },
+    });
     work(bull, 550);
     expect(draft.ranch.weights(draft.animal(bull)).at(-1)?.method).toBe('estimate');
   });
 
   it('can be treated, noted, retagged, sorted and marked in the one save', () => {
     const { draft, bull, work, events, progress } = day({ products: [] });
-    const productId = draft.add('products', { name: 'Oxytet', use: 'treatment', dose: 4.5, doseUnit: 'mL', dosePerKg: 45 }).id;
+    const productId = draft.add('products', {
+      name: 'Oxytet',
+      use: 'treatment',
+      dose: 4.5,
+      doseUnit: 'mL',
+      dosePerKg: 45,
+    }).id;
     const groupId = draft.add('groups', { name: 'Sick pen' }).id;
-    work(bull, 480, { extras: [{ productId, subject: 'Pinkeye', dose: 20 }], notes: 'Left eye', tag: '701', groupId, toCull: true });
+    work(bull, 480, {
+      extras: [{ productId, subject: 'Pinkeye', dose: 20 }],
+      notes: 'Left eye',
+      tag: '701',
+      groupId,
+      toCull: true,
+    });
     expect(draft.animal(bull)).toMatchObject({ tag: '701', groupId, toCull: true });
     expect(events(bull).slice(-2)).toMatchObject([{ subject: 'Pinkeye', dose: 20 }, { notes: 'Left eye' }]);
     expect(progress()).toMatchObject({ worked: 1, total: 4 });
-    expect(Object.keys(extraProblems(draft.ranch, draft.animal(bull), { productId, dose: NaN, temperatureC: 104 }))).toEqual(['dose', 'temperatureC']);
+    expect(
+      Object.keys(
+        extraProblems(draft.ranch, draft.animal(bull), { productId, dose: NaN, temperatureC: 104 }),
+      ),
+    ).toEqual(['dose', 'temperatureC']);
   });
 
   it('gets only the tasks that can apply to it', () => {
@@ -102,9 +125,16 @@ describe('an animal through the chute', () => {
 
   it('is added to the group when it is a stranger', () => {
     const { draft, pen, work, plan, events, progress } = day();
-    expect(plan('twin', 500, { isNew: true, tag: '601' })).toMatchObject({ problems: { tag: expect.stringContaining('Duplicate') } });
+    expect(plan('twin', 500, { isNew: true, tag: '601' })).toMatchObject({
+      problems: { tag: expect.stringContaining('Duplicate') },
+    });
     work('new', 500, { isNew: true, tag: '900', externalId: eidOf(900), sex: 'steer' });
-    expect(draft.animal('new')).toMatchObject({ tag: '900', externalId: eidOf(900), groupId: pen.groupId, enteredOn: undefined });
+    expect(draft.animal('new')).toMatchObject({
+      tag: '900',
+      externalId: eidOf(900),
+      groupId: pen.groupId,
+      enteredOn: undefined,
+    });
     expect(events('new')).toHaveLength(2);
     expect(progress()).toMatchObject({ worked: 1, total: 5 });
   });
@@ -120,7 +150,9 @@ describe('an animal through the chute', () => {
 
   it('asks before a new EID replaces the old', () => {
     const { draft, bull, work } = day();
-    expect(work(bull, 562, { externalId: eidOf(900) }).questions).toMatchObject([{ title: 'Replace its ID?' }]);
+    expect(work(bull, 562, { externalId: eidOf(900) }).questions).toMatchObject([
+      { title: 'Replace its ID?' },
+    ]);
     expect(draft.animal(bull).externalId).toBe(eidOf(900));
   });
 
@@ -139,7 +171,8 @@ describe('a keyed tag', () => {
     const cows = draft.add('groups', { name: 'Cows' }).id;
     draft.addAnimal('41', { groupId: cows });
     for (const tag of ['41-27', '410', '411', '412', '141']) draft.addAnimal(tag, { groupId: pen.groupId });
-    const offered = (groupId: string) => candidatesFor(draft.ranch, { ...chute().working, groupId }, '41', 4).map(({ tag }) => tag);
+    const offered = (groupId: string) =>
+      candidatesFor(draft.ranch, { ...chute().working, groupId }, '41', 4).map(({ tag }) => tag);
     expect(offered(pen.groupId)).toEqual(['41-27', '41', '410', '411']);
     expect(offered(cows)).toEqual(['41', '41-27', '410', '411']);
   });
@@ -159,11 +192,21 @@ describe('a working', () => {
     const { draft, pen, chute, workingId: id, bull, heifer, work, summary } = day();
     work(bull, 562);
     draft.role = 'hand';
-    draft.run(saveWorking, { ...setupOf(chute().working), id, products: [{ productId: pen.vaccine, lot: ' C2300 ', lotExpiry: '' }] });
+    draft.run(saveWorking, {
+      ...setupOf(chute().working),
+      id,
+      products: [{ productId: pen.vaccine, lot: ' C2300 ', lotExpiry: '' }],
+    });
     work(heifer, 540);
     draft.run(finishWorking, { id });
     expect(workingsOf(draft.ranch)).toMatchObject([{ id, finished: true, revision: 2 }]);
-    expect(summary().products[0]).toEqual({ name: '7-way', doses: 2, dose: 4, doseUnit: 'mL', lots: ['C2291', 'C2300'] });
+    expect(summary().products[0]).toEqual({
+      name: '7-way',
+      doses: 2,
+      dose: 4,
+      doseUnit: 'mL',
+      lots: ['C2291', 'C2300'],
+    });
   });
 
   it('asks before starting with an expired lot', () => {
@@ -180,7 +223,10 @@ describe('a working', () => {
     const { worked, notSeen, meanWeightKg, meanKgPerDay, checked, bred, products } = summary();
     expect(worked.map(({ animal }) => animal.tag)).toEqual(['604', '602', '601']);
     expect(notSeen.map(({ tag }) => tag)).toEqual(['603']);
-    expect([weight.format(meanWeightKg), draft.ranch.measures.gain.format(meanKgPerDay)]).toEqual(['510 lb', '1.5 lb/day']);
+    expect([weight.format(meanWeightKg), draft.ranch.measures.gain.format(meanKgPerDay)]).toEqual([
+      '510 lb',
+      '1.5 lb/day',
+    ]);
     expect([bred, checked]).toEqual([1, 2]);
     expect(products[1]?.dose).toBeCloseTo(24.8 + 21.6 + 23.2);
   });
