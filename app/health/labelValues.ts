@@ -1,7 +1,7 @@
 import type { Option } from '@/components';
 import type { Ranch } from '@/src/ranch/core';
 import { ROUTE_WORDS, type ProductDetails } from '@/src/ranch/health/doses';
-import { ROUTES, type Route } from '@/src/records/schemas/health';
+import type { Route } from '@/src/records/schemas/health';
 
 /** What is typed from a label, in a product's form and in an event's. */
 export interface LabelValues {
@@ -16,7 +16,9 @@ export interface LabelValues {
 
 type Label = Pick<ProductDetails, keyof LabelValues>;
 
-export const ROUTE_OPTIONS: Option<Route>[] = ROUTES.map((value) => ({ value, label: ROUTE_WORDS[value] }));
+export const ROUTE_OPTIONS = Object.entries(ROUTE_WORDS).map(
+  ([value, label]) => ({ value, label }) as Option<Route>,
+);
 
 export function labelValues({ measures: { number, weight } }: Ranch, label: Label = {}): LabelValues {
   return {

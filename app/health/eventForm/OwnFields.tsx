@@ -10,6 +10,7 @@ import { earlierAnswers } from '@/src/ranch/health/history';
 import { canBeSire } from '@/src/ranch/herd/family';
 import { fold } from '@/src/records/text';
 
+import { birthsDue, usePreview } from './usePreview';
 import type { FieldGroupProps } from './values';
 
 const RESULTS = (['bred', 'open'] as const).map((value) => ({ value, label: PREGNANCY_WORDS[value] }));
@@ -53,22 +54,32 @@ function Own({ form, ranch, field }: FieldGroupProps & { field: OwnField }): Rea
           {() => <GroupField ranch={ranch} label={label} none={required ? undefined : 'No move'} />}
         </form.AppField>
       );
+    case 'method':
+      return (
+        <form.Choice
+          name="method"
+          label={label}
+          options={field.usual.map((value) => ({ value, label: value }))}
+          clearable
+        />
+      );
     default:
       return <Worded form={form} ranch={ranch} {...field} />;
   }
 }
 
-function DaysBred({ form, label }: FieldGroupProps & { label: string }): ReactNode {
+function DaysBred({ form, ranch, label }: FieldGroupProps & { label: string }): ReactNode {
   const isOpen = useSelector(form.store, ({ values }) => values.result === 'open');
+  const due = birthsDue(ranch, usePreview({ form, ranch }));
+  if (isOpen) return null;
   return (
-    !isOpen && (
-      <form.Number
-        name="daysBred"
-        label={label}
-        whole
-        onChange={() => form.setFieldValue('result', 'bred')}
-      />
-    )
+    <form.Number
+      name="daysBred"
+      label={label}
+      whole
+      unit={due && `due ${due}`}
+      onChange={() => form.setFieldValue('result', 'bred')}
+    />
   );
 }
 

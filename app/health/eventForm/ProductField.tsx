@@ -18,7 +18,11 @@ const MOST_OFFERED = 6;
 export function fillFromProduct(form: FieldGroupProps['form'], ranch: Ranch, id?: Id): void {
   const product = ranch.get('products', id);
   const filled = chosenProductValues(ranch, product && productDetails(ranch, product));
-  for (const name of Object.keys(filled) as (keyof typeof filled)[]) form.setFieldValue(name, filled[name]);
+  // What was typed before any product was chosen stays, where the product has nothing to say.
+  const keepsTyped = !!product && !form.state.values.product;
+  for (const name of Object.keys(filled) as (keyof typeof filled)[]) {
+    if (filled[name] || !keepsTyped) form.setFieldValue(name, filled[name]);
+  }
   if (product?.unitPrice !== undefined) form.setFieldValue('cost', null);
 }
 

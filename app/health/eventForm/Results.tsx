@@ -4,13 +4,12 @@ import { ResultsBox, type ResultLine } from '@/components';
 import type { Ranch } from '@/src/ranch/core';
 import { doseOfCourse } from '@/src/ranch/health/describe';
 import { doseText } from '@/src/ranch/health/doses';
-import { birthDue } from '@/src/ranch/health/eventTypes';
 import { withdrawalText } from '@/src/ranch/health/products';
 import { clearDay, holdOn, lacksWithdrawal } from '@/src/ranch/health/withdrawal';
 import { formatDay } from '@/src/records/days';
 import { sum, UNKNOWN } from '@/src/records/numbers';
 
-import { usePreview, type Preview } from './usePreview';
+import { birthsDue, usePreview, type Preview } from './usePreview';
 import type { FieldGroupProps } from './values';
 
 type Line = ResultLine | false;
@@ -18,23 +17,19 @@ type Line = ResultLine | false;
 /** What the save will come to, as it is typed. */
 export function Results({ form, ranch }: FieldGroupProps): ReactNode {
   const preview = usePreview({ form, ranch });
-  const { events, animals, input } = preview;
+  const { events, input } = preview;
   const total = (name: 'dose' | 'cost'): number | undefined => {
     const figures = events.flatMap((event) => event[name] ?? []);
     return figures.length === events.length ? sum(figures) : undefined;
   };
   const hasAny = (name: 'dose' | 'cost'): boolean => events.some((event) => event[name] !== undefined);
   const courses = [...new Set(events.flatMap((event) => doseOfCourse(event) ?? []))].sort();
-  const dueDays = [...new Set(animals.map(({ species }) => species))].flatMap(
-    (species) => birthDue(species, input) ?? [],
-  );
+  const due = birthsDue(ranch, preview);
   return (
     <ResultsBox
       lines={[
-        dueDays.length > 0 && {
-          label: input.type === 'bullIn' ? 'First births' : 'Due date',
-          value: dueDays.map((day) => formatDay(day, ranch.today)).join(' or '),
-        },
+        withdrawalLine(ranch, preview),
+        !!due && { label: input.type === 'bullIn' ? 'First births' : 'Due date', value: due },
         events.length > 1 && { label: 'Records', value: events.length },
         courses.length > 0 && { label: 'Dose', value: courses.join(', ') },
         hasAny('dose') && {
@@ -46,7 +41,6 @@ export function Results({ form, ranch }: FieldGroupProps): ReactNode {
             label: 'Total cost',
             value: ranch.measures.money.format(total('cost')),
           },
-        withdrawalLine(ranch, preview),
       ]}
     />
   );

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 
 import { Inline, Notice, SelectBox } from '@/components';
 import { doseFor, doseWorking, WEIGHT_KEEPS_DAYS } from '@/src/ranch/health/doses';
+import { typedWeightOf } from '@/src/ranch/health/logEvent';
 import { nameList } from '@/src/ranch/herd/words';
 
 import { usePreview } from './usePreview';
@@ -27,10 +28,17 @@ export function DosingWeights({ form, ranch }: FieldGroupProps): ReactNode {
   const { animals, input } = usePreview({ form, ranch });
   const [first] = animals;
   const lacking = animals.filter((animal) => doseFor(ranch, animal, input, input.date).needsWeight);
-  const working =
-    first &&
-    animals.length === 1 &&
-    doseWorking(ranch, doseFor(ranch, first, input, input.date), input.doseUnit);
+  const dose =
+    first && animals.length === 1
+      ? doseFor(ranch, first, input, input.date, typedWeightOf(ranch, first, input))
+      : undefined;
+  const working = dose && doseWorking(ranch, dose, input.doseUnit);
+
+  function fixDose(): void {
+    form.setFieldValue('dose', ranch.measures.number.typed(dose?.dose));
+    form.setFieldValue('dosePerKg', '');
+  }
+
   return (
     <>
       {lacking.length > 0 && (
@@ -41,7 +49,9 @@ export function DosingWeights({ form, ranch }: FieldGroupProps): ReactNode {
           hint={`${nameList(lacking)} had no weight in the last ${WEIGHT_KEEPS_DAYS} days.`}
         />
       )}
-      {working ? <Notice icon="scale" message={working} /> : null}
+      {working ? (
+        <Notice icon="scale" message={working} action={{ label: 'Change', onPress: fixDose }} />
+      ) : null}
       {animals.length > 1 && (
         <EachAnimal form={form} ranch={ranch} label="Weights and doses" placeholder="See each animal's" />
       )}

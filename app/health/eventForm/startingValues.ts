@@ -3,8 +3,9 @@ import { turnoutsByGroup } from '@/src/ranch/breeding/exposure';
 import type { Ranch } from '@/src/ranch/core';
 import { weightWith } from '@/src/ranch/health/corrections';
 import { doseCost } from '@/src/ranch/health/doses';
-import { followUpDetails, repeatDay } from '@/src/ranch/health/followUps';
+import { repeatDay } from '@/src/ranch/health/followUps';
 import type { EventInput } from '@/src/ranch/health/logEvent';
+import { followUpDetails } from '@/src/ranch/health/reminders';
 import type { Saved } from '@/src/records/documents';
 import type { Id } from '@/src/records/ids';
 
@@ -60,11 +61,10 @@ export function startingValues(ranch: Ranch, params: Routes['EventForm']): Event
   const { id, wholeBatch, type = 'other', animalIds = [], workingId, followUpIds } = params;
   const event = ranch.get('events', id);
   if (event) return correctionValues(ranch, event, wholeBatch);
-  const due = ranch.get('events', followUpIds?.[0]);
   return valuesOf(ranch, {
     ...{ type, animalIds, workingId, followUpIds },
     date: ranch.today,
     groupId: type === 'bullOut' ? groupCoveredBy(ranch, animalIds) : undefined,
-    ...(due && followUpDetails(ranch, due)),
+    ...followUpDetails(ranch, followUpIds ?? []),
   });
 }

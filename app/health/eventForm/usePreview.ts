@@ -4,8 +4,10 @@ import { useFormValues } from '@/components';
 import { memoOn, type Ranch } from '@/src/ranch/core';
 import { animalsIn, correctedEvents } from '@/src/ranch/health/corrections';
 import { sortOut, type Sorting } from '@/src/ranch/health/eventChecks';
+import { birthDue } from '@/src/ranch/health/eventTypes';
 import { eventsFor, type EventInput } from '@/src/ranch/health/logEvent';
 import { animalsOf } from '@/src/ranch/herd/checks';
+import { formatDay } from '@/src/records/days';
 import type { Fields } from '@/src/records/kinds';
 import { LIMITS } from '@/src/records/limits';
 
@@ -44,4 +46,12 @@ export function sharedBy<Name extends keyof Fields<'events'>>(
 ): Fields<'events'>[Name] | undefined {
   const value = events[0]?.[name];
   return events.every((event) => event[name] === value) ? value : undefined;
+}
+
+/** "Mar 27". Animals of different species are due on different days. */
+export function birthsDue({ today }: Ranch, { animals, input }: Preview): string {
+  return [...new Set(animals.map(({ species }) => species))]
+    .flatMap((species) => birthDue(species, input) ?? [])
+    .map((day) => formatDay(day, today))
+    .join(' or ');
 }

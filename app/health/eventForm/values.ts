@@ -75,11 +75,10 @@ export function readEvent(ranch: Ranch, values: EventValues): EventInput {
   const { type, animalIds, date, notes, cost, dueDate } = values;
   const { workingId, followUpIds } = values.context;
   const dose = givesDose(values) ? readDose(ranch, values) : {};
+  const eachWeight = animalIds.length > 1 ? Object.entries(values.weights) : [];
   const weights = (type === 'weaning' || dose.dosePerKg !== undefined) && {
     weightKg: weight.parse(values.weightKg),
-    weightsKg: Object.fromEntries(
-      Object.entries(values.weights).map(([id, text]) => [id, weight.parse(text)]),
-    ),
+    weightsKg: Object.fromEntries(eachWeight.map(([id, text]) => [id, weight.parse(text)])),
   };
   return {
     ...{ type, animalIds, date, notes, workingId, followUpIds },

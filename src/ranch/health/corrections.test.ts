@@ -117,7 +117,8 @@ describe('a batch', () => {
       date,
       weigh: false,
       pregCheck: false,
-      productIds: [],
+      products: [],
+      tasks: [],
     });
     for (const animalId of animalIds) {
       for (const product of ['Pinkeye', '7-way']) {

@@ -11,13 +11,14 @@ import type { Animal } from '../herd/animal';
 /** A weight older than this is no ground for a dose. */
 export const WEIGHT_KEEPS_DAYS = 30;
 
+/** The commonest first. */
 export const ROUTE_WORDS: Record<Route, string> = {
   sq: 'SQ',
   im: 'IM',
-  iv: 'IV',
   oral: 'Oral',
   nasal: 'Nasal',
   pourOn: 'Pour-on',
+  iv: 'IV',
   other: 'Other',
 };
 

@@ -9,7 +9,7 @@ import { create, groupBy, memoOn, propose, refuse, type Outcome, type Ranch } fr
 import type { Animal } from '../herd/animal';
 import { animalsWith } from '../herd/counts';
 import { groupName } from '../herd/groups';
-import { headLabel } from '../herd/words';
+import { callName, classWord, headLabel } from '../herd/words';
 import { animalsIn } from './corrections';
 import { followUpName, followUpType, openFollowUps, type FollowUp } from './followUps';
 
@@ -113,13 +113,18 @@ function dueWhen(item: DueItem, today: Day): string {
   return from === to ? formatNearDay(from, today) : formatDue(item.due, today);
 }
 
-/** "Booster · 84 head" over "7-way · Spring calves · Oct 19". */
+/** "Booster · 84 head" over "Oct 19 · 7-way · Spring calves". */
 export function describeDue(ranch: Ranch, item: DueItem): { title: string; detail: string } {
-  const groupId = item.animals[0]?.groupId;
-  const isOneGroup = item.animals.every((animal) => animal.groupId === groupId);
+  const { name, product, animals } = item;
+  const [first] = animals;
+  const when = dotted(dueWhen(item, ranch.today), product);
+  // A bare tag would read as a head count.
+  if (first && animals.length === 1)
+    return { title: dotted(name, `${classWord(first)} ${callName(first)}`), detail: when };
+  const isOneGroup = animals.every(({ groupId }) => groupId === first?.groupId);
   return {
-    title: dotted(item.name, headLabel(item.animals)),
-    detail: dotted(dueWhen(item, ranch.today), item.product, isOneGroup && groupName(ranch, groupId)),
+    title: dotted(name, headLabel(animals)),
+    detail: dotted(when, isOneGroup && groupName(ranch, first?.groupId)),
   };
 }
 

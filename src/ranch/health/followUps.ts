@@ -7,7 +7,7 @@ import { fold } from '@/src/records/text';
 import { memoOn, NONE, type Ranch } from '../core';
 import type { Animal } from '../herd/animal';
 import { doseOfCourse } from './describe';
-import { isDayCount, isSameProduct, productDetails, type ProductDetails } from './doses';
+import { isDayCount, isSameProduct } from './doses';
 import { EVENT_KINDS, kindOf } from './eventTypes';
 
 type Event = Saved<'events'>;
@@ -95,33 +95,5 @@ export function placeInCourse(entry: Entry, earlier: readonly Event[]): Place {
     doseNumber: doseCount && doseCount > 1 ? Math.min(number, doseCount) : undefined,
     doseCount,
     repeatDays: entry.repeatDays ?? before?.repeatDays,
-  };
-}
-
-/** The same product again, as it was given. A vet's longer withdrawal outlasts the label's. */
-function repeatOf(ranch: Ranch, due: Event): ProductDetails {
-  const { product, productId, dose, doseUnit, route, withdrawalDays, doseCount, repeatDays } = due;
-  const given = { product, productId, dose, doseUnit, route, withdrawalDays, doseCount, repeatDays };
-  const listed = ranch.get('products', productId);
-  if (!listed) return given;
-  const label = productDetails(ranch, listed);
-  const periods = [withdrawalDays, label.withdrawalDays].filter((days) => days !== undefined);
-  return {
-    ...label,
-    ...(!label.dosePerKg && dose && doseUnit === label.doseUnit && { dose }),
-    route: route ?? label.route,
-    withdrawalDays: periods.length > 0 ? Math.max(...periods) : undefined,
-    doseCount,
-    repeatDays,
-  };
-}
-
-/** What the form is filled in with when it is opened from a reminder. */
-export function followUpDetails(ranch: Ranch, due: Event): ProductDetails & Pick<Entry, 'subject'> {
-  const type = followUpType(due);
-  const isSameWork = type === due.type;
-  return {
-    ...((isSameWork || expectsRepeat(due)) && repeatOf(ranch, due)),
-    subject: isSameWork ? due.subject : type === 'other' ? followUpName(due) : undefined,
   };
 }
