@@ -10,7 +10,7 @@ import { useSyncAttention } from '../sync/useSyncAttention';
 /** Everything that needs attention, alerts first. */
 export function useAttention(ranch: Ranch): AttentionItem[] {
   const items: AttentionItem[] = [
-    ...useSyncAttention(),
+    ...useSyncAttention(ranch),
     ...useChuteAttention(ranch),
     ...useHealthAttention(ranch),
     ...useDuplicateAttention(ranch),

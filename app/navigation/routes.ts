@@ -23,6 +23,7 @@ export type Routes = {
 
   // Sync
   Sync: undefined;
+  Disputes: undefined;
 
   // Account and crew
   Account: undefined;

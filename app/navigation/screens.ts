@@ -38,6 +38,7 @@ import { WithdrawalFormScreen } from '../health/WithdrawalFormScreen';
 import { RecordScreen } from '../record/RecordScreen';
 import { ReportScreen } from '../reports/ReportScreen';
 import { ReportsScreen } from '../reports/ReportsScreen';
+import { DisputesScreen } from '../sync/DisputesScreen';
 import { SyncScreen } from '../sync/SyncScreen';
 import type { Routes, ScreenProps } from './routes';
 import { Tabs } from './Tabs';
@@ -102,6 +103,7 @@ export const SCREENS: Screens = {
 /** A hand's navigator doesn't hold these, so no route can reach them. */
 export const OWNER_SCREENS: Screens = {
   // Sync
+  Disputes: DisputesScreen,
 
   // Account and crew
   RanchSettings: RanchSettingsScreen,

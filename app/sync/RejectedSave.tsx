@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
-import { ActionButton, Inline, Text, themedStyles, useFeedback } from '@/components';
-import { CORNER, LAYOUT, SPACE } from '@/constants/theme';
+import { ActionButton, useFeedback } from '@/components';
 import { useRanchStore } from '@/src/hooks/useRanch';
 import type { QueuedSave } from '@/src/offline/types';
 import type { Ranch } from '@/src/ranch/core';
 import { nameRecord } from '@/src/ranch/disputes/words';
 import { counted, dotted } from '@/src/records/text';
 
+import { DecisionCard } from './DecisionCard';
 import { formatMoment } from './words';
 
 const NAMED_RECORDS = 3;
@@ -32,41 +31,19 @@ export function RejectedSave({ ranch, save }: { ranch: Ranch; save: QueuedSave }
     toast({ message: failure?.message ?? 'Discarded' });
   }
 
+  const names = save.rejected
+    .slice(0, NAMED_RECORDS)
+    .map((each) => nameRecord(ranch, each.kind, each.document));
   return (
-    <View role="group" aria-label={save.label} style={styles.box}>
-      <View>
-        <Text variant="item">{save.label}</Text>
-        <Text variant="detail" tone="alert">
-          {dotted(`${counted(count, 'record')} rejected`, formatMoment(save.savedAt, ranch.today))}
-        </Text>
-      </View>
-      <View>
-        {save.rejected.slice(0, NAMED_RECORDS).map((record, place) => (
-          <Text key={place} variant="detail" tone="muted">
-            {nameRecord(ranch, record.kind, record.document)}
-          </Text>
-        ))}
-        {count > NAMED_RECORDS && (
-          <Text variant="detail" tone="muted">
-            and {count - NAMED_RECORDS} more
-          </Text>
-        )}
-      </View>
-      <Inline minWidth={110}>
-        <ActionButton label="Discard" look="outline" onPress={discard} />
-        <ActionButton label="Retry" onPress={() => store.retry(save.id)} />
-      </Inline>
-    </View>
+    <DecisionCard
+      alert
+      title={save.label}
+      summary={dotted(`${counted(count, 'record')} rejected`, formatMoment(save.savedAt, ranch.today))}
+      names={count > names.length ? [...names, `and ${count - names.length} more`] : names}
+      buttons={[
+        <ActionButton key="discard" label="Discard" look="outline" onPress={discard} />,
+        <ActionButton key="retry" label="Retry" onPress={() => store.retry(save.id)} />,
+      ]}
+    />
   );
 }
-
-const useStyles = themedStyles((palette) => ({
-  box: {
-    gap: LAYOUT.gap,
-    marginTop: SPACE.sm,
-    padding: LAYOUT.inset,
-    borderRadius: CORNER.box,
-    borderWidth: 1,
-    borderColor: palette.alert,
-  },
-}));

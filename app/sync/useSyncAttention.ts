@@ -1,14 +1,19 @@
 import { useSync } from '@/src/hooks/useSync';
+import type { Ranch } from '@/src/ranch/core';
+import { describeDispute } from '@/src/ranch/disputes/disputes';
 import { counted } from '@/src/records/text';
 
 import { useNavigator } from '../navigation/routes';
 import type { AttentionItem } from '../shared/attention';
 
-export function useSyncAttention(): AttentionItem[] {
+export function useSyncAttention(ranch: Ranch): AttentionItem[] {
   const navigator = useNavigator();
   const rejected = useSync((status) => status.rejected);
   const isFull = useSync((status) => status.isStorageFailing);
   const { synced, unsent } = useSync((status) => status.unreadable);
+  const disputes = useSync((status) => status.disputes);
+  const dispute =
+    ranch.role === 'owner' && ranch.loaded && disputes[0] && describeDispute(ranch, disputes[0]);
   const onPress = (): void => navigator.navigate('Sync');
   const items: (AttentionItem | false)[] = [
     rejected > 0 && {
@@ -18,6 +23,13 @@ export function useSyncAttention(): AttentionItem[] {
       detail: 'On this phone only. Retry or discard.',
       alert: true,
       onPress,
+    },
+    !!dispute && {
+      key: 'disputes',
+      icon: 'scale-balance',
+      title: disputes.length === 1 ? dispute.title : `${disputes.length} records to decide on`,
+      detail: disputes.length === 1 ? dispute.summary : 'Changed or deleted on two phones at once',
+      onPress: () => navigator.navigate('Disputes'),
     },
     isFull && {
       key: 'full',

@@ -90,11 +90,6 @@ export class Link {
     this.setup.server.redial().then(start, start);
   }
 
-  resume(): void {
-    this.sender.abandon();
-    this.redial();
-  }
-
   close(): void {
     this.halt('closed');
     this.sender.abandon();

@@ -27,6 +27,8 @@ interface Held {
   summary: QueuedSave | undefined;
 }
 
+const recordOf = ({ kind, document }: Entry): Filed => ({ kind, document });
+
 function addMark(marks: Mark[], { held, place, state }: Entry): void {
   const last = marks[marks.length - 1];
   if (last?.[0] === held.save.id && last[2] === place && last[3] === state) last[2]++;
@@ -118,7 +120,7 @@ export class Queue {
         label: save.label,
         savedAt: save.savedAt,
         pending,
-        rejected: [...rejected],
+        rejected: Array.from(rejected, recordOf),
       };
       summaries.push(held.summary);
     }
@@ -128,7 +130,7 @@ export class Queue {
   unsentOf(saveId: number): Filed[] {
     return (this.held.get(saveId)?.entries ?? [])
       .filter((entry) => this.latest.get(entry) === entry)
-      .map(({ kind, document }) => ({ kind, document }));
+      .map(recordOf);
   }
 
   /** The changes of state since this was last called. */

@@ -160,7 +160,6 @@ export async function openRanchStore(setup: StoreSetup): Promise<RanchStore> {
       void hearLink();
     },
     syncNow: () => link.redial(),
-    resume: () => link.resume(),
     dismissUnreadable() {
       report.dismissUnreadable();
       publishStatus();

@@ -1,8 +1,9 @@
 import type { Link } from '@/src/offline/link';
 import type { LocalCopy } from '@/src/offline/localCopy';
 import type { Shelf } from '@/src/offline/shelf';
+import type { Dispute } from '@/src/ranch/disputes/disputes';
 
-import type { Dispute, SyncStatus } from './types';
+import type { SyncStatus } from './types';
 
 const NOTE = 'sync';
 const NOTE_EVERY_MS = 60_000;

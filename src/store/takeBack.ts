@@ -42,6 +42,7 @@ function reversal({ kind, document, before }: Step, copy: LocalCopy): AnyWrite {
   return { kind, id, fields, corrects: isFirstCorrection ? WITHDRAWN : before?.corrects };
 }
 
+/** A record's own id counts. */
 function pointsTo(ids: ReadonlySet<unknown>, { document, before }: Step): boolean {
   return (
     ids.size > 0 &&

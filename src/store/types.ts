@@ -3,20 +3,14 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { Filed } from '@/src/offline/server';
 import type { Connection, DownloadCount, QueuedSave, Save, SaveOptions } from '@/src/offline/types';
 import type { Plan, Ranch } from '@/src/ranch/core';
+import type { Dispute } from '@/src/ranch/disputes/disputes';
 import type { Id } from '@/src/records/ids';
-import type { Kind } from '@/src/records/kinds';
 import type { RanchSettings, Role } from '@/src/records/ranch';
 
 export interface Identity {
   ranchId: Id;
   userId: Id;
   role: Role;
-}
-
-/** A record with a `rival`, or a deleted parent that other records keep in view. */
-export interface Dispute {
-  kind: Kind;
-  id: Id;
 }
 
 export interface SyncStatus {
@@ -74,8 +68,6 @@ export interface RanchStore {
   /** Gives up a save's rejected records, and takes back what depended on them. */
   discard(saveId: number): Promise<void>;
   syncNow(): void;
-  /** Starts afresh after a new sign-in. */
-  resume(): void;
   dismissUnreadable(): void;
   unsent(): UnsentSave[];
   close(): Promise<void>;

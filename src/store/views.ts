@@ -3,13 +3,14 @@ import type { Pacer } from '@/src/offline/clock';
 import { MEMBERS, SETTINGS } from '@/src/offline/server';
 import { fieldsOf, isSame, shownVersion, type Versions } from '@/src/offline/versions';
 import { RanchIndex, type Change, type Ranch, type RanchContext } from '@/src/ranch/core';
+import type { Dispute } from '@/src/ranch/disputes/disputes';
 import type { Day } from '@/src/records/days';
 import { createIdSource, type Id } from '@/src/records/ids';
 import { PARENT_KINDS, SCHEMAS, type Kind } from '@/src/records/kinds';
 import { createMeasures } from '@/src/records/measures';
 import type { Member, RanchSettings } from '@/src/records/ranch';
 
-import type { Dispute, Identity } from './types';
+import type { Identity } from './types';
 
 const CHANGES_AT_ONCE = 500;
 const ANIMALS_AT_ONCE = 500;

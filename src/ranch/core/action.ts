@@ -61,9 +61,9 @@ export function remove(kind: Kind, record: { id: Id }): Write {
   return { kind, id: record.id, fields: null };
 }
 
-/** A hand edits and deletes their own records. The owner can correct anyone's. */
-export function mayEdit(ranch: Ranch, record: Stamp): boolean {
-  return ranch.role === 'owner' || record.createdBy === ranch.userId;
+/** The owner can correct anyone's record. A hand changes their own, until a correction hides it. */
+export function mayEdit(ranch: Ranch, record: Stamp & { correctedBy?: Id }): boolean {
+  return ranch.role === 'owner' || (record.createdBy === ranch.userId && !record.correctedBy);
 }
 
 const NEVER_IN_FUTURE = ['date', 'birthDate', 'arrivalDate', 'lastDoneDate'];
@@ -73,7 +73,9 @@ export function checkWrite(ranch: Ranch, { kind, id, fields }: Write): Problems 
   const existing: (Stamp & Record<string, unknown>) | undefined = ranch.get(kind, id) as never;
   if (!mayWrite(ranch.role, kind, fields ?? {})) return { form: 'Only the owner can record this.' };
   if (existing && !mayEdit(ranch, existing)) {
-    return { form: 'Only the owner, or whoever logged this, can change it.' };
+    return existing.createdBy === ranch.userId
+      ? { form: 'The owner has corrected this, so only they can change it now.' }
+      : { form: 'Only the owner, or whoever logged this, can change it.' };
   }
   if (!fields) return {};
   const problems = problemsOf(SCHEMAS[kind], fields);

@@ -30,7 +30,7 @@ const KIND_WORDS: Record<Kind | 'settings', string> = {
 };
 
 /** "Vaccination", "Weight". Kinds and types from a newer version of the app get a plainer word. */
-export function kindWord(kind: string, record: Stamp): string {
+function kindWord(kind: string, record: Stamp): string {
   const { type } = record as Saved<'events'>;
   return (kind === 'events' && EVENT_KINDS[type]?.name) || KIND_WORDS[kind as Kind] || 'Record';
 }
