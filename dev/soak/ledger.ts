@@ -14,6 +14,8 @@ import type { SimulatedPhone } from './world';
 export const SOAKED_KINDS = ['animals', 'events', 'expenses'] as const satisfies Kind[];
 export type SoakedKind = (typeof SOAKED_KINDS)[number];
 
+export type Witness = Pick<SimulatedPhone, 'role' | 'store' | 'ranch' | 'sync' | 'disk'>;
+
 export interface Fault {
   type: 'lost' | 'doubled' | 'unlike' | 'crashed';
   detail: string;
@@ -26,7 +28,7 @@ const notesOf = (record: object | null | undefined): unknown =>
 /** What the users were told, kept apart from the code under test. Every write has notes of its own. */
 export class Ledger {
   readonly faults: Fault[] = [];
-  readonly saved: (Filed & { phone: SimulatedPhone; isDiscarded?: true })[] = [];
+  readonly saved: (Filed & { phone: Witness; isDiscarded?: true })[] = [];
   /** Saves that were begun and never answered, because the app was killed. They may or may not count. */
   private readonly unanswered = new Set<{ ids: Id[]; isAllNew: boolean }>();
   private readonly failedNotes = new Set<unknown>();
@@ -38,7 +40,7 @@ export class Ledger {
     this.faults.push({ type, detail });
   }
 
-  async commit(phone: SimulatedPhone, writes: Write[]): Promise<Receipt | undefined> {
+  async commit(phone: Witness, writes: Write[]): Promise<Receipt | undefined> {
     const { store, ranch, role } = phone;
     const seen = writes.map(({ kind, id }) => ranch.get(kind, id));
     const attempt = { ids: writes.map(({ id }) => id), isAllNew: !seen.some(Boolean) };
@@ -67,7 +69,7 @@ export class Ledger {
     this.unanswered.add({ ids: receipt.records.map(({ document }) => document.id), isAllNew: false });
   }
 
-  discarding(phone: SimulatedPhone, records: readonly Filed[]): void {
+  discarding(phone: Witness, records: readonly Filed[]): void {
     const paths = new Set(records.map(pathOf));
     for (const entry of this.saved)
       if (entry.phone === phone && paths.has(pathOf(entry))) entry.isDiscarded = true;
@@ -75,7 +77,7 @@ export class Ledger {
   }
 
   /** After a restart on an undamaged disk, whatever this phone added is still in view, signal or no. */
-  checkStillShown(phone: SimulatedPhone): void {
+  checkStillShown(phone: Witness): void {
     const touched = new Set([...this.unanswered].flatMap(({ ids }) => ids));
     for (const [id, [entry, later]] of groupBy(this.saved, ({ document }) => document.id)) {
       if (!entry || later || entry.phone !== phone || touched.has(id) || this.isTakenBack(entry)) continue;
@@ -84,7 +86,7 @@ export class Ledger {
     }
   }
 
-  checkEnd(phones: readonly SimulatedPhone[]): void {
+  checkEnd(phones: readonly Witness[]): void {
     this.checkNothingLost();
     this.checkNothingDoubled();
     for (const { sync, role, disk } of phones) {
@@ -95,7 +97,7 @@ export class Ledger {
     this.checkShown(phones);
   }
 
-  checkShown(phones: readonly SimulatedPhone[]): void {
+  checkShown(phones: readonly Witness[]): void {
     for (const phone of phones) this.checkAgainstServer(phone);
     for (const kind of SOAKED_KINDS) {
       const [first, ...others] = phones
@@ -144,7 +146,7 @@ export class Ledger {
     }
   }
 
-  private checkAgainstServer({ ranch, role }: SimulatedPhone): void {
+  private checkAgainstServer({ ranch, role }: Witness): void {
     if (ranch.settings.name !== this.server.get(SETTINGS, SETTINGS)?.name)
       this.fault('unlike', 'The name differs.');
     for (const kind of SOAKED_KINDS) {

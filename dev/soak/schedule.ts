@@ -1,9 +1,9 @@
-import { create, mayEdit, remove, update, type Write } from '@/src/ranch/core';
-import type { Saved } from '@/src/records/documents';
+import type { Write } from '@/src/ranch/core';
 import { LIMITS } from '@/src/records/limits';
 import type { Receipt } from '@/src/store/types';
 
-import { Ledger, SOAKED_KINDS, type Fault, type SoakedKind } from './ledger';
+import { randomEntries } from './entries';
+import { Ledger, type Fault } from './ledger';
 import { SimulatedPhone, World } from './world';
 
 const YEAR_MS = 365 * 86_400_000;
@@ -31,9 +31,7 @@ export async function runSchedule(seed: number): Promise<ScheduleResult> {
   );
   const receipts = new Map<object, Receipt[]>();
   const damaged = new Set<SimulatedPhone>();
-  let entries = 0;
-
-  const notes = (): string => `${++entries} `.padEnd(isFullSize ? LIMITS.notesLength : 8, '牛');
+  const entries = randomEntries(random, isFullSize ? LIMITS.notesLength : 8);
 
   /** Never awaited, so that the next step can fall in the middle of it. */
   function commit(phone: SimulatedPhone, writes: Write[]): void {
@@ -41,44 +39,6 @@ export async function runSchedule(seed: number): Promise<ScheduleResult> {
     void ledger.commit(phone, writes).then((receipt) => {
       if (receipt) receipts.set(store, [...(receipts.get(store) ?? []), receipt]);
     });
-  }
-
-  function newRecord({ ranch }: SimulatedPhone): Write {
-    const [id, date] = [ranch.newId(), '2027-01-01'];
-    const animalId = random.pick(ranch.all('animals'))?.id;
-    if (!animalId || random.chance(0.25)) {
-      return create('animals', id, { species: 'cattle', origin: 'born', tag: `T${entries}`, notes: notes() });
-    }
-    if (ranch.role === 'owner' && random.chance(0.2)) {
-      return create('expenses', id, { category: 'feed', date, amount: entries, notes: notes() });
-    }
-    return create('events', id, {
-      animalId,
-      date,
-      type: random.pick(['treatment', 'weaning']),
-      notes: notes(),
-    });
-  }
-
-  /** Favours a few records, so that phones meet on them. */
-  function change(
-    phone: SimulatedPhone,
-    write: (kind: SoakedKind, record: Saved<SoakedKind>) => Write,
-  ): void {
-    const { ranch } = phone;
-    const kind = random.pick(SOAKED_KINDS);
-    const editable = ranch.all(kind).filter((record) => mayEdit(ranch, record));
-    const chosen = editable.sort((a, b) => (a.id < b.id ? -1 : 1)).slice(0, random.pick([2, 3, 12]));
-    commit(
-      phone,
-      chosen.filter(() => random.chance(0.5)).map((record) => write(kind, record)),
-    );
-  }
-
-  function edit(kind: SoakedKind, record: Saved<SoakedKind>): Write {
-    // A change of type moves an event between the shards that load first and those that load later.
-    const type = kind === 'events' ? random.pick(['treatment', 'weaning'] as const) : undefined;
-    return update(kind, record, { notes: notes(), type });
   }
 
   async function launch(phone: SimulatedPhone): Promise<void> {
@@ -89,27 +49,21 @@ export async function runSchedule(seed: number): Promise<ScheduleResult> {
   }
 
   const steps: Record<string, [weight: number, take: (phone: SimulatedPhone) => unknown]> = {
-    adds: [12, (phone) => commit(phone, [newRecord(phone)])],
+    adds: [12, (phone) => commit(phone, entries.adds(phone.ranch, 1))],
     'bulk adds': [
       4,
-      (phone) => {
-        const length = random.between(2, isFullSize ? 300 : 12);
-        commit(
-          phone,
-          Array.from({ length }, () => newRecord(phone)),
-        );
-      },
+      (phone) => commit(phone, entries.adds(phone.ranch, random.between(2, isFullSize ? 300 : 12))),
     ],
-    'edits and corrections': [18, (phone) => change(phone, edit)],
+    'edits and corrections': [18, (phone) => commit(phone, entries.edits(phone.ranch))],
     'edits in flight': [
       4,
       async (phone) => {
-        change(phone, edit);
+        commit(phone, entries.edits(phone.ranch));
         await timeline.pass(random.between(0, 300));
-        if (phone.isRunning) change(phone, edit);
+        if (phone.isRunning) commit(phone, entries.edits(phone.ranch));
       },
     ],
-    deletes: [6, (phone) => change(phone, remove)],
+    deletes: [6, (phone) => commit(phone, entries.deletes(phone.ranch))],
     undos: [
       4,
       ({ store }) => {
@@ -123,7 +77,7 @@ export async function runSchedule(seed: number): Promise<ScheduleResult> {
       1,
       ({ store, ranch, role }) => {
         if (role === 'owner')
-          store.changeSettings({ ...ranch.settings, name: `R${++entries}` }).catch(() => {});
+          store.changeSettings({ ...ranch.settings, name: ranch.newId() }).catch(() => {});
       },
     ],
     refusals: [
@@ -153,10 +107,7 @@ export async function runSchedule(seed: number): Promise<ScheduleResult> {
       1,
       (phone) => {
         phone.line.set({ isSignedIn: false });
-        timeline.after(random.between(0, 60_000), () => {
-          phone.line.set({ isSignedIn: true });
-          if (phone.isRunning) phone.store.resume();
-        });
+        timeline.after(random.between(0, 60_000), () => phone.line.set({ isSignedIn: true }));
       },
     ],
     'wrong clocks': [3, (phone) => (phone.clockError = random.pick([-YEAR_MS, 0, YEAR_MS]))],
