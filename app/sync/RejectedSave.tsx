@@ -13,7 +13,6 @@ import { formatMoment } from './words';
 const NAMED_RECORDS = 3;
 
 export function RejectedSave({ ranch, save }: { ranch: Ranch; save: QueuedSave }): ReactNode {
-  const styles = useStyles();
   const store = useRanchStore();
   const { ask, toast } = useFeedback();
   const count = save.rejected.length;

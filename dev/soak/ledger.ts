@@ -157,7 +157,7 @@ export class Ledger {
         const stands =
           correction?.corrects && (!correction.deleted || original.updatedAt <= correction.corrects);
         const { corrects, ...shown } = stands ? correction : original;
-        if (!shown.deleted) expected.set(shown.id, contentOf(shown as Saved<SoakedKind>));
+        if (!shown.deleted) expected.set(shown.id, contentOf(shown as unknown as Saved<SoakedKind>));
       }
       const live = ranch.all(kind).filter(({ deleted }) => !deleted);
       const actual = new Map(live.map((record) => [record.id, contentOf(record)]));

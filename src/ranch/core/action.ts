@@ -70,7 +70,7 @@ const NEVER_IN_FUTURE = ['date', 'birthDate', 'arrivalDate', 'lastDoneDate'];
 
 /** What holds for every record: its schema, who may write it, and no future dates. */
 export function checkWrite(ranch: Ranch, { kind, id, fields }: Write): Problems {
-  const existing: (Stamp & Record<string, unknown>) | undefined = ranch.get(kind, id) as never;
+  const existing = ranch.get(kind, id) as (Stamp & Record<string, unknown>) | undefined;
   if (!mayWrite(ranch.role, kind, fields ?? {})) return { form: 'Only the owner can record this.' };
   if (existing && !mayEdit(ranch, existing)) {
     return existing.createdBy === ranch.userId
