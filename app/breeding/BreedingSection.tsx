@@ -28,7 +28,7 @@ const CALVINGS_AT_FIRST = 3;
 export function BreedingSection({ ranch, animal }: Props): ReactNode {
   const navigator = useNavigator();
   const [showsAll, setShowsAll] = useState(false);
-  if (!ranch.loaded || !isFemale(animal)) return null;
+  if (!isFemale(animal)) return null;
   const { today } = ranch;
   const pregnancy = pregnancyOf(ranch, animal);
   const calvings = calvingsOf(ranch, animal).reverse();

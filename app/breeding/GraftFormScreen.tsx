@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useRanch } from '@/src/hooks/useRanch';
-import { graftCalf } from '@/src/ranch/breeding/graft';
+import { canBeGrafted, graftCalf } from '@/src/ranch/breeding/graft';
 import { deleteRecords } from '@/src/ranch/core';
 import { isFemale } from '@/src/ranch/herd/animal';
 import { nursingDam } from '@/src/ranch/herd/family';
@@ -18,7 +18,7 @@ export function GraftFormScreen({ route: { params } }: ScreenProps<'GraftForm'>)
     const graft = ranch.get('events', id);
     return {
       calfId: graft?.animalId ?? params.calfId ?? '',
-      fosterDamId: graft?.fosterDamId ?? params.fosterDamId ?? '',
+      fosterDamId: graft?.fosterDamId ?? '',
       date: graft?.date ?? ranch.today,
       notes: graft?.notes ?? '',
     };
@@ -40,11 +40,7 @@ export function GraftFormScreen({ route: { params } }: ScreenProps<'GraftForm'>)
     >
       <form.AppField name="calfId">
         {() => (
-          <AnimalField
-            ranch={ranch}
-            disabled={!!id}
-            only={({ weanedOn, firstCalvedOn }) => !weanedOn && firstCalvedOn === undefined}
-          />
+          <AnimalField ranch={ranch} disabled={!!id} only={(animal) => canBeGrafted(animal, ranch.today)} />
         )}
       </form.AppField>
       <form.AppField name="fosterDamId">

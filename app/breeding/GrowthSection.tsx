@@ -7,7 +7,7 @@ import type { Animal } from '@/src/ranch/herd/animal';
 
 /** How an animal grew up to weaning, once it has been weighed at it. */
 export function GrowthSection({ ranch, animal }: { ranch: Ranch; animal: Animal }): ReactNode {
-  const weaning = ranch.loaded && weaningWeightOf(ranch, animal);
+  const weaning = weaningWeightOf(ranch, animal);
   if (!weaning) return null;
   const adjusted = adjustedWeaningWeight(ranch, animal);
   const { format } = ranch.measures.weight;

@@ -19,7 +19,7 @@ import { createChuteDesk, type ChuteDesk } from './chuteDesk';
 import { ChuteButton, ChuteKeys } from './ChuteKeys';
 import { ChuteLinks, ChuteProgress } from './ChuteProgress';
 import { EntryChips } from './EntryChips';
-import { EntrySheet, type SheetName } from './EntrySheet';
+import { ChuteSheet, type SheetName } from './ChuteSheet';
 import { AnimalHeading, Figures } from './InTheChute';
 import { ReaderInput } from './ReaderInput';
 import { KeptForNext, nameOfEntry, StopPanel } from './StopPanel';
@@ -118,7 +118,7 @@ function Stage({ ranch, working, desk, compact }: Chute & { desk: ChuteDesk; com
         </View>
       </ScrollView>
       {sheet && inChute && (
-        <EntrySheet
+        <ChuteSheet
           name={sheet}
           {...inChute}
           onChange={(changes) => send({ type: 'edit', changes })}

@@ -8,7 +8,7 @@ import { earlyRepeat } from '@/src/ranch/health/eventChecks';
 import { groupName } from '@/src/ranch/herd/groups';
 
 import { sexOptions } from '../shared/herdOptions';
-import type { SheetName } from './EntrySheet';
+import type { SheetName } from './ChuteSheet';
 import type { EntryProps } from './InTheChute';
 
 /** What this animal gets, each a tap to skip, and what can be done to it alone. */

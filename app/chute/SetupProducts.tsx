@@ -1,18 +1,11 @@
 import { Fragment, useState, type ReactNode } from 'react';
 
-import {
-  ActionButton,
-  IconAction,
-  Inline,
-  ListLine,
-  OptionSheet,
-  SectionHeading,
-  useFormValues,
-} from '@/components';
+import { ActionButton, IconAction, Inline, ListLine, SectionHeading, useFormValues } from '@/components';
 import { isExpired } from '@/src/ranch/health/doses';
-import { describeProduct, productsByLastUse } from '@/src/ranch/health/products';
+import { describeProduct } from '@/src/ranch/health/products';
 import type { Id } from '@/src/records/ids';
 
+import { ProductPicker } from '../health/ProductPicker';
 import type { SetupPartProps } from './SetupTasks';
 import { openBottle } from './setupValues';
 
@@ -60,15 +53,12 @@ export function SetupProducts({ ranch, form }: SetupPartProps): ReactNode {
       })}
       <ActionButton look="outline" icon="plus" label="Add a product" onPress={() => setChoosing(true)} />
       {isChoosing && (
-        <OptionSheet
-          visible
-          title="Product"
-          options={productsByLastUse(ranch).map((each) => ({
-            value: each.id,
-            label: each.name,
-            detail: describeProduct(ranch, each),
-          }))}
-          onChange={(id) => form.setFieldValue('products', [...without(id), ...openBottle(ranch, id)])}
+        <ProductPicker
+          ranch={ranch}
+          use="vaccination"
+          onPick={(id, current) =>
+            form.setFieldValue('products', [...without(id), ...openBottle(current, id)])
+          }
           onClose={() => setChoosing(false)}
         />
       )}

@@ -1,14 +1,30 @@
-import type { ReactNode } from 'react';
+import { useState, type ComponentProps, type ReactNode } from 'react';
 
-import { ActionButton, Inline, Notice, Sheet, showProblems, useEntryForm, useFormValues } from '@/components';
+import {
+  ActionButton,
+  Inline,
+  Notice,
+  SelectBox,
+  Sheet,
+  showProblems,
+  useEntryField,
+  useEntryForm,
+  useFormValues,
+} from '@/components';
 import { extraProblems } from '@/src/ranch/chute/jobs';
 import { describeEvent } from '@/src/ranch/health/describe';
-import { describeProduct, productsByLastUse } from '@/src/ranch/health/products';
+import { EVENT_KINDS } from '@/src/ranch/health/eventTypes';
+import { earlierAnswers, recentTreatments } from '@/src/ranch/health/history';
+import { describeProduct } from '@/src/ranch/health/products';
 import { callName } from '@/src/ranch/herd/words';
 import { formatNearDay } from '@/src/records/days';
 import { dotted } from '@/src/records/text';
 
-import type { SheetProps } from './EntrySheet';
+import { ProductPicker } from '../health/ProductPicker';
+import type { SheetProps } from './ChuteSheet';
+
+const USUAL_AILMENTS =
+  EVENT_KINDS.treatment.fields?.flatMap((field) => (field.name === 'subject' ? field.usual : [])) ?? [];
 
 export function TreatSheet({ ranch, animal, entry, onChange, onClose }: SheetProps): ReactNode {
   const { measures, today } = ranch;
@@ -31,12 +47,8 @@ export function TreatSheet({ ranch, animal, entry, onChange, onClose }: SheetPro
     },
   });
   const product = ranch.get('products', useFormValues(form).productId);
-  const last = ranch.events(animal).findLast(({ type }) => type === 'treatment');
-  const products = productsByLastUse(ranch).map((each) => ({
-    value: each.id,
-    label: each.name,
-    detail: describeProduct(ranch, each),
-  }));
+  const [last] = recentTreatments(ranch, animal);
+  const [isChoosing, setChoosing] = useState(false);
   return (
     <Sheet
       visible
@@ -51,17 +63,37 @@ export function TreatSheet({ ranch, animal, entry, onChange, onClose }: SheetPro
           message={dotted(last.subject, describeEvent(ranch, last).detail)}
         />
       )}
-      <form.Select
-        name="productId"
-        label="Product"
-        options={products}
-        hint={product && describeProduct(ranch, product)}
+      <form.AppField name="productId">
+        {() => (
+          <ChosenProduct
+            value={product?.name}
+            hint={product && describeProduct(ranch, product)}
+            onPress={() => setChoosing(true)}
+          />
+        )}
+      </form.AppField>
+      {isChoosing && (
+        <ProductPicker
+          ranch={ranch}
+          use="treatment"
+          value={product?.id}
+          onPick={(id) => form.setFieldValue('productId', id)}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+      <form.Text
+        name="subject"
+        label="Ailment"
+        suggestions={earlierAnswers(ranch, 'treatment', 'subject', USUAL_AILMENTS)}
       />
-      <form.Text name="subject" label="Ailment" />
       <Inline>
         <form.Number name="dose" label="Dose" placeholder="As labelled" unit={product?.doseUnit} />
         <form.Number name="temperatureC" label="Temperature" unit={measures.temperature.unit} />
       </Inline>
     </Sheet>
   );
+}
+
+function ChosenProduct(props: Omit<ComponentProps<typeof SelectBox>, 'label'>): ReactNode {
+  return <SelectBox label="Product" placeholder="Choose or add" error={useEntryField().error} {...props} />;
 }

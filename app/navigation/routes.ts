@@ -65,7 +65,7 @@ export type Routes = {
 
   // Calving and the chute
   CalvingForm: { id?: Id; damId?: Id };
-  GraftForm: { id?: Id; calfId?: Id; fosterDamId?: Id };
+  GraftForm: { id?: Id; calfId?: Id };
   ChuteSetup: { id?: Id; repeatId?: Id };
   Chute: { id: Id };
   Working: { id: Id; list?: 'worked' | 'notSeen' };

@@ -1,15 +1,14 @@
 import { useSelector } from '@tanstack/react-form';
 import { useState, type ReactNode } from 'react';
 
-import { ActionButton, Chip, ChipBar, OptionSheet, SelectBox } from '@/components';
-import { useRanchStore } from '@/src/hooks/useRanch';
+import { Chip, ChipBar, SelectBox } from '@/components';
 import type { Ranch } from '@/src/ranch/core';
 import { productDetails } from '@/src/ranch/health/doses';
 import { EVENT_KINDS } from '@/src/ranch/health/eventTypes';
-import { describeProduct, productsByLastUse } from '@/src/ranch/health/products';
+import { productsByLastUse } from '@/src/ranch/health/products';
 import type { Id } from '@/src/records/ids';
 
-import { ProductSheet } from '../ProductSheet';
+import { ProductPicker } from '../ProductPicker';
 import { chosenProductValues, type FieldGroupProps } from './values';
 
 const MOST_OFFERED = 6;
@@ -27,36 +26,20 @@ export function fillFromProduct(form: FieldGroupProps['form'], ranch: Ranch, id?
 }
 
 export function ProductField({ form, ranch }: FieldGroupProps): ReactNode {
-  const store = useRanchStore();
   const type = useSelector(form.store, ({ values }) => values.type);
   const name = useSelector(form.store, ({ values }) => values.product);
   const productId = useSelector(form.store, ({ values }) => values.productId);
   const [isChoosing, setChoosing] = useState(false);
-  const [isAdding, setAdding] = useState(false);
-  const products = productsByLastUse(ranch);
-  const likely = products.filter(({ use }) => use === type);
+  const likely = productsByLastUse(ranch).filter(({ use }) => use === type);
 
-  // A product that was added a moment ago is not yet in the ranch that this was drawn from.
-  function choose(id?: Id): void {
-    setChoosing(false);
-    fillFromProduct(form, store.ranch.getState(), id);
-  }
-
-  const adding = isAdding && (
-    <ProductSheet
-      ranch={ranch}
-      use={type === 'vaccination' ? type : 'treatment'}
-      onAdded={choose}
-      onClose={() => setAdding(false)}
-    />
-  );
+  const choose = (id?: Id, current = ranch): void => fillFromProduct(form, current, id);
   return (
     <>
       <SelectBox
         label="Product"
         value={name}
         placeholder={EVENT_KINDS[type].doses ? 'Choose or add' : 'None given'}
-        onPress={() => (products.length > 0 ? setChoosing(true) : setAdding(true))}
+        onPress={() => setChoosing(true)}
         onClear={() => choose()}
       />
       {!name && likely.length > 0 && (
@@ -66,27 +49,14 @@ export function ProductField({ form, ranch }: FieldGroupProps): ReactNode {
           ))}
         </ChipBar>
       )}
-      {isChoosing ? (
-        <OptionSheet
-          visible
-          title="Product"
-          options={[...new Set([...likely, ...products])].map((product) => ({
-            value: product.id,
-            label: product.name,
-            detail: describeProduct(ranch, product),
-          }))}
+      {isChoosing && (
+        <ProductPicker
+          ranch={ranch}
+          use={type === 'vaccination' ? type : 'treatment'}
           value={productId}
-          onChange={choose}
+          onPick={choose}
           onClose={() => setChoosing(false)}
-          footer={
-            <>
-              <ActionButton look="outline" icon="plus" label="New product" onPress={() => setAdding(true)} />
-              {adding}
-            </>
-          }
         />
-      ) : (
-        adding
       )}
     </>
   );

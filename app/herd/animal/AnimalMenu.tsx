@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useNavigator } from '@/app/navigation/routes';
 import { AnimalPicker } from '@/app/shared/AnimalPicker';
 import { ActionSheet, IconAction } from '@/components';
+import { canBeGrafted } from '@/src/ranch/breeding/graft';
 import { mayEdit } from '@/src/ranch/core';
 import { fullName } from '@/src/ranch/herd/words';
 import { tradesOf } from '@/src/ranch/money/trades';
@@ -18,6 +19,7 @@ export function AnimalMenu({ ranch, animal }: SectionProps): ReactNode {
   );
   const { id, record } = animal;
   const isOwner = ranch.role === 'owner';
+  const isSuckling = canBeGrafted(animal, ranch.today);
   const lacksPrice =
     ranch.loaded && record.origin === 'purchased' && tradesOf(ranch, animal, 'purchase').length === 0;
   return (
@@ -41,6 +43,11 @@ export function AnimalMenu({ ranch, animal }: SectionProps): ReactNode {
             label: 'Retag',
             icon: 'tag-outline',
             onPress: () => navigator.navigate('RetagForm', { animalId: id }),
+          },
+          isSuckling && {
+            label: 'Graft onto a foster dam',
+            icon: 'link-variant',
+            onPress: () => navigator.navigate('GraftForm', { calfId: id }),
           },
           status,
           cullMark,

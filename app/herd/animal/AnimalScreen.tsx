@@ -1,5 +1,7 @@
 import { useDeferredValue, useState, type ReactNode } from 'react';
 
+import { BreedingSection } from '@/app/breeding/BreedingSection';
+import { GrowthSection } from '@/app/breeding/GrowthSection';
 import { FollowUps, HoldNotice } from '@/app/health/AnimalHealth';
 import type { ScreenProps } from '@/app/navigation/routes';
 import { StackPage } from '@/app/shared/StackPage';
@@ -64,6 +66,8 @@ export function AnimalScreen({ route, navigation }: ScreenProps<'Animal'>): Reac
           <WeightTrend ranch={ranch} animal={animal} range={gainRange} onRange={setGainRange} />
           <PhotoStrip ranch={ranch} animal={animal} />
           <FollowUps ranch={ranch} animal={animal} />
+          <BreedingSection ranch={ranch} animal={animal} />
+          <GrowthSection ranch={ranch} animal={animal} />
           <History ranch={ranch} animal={animal} />
           <Family ranch={ranch} animal={animal} />
           <Details ranch={ranch} animal={animal} />

@@ -115,6 +115,7 @@ function editorOf(navigator: Navigator, animal: Animal, { source, record }: Entr
     case 'weight':
       return () => navigator.navigate('WeightForm', { id });
     case 'birth':
+      return () => navigator.navigate('CalvingForm', { id });
     case 'arrival':
       return () => navigator.push('AnimalForm', { id: animal.id });
     case 'statusChange':

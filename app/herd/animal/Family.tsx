@@ -5,7 +5,7 @@ import { AnimalLine } from '@/app/shared/AnimalLine';
 import { AnimalPicker } from '@/app/shared/AnimalPicker';
 import { Section } from '@/components';
 import type { Ranch } from '@/src/ranch/core';
-import type { Animal } from '@/src/ranch/herd/animal';
+import { isFemale, type Animal } from '@/src/ranch/herd/animal';
 import { offspringOf } from '@/src/ranch/herd/family';
 import { fullName } from '@/src/ranch/herd/words';
 import type { Id } from '@/src/records/ids';
@@ -24,7 +24,8 @@ export function Family({ ranch, animal }: SectionProps): ReactNode {
     const parent = ranch.animal(id);
     return parent ? { role, parent } : [];
   });
-  const offspring = offspringOf(ranch, animal);
+  // A dam's calves are listed under Breeding.
+  const offspring = isFemale(animal) ? [] : offspringOf(ranch, animal);
   const isOffspring = new Set(offspring);
   const showAll = { label: `All ${offspring.length}`, onPress: () => setListing(true) };
   return (

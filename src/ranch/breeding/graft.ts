@@ -1,4 +1,4 @@
-import type { Day } from '@/src/records/days';
+import { daysBetween, type Day } from '@/src/records/days';
 import type { Id } from '@/src/records/ids';
 import type { Species } from '@/src/records/schemas/herd';
 
@@ -6,7 +6,19 @@ import { propose, refuse, type Outcome, type Ranch } from '../core';
 import { isFemale, statusOn, type Animal } from '../herd/animal';
 import { animalsOf, checkEventDate } from '../herd/checks';
 import { eventWrites } from '../herd/entries';
+import { LONGEST_NURSING_DAYS } from '../herd/family';
 import { callName } from '../herd/words';
+
+/** A bought or orphaned calf has no dam on record, so this goes by its age. */
+export function canBeGrafted(
+  { status, weanedOn, firstCalvedOn, sex, species, record }: Animal,
+  day: Day,
+): boolean {
+  if (status !== 'active' || weanedOn || firstCalvedOn !== undefined) return false;
+  return record.birthDate
+    ? daysBetween(record.birthDate, day) <= LONGEST_NURSING_DAYS[species]
+    : sex !== 'female';
+}
 
 interface Orphan {
   id?: Id;

@@ -23,7 +23,7 @@ const SHEETS = { treat: TreatSheet, note: NoteSheet, sort: SortSheet, retag: Ret
 export type SheetName = keyof typeof SHEETS;
 
 /** What these sheets take is saved with the animal, by Save and next. */
-export function EntrySheet({ name, ...props }: SheetProps & { name: SheetName }): ReactNode {
+export function ChuteSheet({ name, ...props }: SheetProps & { name: SheetName }): ReactNode {
   const Named = SHEETS[name];
   return <Named {...props} />;
 }
