@@ -1,8 +1,8 @@
 import type { MenuAction } from '@/components';
 import { mayEdit, type Ranch } from '@/src/ranch/core';
-import type { Animal } from '@/src/ranch/herd/animal';
+import { isFinal, type Animal } from '@/src/ranch/herd/animal';
 import { deleteAnimals } from '@/src/ranch/herd/deleteAnimals';
-import { isFinal, markToCull } from '@/src/ranch/herd/status';
+import { markToCull } from '@/src/ranch/herd/status';
 
 import { useNavigator } from '../navigation/routes';
 import { useSave } from '../shared/useSave';

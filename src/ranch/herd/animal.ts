@@ -41,7 +41,7 @@ export interface Animal {
   tagShifts: readonly Shift<string | undefined>[];
   externalIdShifts: readonly Shift<string | undefined>[];
   /** Folded once here, for search and for sorting. */
-  keys: { tag: string; name: string; externalId: string; order: string };
+  keys: { tag: string; name: string; externalId: string; order: string; merged: readonly string[] };
 }
 
 function valueOn<Value>(shifts: readonly Shift<Value>[], current: Value, day: Day): Value {
@@ -73,6 +73,11 @@ export function sexOn({ record, castratedOn, firstCalvedOn }: Animal, day?: Day)
 
 export function isFemale({ sex }: { sex?: Sex }): boolean {
   return sex === 'female' || sex === 'heifer';
+}
+
+/** Sold and dead stand until their entry is deleted. */
+export function isFinal(status: Status | undefined): boolean {
+  return status === 'sold' || status === 'dead';
 }
 
 /** The day it last left the active herd, if it is out of it and the day is known. */
@@ -109,7 +114,7 @@ function markCalved(animal: Animal, day: Day): void {
 function applyEvent(animal: Animal, event: Saved<'events'>): void {
   switch (event.type) {
     case 'statusChange': {
-      if (!event.status || animal.status === 'sold' || animal.status === 'dead') return;
+      if (!event.status || animal.status === 'reference' || isFinal(animal.status)) return;
       // Another phone can move the arrival past this date, and nothing may leave before it came.
       const date = animal.enteredOn && animal.enteredOn > event.date ? animal.enteredOn : event.date;
       return shift(animal, 'status', event.status, event, date);
@@ -152,9 +157,11 @@ interface Sources {
   /** Oldest first. */
   identityEvents: readonly Saved<'events'>[];
   calves: readonly Saved<'animals'>[];
+  /** The folded tags and IDs of the records merged into it. */
+  merged?: readonly string[];
 }
 
-export function deriveAnimal({ record, ids, identityEvents, calves }: Sources): Animal {
+export function deriveAnimal({ record, ids, identityEvents, calves, merged = NONE }: Sources): Animal {
   const animal: Animal = {
     id: record.id,
     ids,
@@ -176,7 +183,7 @@ export function deriveAnimal({ record, ids, identityEvents, calves }: Sources): 
     groupShifts: NONE,
     tagShifts: NONE,
     externalIdShifts: NONE,
-    keys: { tag: '', name: '', externalId: '', order: '' },
+    keys: { tag: '', name: '', externalId: '', order: '', merged },
   };
   for (const event of identityEvents) applyEvent(animal, event);
   for (const calf of calves) markCalved(animal, calf.birthDate ?? '');

@@ -5,6 +5,7 @@ import type { Problems } from '@/src/records/problems';
 import type { Species } from '@/src/records/schemas/herd';
 import { compareText } from '@/src/records/text';
 
+import { GESTATION_DAYS } from '../breeding/gestation';
 import type { Ranch } from '../core';
 import { isFemale, statusOn, type Animal } from './animal';
 import { animalsOf, bornWhen, earliestBirth, type Birth } from './checks';
@@ -19,6 +20,9 @@ export const LONGEST_NURSING_DAYS: Record<Species, number> = {
   pig: 70,
   other: 330,
 };
+
+/** A male stays fertile for some weeks after he is cut, and a birth can be late. */
+const SIRING_SLACK_DAYS = 90;
 
 export function childrenBy(ranch: Ranch, parent: Animal, link: 'damId' | 'sireId'): Animal[] {
   const ids = parent.ids.flatMap((id) => ranch.where('animals', link, id).map((child) => child.id));
@@ -83,6 +87,14 @@ export function isTooYoungFor(parent: Birth, child: Birth): boolean {
 
 type Child = Birth & Pick<Fields<'animals'>, 'species' | 'damId' | 'sireId'>;
 
+function wasCutTooEarly({ castratedOn }: Animal, child: Child): boolean {
+  const born = earliestBirth(child);
+  const gestation = GESTATION_DAYS[child.species];
+  return (
+    !!castratedOn && !!born && !!gestation && daysBetween(castratedOn, born) > gestation + SIRING_SLACK_DAYS
+  );
+}
+
 function parentProblem(ranch: Ranch, child: Child, link: 'damId' | 'sireId', id?: Id): string | undefined {
   const parent = ranch.animal(child[link]);
   if (!parent) return undefined;
@@ -90,6 +102,8 @@ function parentProblem(ranch: Ranch, child: Child, link: 'damId' | 'sireId', id?
   const is = parent.sex ? `is recorded as ${classWord(parent).toLowerCase()}` : 'has no sex on record';
   if (link === 'damId' && !isFemale(parent)) return `A dam must be female, and ${name} ${is}.`;
   if (link === 'sireId' && !canBeSire(parent)) return `A sire must be an uncut male, and ${name} ${is}.`;
+  if (link === 'sireId' && wasCutTooEarly(parent, child))
+    return `${name} was castrated too long before this birth.`;
   if (parent.species !== child.species && parent.species !== 'other' && child.species !== 'other') {
     return `${name} is of another species.`;
   }

@@ -1,7 +1,7 @@
 import type { Saved } from '@/src/records/documents';
 import type { Id } from '@/src/records/ids';
 import { isIdentityEvent, type Kind } from '@/src/records/kinds';
-import { compareText } from '@/src/records/text';
+import { compareText, fold } from '@/src/records/text';
 
 import { compareDated, inOrder } from '../core/lists';
 import type { RecordReader } from '../core/tables';
@@ -107,6 +107,8 @@ export class HerdIndex implements HerdReader {
         .filter(isIdentityEvent)
         .sort(compareDated),
       calves: across(ids, (id) => this.records.where('animals', 'damId', id)),
+      merged:
+        ids.length > 1 ? ids.slice(1).flatMap((id) => namesOf(this.records.get('animals', id))) : undefined,
     });
     this.derived.set(animal.id, animal);
     this.unplaced.push(animal);
@@ -131,6 +133,10 @@ export class HerdIndex implements HerdReader {
 
 function across<Row>(ids: readonly Id[], rowsOf: (id: Id) => readonly Row[]): readonly Row[] {
   return ids.length === 1 ? rowsOf(ids[0] as Id) : ids.flatMap(rowsOf);
+}
+
+function namesOf(record: Saved<'animals'> | undefined): string[] {
+  return [record?.tag, record?.externalId].flatMap((name) => (name ? fold(name) : []));
 }
 
 /** The kept record's values stand; the merged one fills only what it lacks. */

@@ -75,7 +75,23 @@ function draftEdit(
       create('events', ranch.newId(), { animalId: animal.id, type: 'move', date: ranch.today, groupId }),
     );
   }
-  return { writes: [...writes, ...birthWrites(ranch, animal, fields)], problems };
+  return {
+    writes: [...writes, ...mergedWrites(ranch, animal, changes), ...birthWrites(ranch, animal, fields)],
+    problems,
+  };
+}
+
+/** A merged record fills the blanks of the kept one, so what an edit clears must go from it too. */
+function mergedWrites(ranch: Ranch, animal: Animal, changes: Partial<AnimalFields>): Write[] {
+  const cleared = Object.entries(changes).filter(
+    ([name, value]) => !value && animal.record[name as keyof AnimalFields],
+  );
+  return animal.ids.slice(1).flatMap((id) => {
+    const record = ranch.get('animals', id);
+    return record && cleared.some(([name]) => name in record) && mayEdit(ranch, record)
+      ? update('animals', record, Object.fromEntries(cleared))
+      : [];
+  });
 }
 
 /** Only what the edit changes is questioned, so a clash made by two phones never locks the form. */

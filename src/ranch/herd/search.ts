@@ -24,12 +24,12 @@ function isOnlyInId({ keys }: Animal, needle: string): boolean {
 
 /** An index into `MATCHES`, or -1. */
 function rankOf(animal: Animal, needle: string): number {
-  const { tag, name, externalId } = animal.keys;
+  const { tag, name, externalId, merged } = animal.keys;
   if (tag === needle || externalId === needle) return 0;
   const position = tag.indexOf(needle);
   if (position === 0) return 1;
   if (position > 0 || name.includes(needle) || externalId.includes(needle)) return 2;
-  return formerlyHeld(animal, needle) ? 3 : -1;
+  return formerlyHeld(animal, needle) || (merged.length > 0 && merged.includes(needle)) ? 3 : -1;
 }
 
 /** Best match first, with active animals first in each rank. Otherwise the given order is kept. */

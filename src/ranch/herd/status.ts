@@ -4,7 +4,7 @@ import type { HerdStatus, Status } from '@/src/records/schemas/herd';
 
 import { propose, remove, type Outcome, type Question, type Ranch, type Write } from '../core';
 import { holdStop, type HoldStop } from '../health/withdrawal';
-import { statusOn, type Animal } from './animal';
+import { isFinal, statusOn, type Animal } from './animal';
 import { animalsOf, checkEventDate, selectionProblem, type Checks } from './checks';
 import { afterWrites, eventWrites, type EntryInput, type EventContent } from './entries';
 import { draftReturn, type NewTags } from './retag';
@@ -20,8 +20,6 @@ export interface StatusInput extends EntryInput {
   holdReason?: string;
 }
 
-/** Sold and dead stand until their entry is deleted. */
-export const isFinal = (status: Status | undefined): boolean => status === 'sold' || status === 'dead';
 export const wasOrWere = (animals: readonly Animal[]): string =>
   `${nameList(animals)} ${animals.length === 1 ? 'was' : 'were'}`;
 

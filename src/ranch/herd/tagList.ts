@@ -39,7 +39,7 @@ const isId = (cell: string): boolean => !!(readEid(cell) ?? ruinedIdProblem(cell
 /** A tag, an EID, a tag with its EID, or several tags with commas between. */
 function readLine(line: string): ListedTag[] {
   const cells = line
-    .split(/[,;\t]/, LIMITS.bulk * 2)
+    .split(/[,;\t][,;\s]*/, LIMITS.bulk * 2)
     .map((cell) => cell.trim().replace(/^"(.*)"$/, '$1'))
     .filter(Boolean);
   const ids = cells.filter(isId);
