@@ -37,7 +37,7 @@ export function HoldNotice({ ranch, animal }: Props): ReactNode {
 }
 
 export function FollowUps({ ranch, animal }: Props): ReactNode {
-  const items = ranch.loaded ? followUpsDue(ranch, [animal]) : [];
+  const items = ranch.loaded ? followUpsDue(ranch, animal) : [];
   if (items.length === 0) return null;
   return (
     <Section title="Due">

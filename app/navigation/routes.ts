@@ -55,7 +55,6 @@ export type Routes = {
     wholeBatch?: boolean;
     type?: EventType;
     animalIds?: Id[];
-    workingId?: Id;
     followUpIds?: Id[];
   };
   WithdrawalForm: { animalIds?: Id[] };

@@ -81,6 +81,7 @@ export async function openRanchStore(setup: StoreSetup): Promise<RanchStore> {
 
   async function hearLink(): Promise<void> {
     await views.prepare(pacer);
+    if (isRead && !link.download) await views.prepareHealth(pacer);
     if (isClosed) return;
     const { isCaughtUp, download, connection } = link;
     const isCutOff = connection === 'offline' || connection === 'refused';

@@ -4,6 +4,8 @@ import { MEMBERS, SETTINGS } from '@/src/offline/server';
 import { fieldsOf, isSame, shownVersion, type Versions } from '@/src/offline/versions';
 import { RanchIndex, type Change, type Ranch, type RanchContext } from '@/src/ranch/core';
 import type { Dispute } from '@/src/ranch/disputes/disputes';
+import { findFollowUps } from '@/src/ranch/health/followUps';
+import { findHold } from '@/src/ranch/health/withdrawal';
 import type { Day } from '@/src/records/days';
 import { createIdSource, type Id } from '@/src/records/ids';
 import { PARENT_KINDS, SCHEMAS, type Kind } from '@/src/records/kinds';
@@ -67,6 +69,13 @@ export class Views {
   async prepare(pacer: Pacer): Promise<void> {
     this.apply();
     while (this.index.prepare(ANIMALS_AT_ONCE)) await pacer.breathe();
+  }
+
+  /** Likewise for the holds and follow-ups, which Home reads as soon as the ranch is loaded. */
+  async prepareHealth(pacer: Pacer): Promise<void> {
+    for (const find of [findHold, findFollowUps]) {
+      while (this.index.survey<unknown>(find).refresh(ANIMALS_AT_ONCE)) await pacer.breathe();
+    }
   }
 
   current(): Ranch {

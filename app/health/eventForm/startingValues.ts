@@ -13,7 +13,7 @@ import { chosenProductValues, readEvent, type EventValues } from './values';
 
 function valuesOf(ranch: Ranch, input: EventInput): EventValues {
   const { number, temperature, weight } = ranch.measures;
-  const { type, date, result, workingId, followUpIds } = input;
+  const { type, date, result, followUpIds } = input;
   const { subject = '', method = '', site = '', givenBy = '', sireId = '', groupId = '', notes = '' } = input;
   return {
     ...chosenProductValues(ranch, input),
@@ -27,7 +27,7 @@ function valuesOf(ranch: Ranch, input: EventInput): EventValues {
     cost: null,
     dueDate: null,
     scope: 'one',
-    context: { workingId, followUpIds },
+    context: { followUpIds },
   };
 }
 
@@ -58,11 +58,11 @@ export function groupCoveredBy(ranch: Ranch, bullIds: readonly Id[]): Id | undef
 }
 
 export function startingValues(ranch: Ranch, params: Routes['EventForm']): EventValues {
-  const { id, wholeBatch, type = 'other', animalIds = [], workingId, followUpIds } = params;
+  const { id, wholeBatch, type = 'other', animalIds = [], followUpIds } = params;
   const event = ranch.get('events', id);
   if (event) return correctionValues(ranch, event, wholeBatch);
   return valuesOf(ranch, {
-    ...{ type, animalIds, workingId, followUpIds },
+    ...{ type, animalIds, followUpIds },
     date: ranch.today,
     groupId: type === 'bullOut' ? groupCoveredBy(ranch, animalIds) : undefined,
     ...followUpDetails(ranch, followUpIds ?? []),

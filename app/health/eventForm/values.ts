@@ -30,7 +30,7 @@ export interface EventValues extends ProductValues, Record<OwnField['name'], str
   notes: string;
   scope: 'one' | 'batch';
   /** What the form was opened with, and has no field for. */
-  context: Pick<EventInput, 'workingId' | 'followUpIds'> & { correcting?: { id: Id; before: EventInput } };
+  context: Pick<EventInput, 'followUpIds'> & { correcting?: { id: Id; before: EventInput } };
 }
 
 /** What each group of the form's fields is given. */
@@ -73,7 +73,7 @@ function readOwnFields({ measures }: Ranch, values: EventValues): Partial<EventI
 export function readEvent(ranch: Ranch, values: EventValues): EventInput {
   const { weight, money } = ranch.measures;
   const { type, animalIds, date, notes, cost, dueDate } = values;
-  const { workingId, followUpIds } = values.context;
+  const { followUpIds } = values.context;
   const dose = givesDose(values) ? readDose(ranch, values) : {};
   const eachWeight = animalIds.length > 1 ? Object.entries(values.weights) : [];
   const weights = (type === 'weaning' || dose.dosePerKg !== undefined) && {
@@ -81,7 +81,7 @@ export function readEvent(ranch: Ranch, values: EventValues): EventInput {
     weightsKg: Object.fromEntries(eachWeight.map(([id, text]) => [id, weight.parse(text)])),
   };
   return {
-    ...{ type, animalIds, date, notes, workingId, followUpIds },
+    ...{ type, animalIds, date, notes, followUpIds },
     ...dose,
     ...weights,
     ...readOwnFields(ranch, values),

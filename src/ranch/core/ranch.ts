@@ -1,9 +1,11 @@
 import type { Day } from '@/src/records/days';
+import type { Saved } from '@/src/records/documents';
 import type { Id } from '@/src/records/ids';
 import type { Measures } from '@/src/records/measures';
 import type { Member, RanchSettings, Role } from '@/src/records/ranch';
 
 import { HerdIndex, type HerdReader } from '../herd/herdIndex';
+import { Survey, type Finder } from './survey';
 import { Tables, type Change, type RecordReader } from './tables';
 
 /** Who is reading the ranch, and when. */
@@ -21,12 +23,19 @@ export interface RanchContext {
 }
 
 /** What every rule, action and screen reads. */
-export interface Ranch extends RanchContext, RecordReader, HerdReader {}
+export interface Ranch extends RanchContext, RecordReader, HerdReader {
+  /** What `find` says of the active herd, in no set order. Give the same function each time. */
+  survey<Finding>(find: Finder<Finding>): readonly Finding[];
+}
 
 /** The indexes behind a `Ranch`. A change updates them; nothing rebuilds them. */
 export class RanchIndex {
-  private readonly tables: Tables = new Tables((kind, record) => this.herd.touch(kind, record));
-  private readonly herd: HerdIndex = new HerdIndex(this.tables);
+  private readonly tables: Tables = new Tables((kind, record) => {
+    this.herd.touch(kind, record);
+    if (kind === 'events') this.touchSurveys((record as Saved<'events'>).animalId);
+  });
+  private readonly herd: HerdIndex = new HerdIndex(this.tables, (id) => this.touchSurveys(id));
+  private readonly surveys = new Map<Finder<unknown>, Survey<unknown>>();
 
   apply(changes: Iterable<Change>): void {
     this.tables.apply(changes);
@@ -35,6 +44,12 @@ export class RanchIndex {
   /** Does a slice of the work that the next read would do all at once. Returns whether any is left. */
   prepare(animals: number): boolean {
     return this.herd.refresh(animals);
+  }
+
+  /** Started by its first use, and kept current from then on. */
+  survey<Finding>(find: Finder<Finding>): Survey<Finding> {
+    if (!this.surveys.has(find)) this.surveys.set(find, new Survey(this.herd, find));
+    return this.surveys.get(find) as Survey<Finding>;
   }
 
   /** New references throughout, for React to notice. It reads the live indexes, and is no copy of them. */
@@ -50,7 +65,12 @@ export class RanchIndex {
       animals: () => herd.animals(),
       events: (animal) => herd.events(animal),
       weights: (animal) => herd.weights(animal),
+      survey: (find) => this.survey(find).all(),
     };
+  }
+
+  private touchSurveys(animalId: Id): void {
+    if (this.surveys.size > 0) this.surveys.forEach((survey) => survey.touch(animalId));
   }
 }
 

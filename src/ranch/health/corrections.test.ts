@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { createDraft } from '@/dev/sample/draft';
 
-import { batchOf, correctEvent, deleteEvent, type EventChanges } from './corrections';
+import { batchOf, changesBetween, correctEvent, deleteEvent, type EventChanges } from './corrections';
 import { logEvent, type EventInput } from './logEvent';
 
 const date = '2026-10-15';
@@ -82,6 +82,33 @@ describe('correcting an event', () => {
     expect(correctEvent(draft.ranch, { id, changes: { date: '2026-10-16', dose: NaN } })).toEqual({
       ok: false,
       problems: { date: 'Pick today or an earlier day.', dose: 'Enter a number.' },
+    });
+  });
+
+  it("asks before giving up the longer withdrawal of its author's rival version", () => {
+    const { draft, id } = setUp(POUR_ON);
+    const event = draft.ranch.get('events', id)!;
+    const contested = { ...event, rival: { ...event, createdBy: 'hand', withdrawalDays: 60 } };
+    const ranch = { ...draft.ranch, get: () => contested as never };
+    expect(correctEvent(ranch, { id, changes: { notes: 'Windy' } })).toMatchObject({
+      questions: [{ message: 'Hand has since entered 60 days for T200. Saving replaces that.' }],
+    });
+    expect(correctEvent(ranch, { id, changes: { withdrawalDays: 60 } })).toMatchObject({ questions: [] });
+  });
+
+  it('carries the dose along only when the dose or the product was changed', () => {
+    const before = { product: 'Pour-on', dose: 20, doseUnit: 'mL', unitPrice: 5, withdrawalDays: 48 };
+    expect(Object.keys(changesBetween(before, { ...before, unitPrice: undefined, cost: 90 }))).toEqual([
+      'cost',
+    ]);
+    expect(changesBetween(before, { ...before, dose: 22 })).toEqual({
+      dose: 22,
+      doseUnit: 'mL',
+      unitPrice: 5,
+    });
+    expect(changesBetween(before, { ...before, product: 'Drench' })).toEqual({
+      ...before,
+      product: 'Drench',
     });
   });
 

@@ -5,11 +5,13 @@ import type { Fields } from '@/src/records/kinds';
 import {
   compareDated,
   mayEdit,
+  memberName,
   propose,
   refuse,
   remove,
   update,
   type Outcome,
+  type Question,
   type Ranch,
   type Write,
 } from '../core';
@@ -133,6 +135,27 @@ function weightCorrection(ranch: Ranch, event: Event, changes: EventChanges): Wr
     : weaningWeight(ranch, { ...event, date }, weightKg, 'scale');
 }
 
+/** The owner's edit settles a rival version, and so gives up any longer period that it had. */
+function rivalQuestion(ranch: Ranch, results: ReturnType<typeof correctedEvents>): Question | undefined {
+  const shortened = results.filter(
+    ({ event: { rival }, fields }) => rival && (clearDay(rival) ?? '') > (clearDay(fields) ?? ''),
+  );
+  const { createdBy, withdrawalDays } = shortened[0]?.event.rival ?? {};
+  if (!createdBy) return undefined;
+  const names = nameList(
+    animalsIn(
+      ranch,
+      shortened.map(({ event }) => event),
+    ),
+  );
+  return {
+    title: 'Shorten the withdrawal?',
+    message: `${memberName(ranch, createdBy)} has since entered ${withdrawalDays} days for ${names}. Saving replaces that.`,
+    confirm: 'Save anyway',
+    danger: true,
+  };
+}
+
 export function correctEvent(ranch: Ranch, correction: Correction): Outcome {
   const { changes } = correction;
   const opened = ranch.get('events', correction.id);
@@ -156,6 +179,7 @@ export function correctEvent(ranch: Ranch, correction: Correction): Outcome {
     },
     questions: [
       ...(dated?.questions ?? []),
+      rivalQuestion(ranch, results),
       (dated || 'withdrawalDays' in changes) && shippedTooSoon(animals, details),
     ],
   });
@@ -169,7 +193,9 @@ export function deleteEvent(ranch: Ranch, scope: EventScope): Outcome {
   const whose = headLabel(animalsIn(ranch, events));
   const held = animalsIn(
     ranch,
-    events.filter((event) => (clearDay(event) ?? '') > ranch.today),
+    events.filter((event) =>
+      [event, event.rival ?? event].some((version) => (clearDay(version) ?? '') > ranch.today),
+    ),
   );
   const weights = events
     .flatMap((event) => weightWith(ranch, event) ?? [])

@@ -40,12 +40,16 @@ export function latestUse(ranch: Ranch, product: Saved<'products'>): Saved<'even
   return latest(ranch.where('events', 'productId', product.id));
 }
 
-/** The label's values, with the lot and expiry of the product's latest use. */
-export function productDetails(ranch: Ranch, product: Saved<'products'>): ProductDetails {
+export function labelDetails(product: Saved<'products'>): ProductDetails {
   const { dose, doseUnit, dosePerKg, unitPrice, route, withdrawalDays, doseCount, repeatDays } = product;
-  const { lot, lotExpiry } = latestUse(ranch, product) ?? {};
   const label = { dose, doseUnit, dosePerKg, unitPrice, route, withdrawalDays, doseCount, repeatDays };
-  return { product: product.name, productId: product.id, ...label, lot, lotExpiry };
+  return { product: product.name, productId: product.id, ...label };
+}
+
+/** The label's values, with the lot and expiry of its latest use. That reads every use, so ask once. */
+export function productDetails(ranch: Ranch, product: Saved<'products'>): ProductDetails {
+  const { lot, lotExpiry } = latestUse(ranch, product) ?? {};
+  return { ...labelDetails(product), lot, lotExpiry };
 }
 
 /** By name too, since two phones can each add the same product, and an import names only that. */

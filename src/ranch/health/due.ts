@@ -7,11 +7,17 @@ import { expectedBirths, type ExpectedBirth } from '../breeding/pregnancy';
 import { BIRTHING_WORDS, formatDue } from '../breeding/words';
 import { create, groupBy, memoOn, propose, refuse, type Outcome, type Ranch } from '../core';
 import type { Animal } from '../herd/animal';
-import { animalsWith } from '../herd/counts';
 import { groupName } from '../herd/groups';
 import { callName, classWord, headLabel } from '../herd/words';
 import { animalsIn } from './corrections';
-import { followUpName, followUpType, openFollowUps, type FollowUp } from './followUps';
+import {
+  findFollowUps,
+  followUpName,
+  followUpType,
+  openFollowUps,
+  type Awaiting,
+  type FollowUp,
+} from './followUps';
 
 export const SOON_DAYS = 7;
 
@@ -30,10 +36,12 @@ export interface DueItem {
 }
 
 /** The follow-ups of one save or one working that fall on one day are one line. Soonest first. */
-export function followUpsDue(ranch: Ranch, animals: readonly Animal[]): DueItem[] {
+const linesOf = memoOn((awaiting: readonly Awaiting[]): DueItem[] => {
   const items = new Map<string, DueItem & { animals: Animal[] }>();
-  for (const animal of animals) {
-    for (const due of openFollowUps(ranch, animal)) {
+  for (const { animal, open } of [...awaiting].sort((a, b) =>
+    compareText(a.animal.keys.order, b.animal.keys.order),
+  )) {
+    for (const due of open) {
       const key = lineKey(due);
       let item = items.get(key);
       if (!item) {
@@ -47,6 +55,10 @@ export function followUpsDue(ranch: Ranch, animals: readonly Animal[]): DueItem[
     }
   }
   return [...items.values()].sort(soonestFirst);
+});
+
+export function followUpsDue(ranch: Ranch, animal: Animal): DueItem[] {
+  return linesOf([{ animal, open: openFollowUps(ranch, animal) }]);
 }
 
 const lineKey = memoOn((due: FollowUp) =>
@@ -74,9 +86,7 @@ const birthsDue = memoOn((expected: readonly ExpectedBirth[]): DueItem[] => {
 
 /** Everything that is due for the active herd, soonest first, with what is overdue kept. */
 export const herdDue = memoOn((ranch: Ranch): readonly DueItem[] =>
-  [...followUpsDue(ranch, animalsWith(ranch, 'active')), ...birthsDue(expectedBirths(ranch))].sort(
-    soonestFirst,
-  ),
+  [...linesOf(ranch.survey(findFollowUps)), ...birthsDue(expectedBirths(ranch))].sort(soonestFirst),
 );
 
 export function isOverdue({ due }: DueItem, today: Day): boolean {

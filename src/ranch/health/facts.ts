@@ -2,6 +2,7 @@ import { formatDay } from '@/src/records/days';
 import type { Saved } from '@/src/records/documents';
 import { capitalized, counted, dotted } from '@/src/records/text';
 
+import { workingOf } from '../chute/workings';
 import { memberName, type Ranch } from '../core';
 import { groupName } from '../herd/groups';
 import { weightWith } from './corrections';
@@ -33,12 +34,12 @@ function ownValue(ranch: Ranch, event: Event, { name }: OwnField): string | unde
   return name === 'result' ? capitalized(value) : value;
 }
 
-function withdrawalFacts({ today }: Ranch, event: Event): Fact[] {
-  if (lacksWithdrawal(event)) return fact('Withdrawal', 'Not recorded', true);
+function withdrawalFact({ today }: Ranch, label: string, event: Partial<Event>): Fact[] {
+  if (lacksWithdrawal(event)) return fact(label, 'Not recorded', true);
   const clearOn = clearDay(event);
-  if (!clearOn || !event.withdrawalDays) return fact('Withdrawal', event.withdrawalDays === 0 && 'None');
+  if (!clearOn || !event.withdrawalDays) return fact(label, event.withdrawalDays === 0 && 'None');
   return fact(
-    'Withdrawal',
+    label,
     `${counted(event.withdrawalDays, 'day')}, clear ${formatDay(clearOn, today)}`,
     clearOn > today,
   );
@@ -70,10 +71,13 @@ export function eventFacts(ranch: Ranch, event: Event): Fact[] {
       lotExpiry && formatDay(lotExpiry),
       isExpired(event, date),
     ),
-    withdrawalFacts(ranch, event),
+    withdrawalFact(ranch, 'Withdrawal', event),
+    event.rival
+      ? withdrawalFact(ranch, `In ${memberName(ranch, event.createdBy)}'s version`, event.rival)
+      : [],
     fact('Follow-up', dueDate && dotted(formatDay(dueDate, ranch.today), !isOpen && 'no longer due')),
     fact('Cost', cost !== undefined && money.format(cost)),
-    fact('Working', ranch.get('workings', event.workingId)?.name),
+    fact('Working', event.workingId && workingOf(ranch, event.workingId)?.name),
     fact('Logged by', memberName(ranch, event.createdBy)),
     fact('Corrected by', correctedBy && memberName(ranch, correctedBy)),
   ].flat();

@@ -81,6 +81,16 @@ export function openFollowUps(ranch: Ranch, animal: Animal): readonly FollowUp[]
   return animal.status === 'active' ? openOf(ranch.events(animal)) : NONE;
 }
 
+export interface Awaiting {
+  animal: Animal;
+  open: readonly FollowUp[];
+}
+
+export function findFollowUps(animal: Animal, events: readonly Event[]): Awaiting | undefined {
+  const open = openOf(events);
+  return open.length > 0 ? { animal, open } : undefined;
+}
+
 type Place = Pick<Entry, 'completes' | 'doseNumber' | 'doseCount' | 'repeatDays'>;
 
 /** Where an entry falls among the events before it: what it completes, and which dose it is. */

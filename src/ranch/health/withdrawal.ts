@@ -2,9 +2,8 @@ import { addDays, daysBetween, formatDay, type Day } from '@/src/records/days';
 import type { Saved } from '@/src/records/documents';
 import type { Fields } from '@/src/records/kinds';
 
-import { groupBy, memoOn, type Ranch } from '../core';
+import { groupBy, memoOn, memoOnInputs, type Ranch } from '../core';
 import type { Animal } from '../herd/animal';
-import { animalsWith } from '../herd/counts';
 import { nameList } from '../herd/words';
 import { isDayCount } from './doses';
 
@@ -12,8 +11,6 @@ import { isDayCount } from './doses';
 export interface Hold {
   /** The first day that the recorded periods allow. */
   clearOn?: Day;
-  /** The dose that sets `clearOn`. */
-  dose?: Saved<'events'>;
   /** Doses whose withdrawal days were left blank. */
   unrecorded: readonly Saved<'events'>[];
 }
@@ -43,24 +40,21 @@ function isUnrecorded(event: Saved<'events'>): boolean {
 
 function outlasts(version: Version | undefined, longest: Period | undefined, by: Day): version is Period {
   if (!version?.withdrawalDays || !version.date || version.date > by) return false;
-  return (
-    !longest || daysBetween(longest.date, version.date) + version.withdrawalDays >= longest.withdrawalDays
-  );
+  if (!longest || (version.date >= longest.date && version.withdrawalDays >= longest.withdrawalDays))
+    return true;
+  return daysBetween(longest.date, version.date) + version.withdrawalDays >= longest.withdrawalDays;
 }
 
 /** From the doses given by that day. While an event has a rival version, the longer period counts. */
 function holdFrom(events: readonly Saved<'events'>[], by: Day): Hold {
   const unrecorded: Saved<'events'>[] = [];
   let longest: Period | undefined;
-  let dose: Saved<'events'> | undefined;
   for (const event of events) {
-    const before = longest;
     if (event.date <= by && isUnrecorded(event)) unrecorded.push(event);
     if (outlasts(event.rival, longest, by)) longest = event.rival;
     if (outlasts(event, longest, by)) longest = event;
-    if (longest !== before) dose = event;
   }
-  return { clearOn: longest && clearDay(longest), dose, unrecorded };
+  return { clearOn: longest && clearDay(longest), unrecorded };
 }
 
 function stillHolding(hold: Hold, day: Day): Hold | undefined {
@@ -80,22 +74,28 @@ export function clearOf(dose: Saved<'events'>): Day | undefined {
 /** Undefined means clear, but only once the ranch is loaded. */
 export function holdOn(ranch: Ranch, animal: Animal, day: Day = ranch.today): Hold | undefined {
   const events = ranch.events(animal);
-  // Nearly every animal is clear of all its doses, which is remembered until its events change.
-  return stillHolding(holdFromAll(events), day) && stillHolding(holdFrom(events, day), day);
+  const ofAll = stillHolding(holdFromAll(events), day);
+  // A phone in another time zone can date a dose tomorrow, and it holds today.
+  return ofAll && day < ranch.today ? stillHolding(holdFrom(events, day), day) : ofAll;
 }
 
-function heldAmong(ranch: Ranch, animals: readonly Animal[], day: Day): HeldAnimal[] {
-  const held: HeldAnimal[] = [];
-  for (const animal of animals) {
-    const hold = holdOn(ranch, animal, day);
-    if (hold) held.push({ animal, hold });
-  }
-  return held;
+/** Its last hold, though that may have ended. */
+export function findHold(animal: Animal, events: readonly Saved<'events'>[]): HeldAnimal | undefined {
+  const hold = holdFromAll(events);
+  return hold.clearOn || hold.unrecorded.length > 0 ? { animal, hold } : undefined;
 }
 
-/** The active animals that are on hold today, in tag order. */
-export const herdOnHold = memoOn((ranch: Ranch): readonly HeldAnimal[] =>
-  heldAmong(ranch, animalsWith(ranch, 'active'), ranch.today),
+/** The active animals that are on hold today, in no set order. */
+export const herdOnHold = memoOnInputs(
+  (ranch: Ranch) => [ranch.survey(findHold), ranch.today],
+  (ranch): readonly HeldAnimal[] => {
+    const held: HeldAnimal[] = [];
+    for (const last of ranch.survey(findHold)) {
+      const hold = stillHolding(last.hold, ranch.today);
+      if (hold) held.push({ animal: last.animal, hold });
+    }
+    return held;
+  },
 );
 
 /** For a list's line. The question mark is for a period that nobody recorded. */
@@ -124,7 +124,10 @@ export interface HoldStop {
 
 /** What stands in the way of selling or culling these animals on that day. */
 export function holdStop(ranch: Ranch, animals: readonly Animal[], day: Day): HoldStop | undefined {
-  const held = heldAmong(ranch, animals, day);
+  const held = animals.flatMap((animal) => {
+    const hold = holdOn(ranch, animal, day);
+    return hold ? { animal, hold } : [];
+  });
   if (held.length === 0) return undefined;
   const alike = groupBy(held, ({ hold }) => (hold.unrecorded.length > 0 ? undefined : hold.clearOn));
   const sentences = Array.from(alike, ([clearOn, some]) => {

@@ -32,7 +32,11 @@ export class HerdIndex implements HerdReader {
   private readonly replaced = new Set<Animal>();
   private unplaced: Animal[] = [];
 
-  constructor(private readonly records: RecordReader) {}
+  /** `onDerive` hears of each id whose animal is about to be replaced. */
+  constructor(
+    private readonly records: RecordReader,
+    private readonly onDerive: (id: Id) => void,
+  ) {}
 
   touch(kind: Kind, record: Saved<Kind>): void {
     if (kind === 'events') {
@@ -93,6 +97,7 @@ export class HerdIndex implements HerdReader {
     const ids = this.merged.get(touchedId) ?? [touchedId];
     let record: Saved<'animals'> | undefined;
     for (const id of ids) {
+      this.onDerive(id);
       const before = this.derived.get(id);
       if (before) this.replaced.add(before);
       this.derived.delete(id);
