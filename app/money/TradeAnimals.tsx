@@ -19,12 +19,10 @@ import { followingWeight, type TradeValues } from './tradeValues';
 interface Props {
   form: EntryForm<TradeValues>;
   ranch: Ranch;
-  /** Every animal is about to come back, and may need a new tag. */
-  isVoiding: boolean;
 }
 
 /** Who is sold or bought and when, with whatever stands in the way. */
-export function TradeAnimals({ form, ranch, isVoiding }: Props): ReactNode {
+export function TradeAnimals({ form, ranch }: Props): ReactNode {
   const navigator = useNavigator();
   const { id, kind, date, animalIds } = useFormValues(form);
   const animals = animalsOf(ranch, animalIds);
@@ -59,15 +57,16 @@ export function TradeAnimals({ form, ranch, isVoiding }: Props): ReactNode {
       {kind === 'purchase' && !id && animals.length === 0 && (
         <Notice
           message="Not in the herd yet?"
-          action={{ label: 'Add them first', onPress: () => navigator.replace('BulkAdd') }}
+          action={{
+            label: 'Add them first',
+            onPress: () => navigator.replace('BulkAdd', { origin: 'purchased' }),
+          }}
         />
       )}
       {kind === 'sale' && <CalvesOffer ranch={ranch} animalIds={animalIds} date={date} onChange={choose} />}
       {id && (
         <form.AppField name="newTags">
-          {() => (
-            <NewTagsField ranch={ranch} returning={returningFrom(ranch, id, isVoiding ? [] : animals)} />
-          )}
+          {() => <NewTagsField ranch={ranch} returning={returningFrom(ranch, id, animals)} />}
         </form.AppField>
       )}
       <form.Day name="date" label="Date" />

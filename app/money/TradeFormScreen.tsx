@@ -5,11 +5,14 @@ import type { Outcome, Ranch } from '@/src/ranch/core';
 import { settle } from '@/src/ranch/money/price';
 import { saveTrade, voidTrade } from '@/src/ranch/money/saveTrade';
 import { recentParties } from '@/src/ranch/money/trades';
+import { returningFrom } from '@/src/ranch/money/tradeWrites';
 import { TRADE_WORDS } from '@/src/ranch/money/words';
+import type { Id } from '@/src/records/ids';
 import { dotted } from '@/src/records/text';
 
 import type { ScreenProps } from '../navigation/routes';
 import { FormPage } from '../shared/FormPage';
+import { NewTagsField } from '../shared/NewTagsField';
 import { useRecordForm } from '../shared/useRecordForm';
 import { TradeAnimals } from './TradeAnimals';
 import { TradeTerms } from './TradeTerms';
@@ -20,11 +23,27 @@ export function TradeFormScreen({ route }: ScreenProps<'TradeForm'>): ReactNode 
   const form = useRecordForm(() => startingTrade(ranch, route.params));
   const { id, kind } = form.state.values;
   const words = TRADE_WORDS[kind];
-  const [isVoiding, setVoiding] = useState(false);
+  const [needsNewTags, setNeedsNewTags] = useState(false);
 
-  function voidIt(current: Ranch, id: string): Outcome {
-    setVoiding(true);
-    return voidTrade(current, { id, newTags: form.state.values.newTags });
+  function voidIt(current: Ranch, id: Id): Outcome {
+    const outcome = voidTrade(current, { id, newTags: form.state.values.newTags });
+    if (!outcome.ok && outcome.problems.newTags) setNeedsNewTags(true);
+    return outcome;
+  }
+
+  if (id && needsNewTags) {
+    return (
+      <FormPage
+        form={form}
+        title="Void sale"
+        saveLabel="Retag and void the sale"
+        action={(current) => voidIt(current, id)}
+      >
+        <form.AppField name="newTags">
+          {() => <NewTagsField ranch={ranch} returning={returningFrom(ranch, id, [])} />}
+        </form.AppField>
+      </FormPage>
+    );
   }
 
   // The button stays above the keyboard, so the net is in view while the price is typed.
@@ -41,7 +60,7 @@ export function TradeFormScreen({ route }: ScreenProps<'TradeForm'>): ReactNode 
       action={(current, values) => saveTrade(current, tradeInput(current, values))}
       deletion={id ? { label: `Void ${kind}`, action: (current) => voidIt(current, id) } : undefined}
     >
-      <TradeAnimals form={form} ranch={ranch} isVoiding={isVoiding} />
+      <TradeAnimals form={form} ranch={ranch} />
       <form.Text
         name="counterparty"
         label={words.party}

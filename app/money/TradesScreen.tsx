@@ -3,16 +3,16 @@ import { useState, type ReactNode } from 'react';
 import { ActionButton, EmptyState, FigureTile, Inline, MenuChip } from '@/components';
 import { useRanch } from '@/src/hooks/useRanch';
 import { inOrder } from '@/src/ranch/core';
-import { tradeTitle, type TradeKind } from '@/src/ranch/money/trades';
+import type { TradeKind } from '@/src/ranch/money/trades';
 import { TRADE_WORDS } from '@/src/ranch/money/words';
-import { formatNearDay, isWithin } from '@/src/records/days';
+import { isWithin } from '@/src/records/days';
 import { sum } from '@/src/records/numbers';
-import { dotted } from '@/src/records/text';
 
 import { useNavigator } from '../navigation/routes';
 import { RangeChip, useRange } from '../shared/RangeChip';
 import { StackPage } from '../shared/StackPage';
 import { Ledger } from './Ledger';
+import { tradeLine } from './tradeLine';
 
 const KINDS = ['sale', 'purchase'] as const;
 const KIND_OPTIONS = [
@@ -67,12 +67,7 @@ export function TradesScreen(): ReactNode {
           );
         })}
         entries={trades.filter(({ kind }) => !shownKind || kind === shownKind)}
-        describe={(trade) => ({
-          icon: trade.kind === 'sale' ? 'cash-plus' : 'cash-minus',
-          title: tradeTitle(ranch, trade),
-          detail: dotted(formatNearDay(trade.date, ranch.today), trade.counterparty),
-          onPress: () => navigator.navigate('TradeForm', { id: trade.id, kind: trade.kind }),
-        })}
+        describe={(trade) => tradeLine(ranch, trade, navigator)}
         empty={
           <EmptyState
             icon="cash-multiple"

@@ -35,7 +35,7 @@ export type Routes = {
   // Herd
   Animal: { id: Id };
   AnimalForm: { id?: Id; tag?: string; externalId?: string };
-  BulkAdd: undefined;
+  BulkAdd: { origin: 'purchased' } | undefined;
   WeightForm: { id?: Id; animalId?: Id };
   StatusForm: { id?: Id; animalIds?: Id[]; status?: HerdStatus | 'toCull' };
   RetagForm: { id?: Id; animalId?: Id };

@@ -7,7 +7,7 @@ export interface PlacedColumn {
   width: number;
 }
 
-export const COLUMN_GAP = 10;
+export const COLUMN_GAP = 14;
 
 // Poppins at 16 for cells and 14 for headings.
 const CELL_LETTER = 10;
@@ -16,17 +16,19 @@ const WRAP_BEYOND = 11;
 
 /**
  * Splits a wide table into pages that each fit the screen, every one led by the columns that name a row.
- * `longest` is each column's longest cell, in letters.
+ * `longest` is each column's longest cell.
  */
 export function columnPages(
   report: Report,
-  longest: readonly number[],
+  longest: readonly string[],
   room: number,
   fontScale: number,
 ): PlacedColumn[][] {
   const { columns, keyColumns = 1 } = report;
   const placed = columns.map((column, index) => {
-    const letters = Math.min(longest[index] ?? 0, column.decimals ? Infinity : WRAP_BEYOND);
+    const text = longest[index] ?? '';
+    const longestWord = Math.max(...text.split(' ').map(({ length }) => length));
+    const letters = Math.max(Math.min(text.length, WRAP_BEYOND), longestWord);
     const heading = (column.short ?? column.title).length * HEADING_LETTER;
     const needed = Math.max(letters * CELL_LETTER, heading) * fontScale + COLUMN_GAP;
     return {
@@ -37,7 +39,11 @@ export function columnPages(
   });
   const widthOf = (page: PlacedColumn[]): number => sum(page.map(({ width }) => width));
   const pages: PlacedColumn[][] = [];
-  for (const next of placed.slice(keyColumns)) {
+  const rest = placed.slice(keyColumns);
+  for (const next of [
+    ...rest.filter(({ column }) => column.leads),
+    ...rest.filter(({ column }) => !column.leads),
+  ]) {
     const page = pages.at(-1);
     if (page && widthOf(page) + next.width <= room + COLUMN_GAP) page.push(next);
     else pages.push([...placed.slice(0, keyColumns), next]);

@@ -1,12 +1,14 @@
 import { useState, type ReactNode } from 'react';
 
 import { useNavigator } from '@/app/navigation/routes';
+import { useReportSharing } from '@/app/reports/useReportSharing';
 import { AnimalPicker } from '@/app/shared/AnimalPicker';
 import { ActionSheet, IconAction } from '@/components';
 import { canBeGrafted } from '@/src/ranch/breeding/graft';
 import { mayEdit } from '@/src/ranch/core';
 import { fullName } from '@/src/ranch/herd/words';
 import { tradesOf } from '@/src/ranch/money/trades';
+import { animalRecord } from '@/src/ranch/reports/animalRecord';
 
 import { useHerdActions } from '../useHerdActions';
 import type { SectionProps } from './section';
@@ -17,6 +19,7 @@ export function AnimalMenu({ ranch, animal }: SectionProps): ReactNode {
   const { note, move, status, cullMark, sell, remove } = useHerdActions(ranch, [animal], () =>
     navigator.goBack(),
   );
+  const pdf = useReportSharing(ranch, 'pdf');
   const { id, record } = animal;
   const isOwner = ranch.role === 'owner';
   const isSuckling = canBeGrafted(animal, ranch.today);
@@ -58,6 +61,16 @@ export function AnimalMenu({ ranch, animal }: SectionProps): ReactNode {
               icon: 'cash-minus',
               onPress: () => navigator.navigate('TradeForm', { kind: 'purchase', animalIds: [id] }),
             },
+          isOwner && {
+            label: 'Add expense',
+            icon: 'receipt-text-outline',
+            onPress: () => navigator.navigate('ExpenseForm', { animalId: id }),
+          },
+          ranch.loaded && {
+            label: 'Share as PDF',
+            icon: 'share-variant-outline',
+            onPress: () => pdf.share(animalRecord(ranch, animal)),
+          },
           isOwner && {
             label: 'Merge with a duplicate',
             icon: 'call-merge',

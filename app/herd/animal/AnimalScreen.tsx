@@ -3,6 +3,7 @@ import { useDeferredValue, useState, type ReactNode } from 'react';
 import { BreedingSection } from '@/app/breeding/BreedingSection';
 import { GrowthSection } from '@/app/breeding/GrowthSection';
 import { FollowUps, HoldNotice } from '@/app/health/AnimalHealth';
+import { CostSection } from '@/app/money/CostSection';
 import type { ScreenProps } from '@/app/navigation/routes';
 import { StackPage } from '@/app/shared/StackPage';
 import { ActionButton, EmptyState, Inline, Waiting } from '@/components';
@@ -68,6 +69,7 @@ export function AnimalScreen({ route, navigation }: ScreenProps<'Animal'>): Reac
           <FollowUps ranch={ranch} animal={animal} />
           <BreedingSection ranch={ranch} animal={animal} />
           <GrowthSection ranch={ranch} animal={animal} />
+          <CostSection ranch={ranch} animal={animal} />
           <History ranch={ranch} animal={animal} />
           <Family ranch={ranch} animal={animal} />
           <Details ranch={ranch} animal={animal} />

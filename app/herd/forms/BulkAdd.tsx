@@ -52,12 +52,17 @@ const previewOf = memoOnInputs(
     previewBulk(ranch, { template: { species: 'other', origin: 'born' }, tags: tagsOf(values) }),
 );
 
-export function BulkAdd({ navigation }: ScreenProps<'BulkAdd'>): ReactNode {
+export function BulkAdd({ navigation, route }: ScreenProps<'BulkAdd'>): ReactNode {
   const ranch = useRanch();
   const form = useRecordForm<Values>(() => ({
     ...{ source: 'range', prefix: '', start: '', end: '', list: '' },
     ...{ species: usualSpecies(ranch), sex: 'female', breed: '', groupId: '' },
-    ...{ origin: 'born', birthDate: '', isBirthExact: false, arrivalDate: ranch.today },
+    ...{
+      origin: route.params?.origin ?? 'born',
+      birthDate: '',
+      isBirthExact: false,
+      arrivalDate: ranch.today,
+    },
   }));
   const source = useSelector(form.store, ({ values }) => values.source);
   const isPurchased = useSelector(form.store, ({ values }) => values.origin === 'purchased');

@@ -12,7 +12,7 @@ export interface Cost {
   /** Undefined while no cost is on record. */
   total: number | undefined;
   /** The sources that have a record, which add up to the total. */
-  parts: { label: string; records: number; amount: number }[];
+  parts: { label: string; amount: number }[];
   purchase: Trade | undefined;
   /** The margin is unknown for a purchased animal whose price is not on record. */
   sale: { trade: Trade; proceeds: number; margin: number | undefined } | undefined;
@@ -34,7 +34,7 @@ export function costOf(ranch: Ranch, animal: Animal): Cost {
     })),
   ]
     .filter(({ amounts }) => amounts.length > 0)
-    .map(({ label, amounts }) => ({ label, records: amounts.length, amount: sum(amounts) }));
+    .map(({ label, amounts }) => ({ label, amount: sum(amounts) }));
   const total = sum(parts.map(({ amount }) => amount));
 
   const [purchase] = purchases;

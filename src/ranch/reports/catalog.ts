@@ -28,7 +28,7 @@ interface ReportKind {
 const KINDS = {
   inventory: {
     title: 'Cattle inventory',
-    about: 'Head by class and group, opening to closing',
+    about: 'Head by class and group, reconciled',
     needs: 'No animals were in the herd',
     build: inventoryReport,
   },

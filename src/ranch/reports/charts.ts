@@ -17,7 +17,7 @@ export function periodChart(
     const month = date.slice(0, 7);
     months.set(month, (months.get(month) ?? 0) + value);
   }
-  if (months.size < 2) return undefined;
+  if (months.size < 3) return undefined;
   const starts = [...months.keys()].sort().map((month) => `${month}-01`);
   const [first, last] = [starts[0], starts.at(-1)] as [Day, Day];
   const totalOf = (period: string): number =>

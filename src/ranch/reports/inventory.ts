@@ -23,7 +23,7 @@ type Line = keyof typeof LINES;
 
 const GAINS = ['born', 'purchased', 'found', 'moved'] as const;
 const LOSSES = ['sold', 'dead', 'culled', 'missing'] as const;
-const TABLE_ORDER: Line[] = ['closing', 'opening', ...GAINS, ...LOSSES];
+const TABLE_ORDER: Line[] = ['opening', ...GAINS, ...LOSSES, 'closing'];
 
 /** Under a year old, an animal is counted with the young stock. */
 function classOn(animal: Animal, day: Day): string {
@@ -78,7 +78,11 @@ export function inventoryReport(ranch: Ranch, { range, groupId, species }: Repor
       ...GAINS.flatMap((line) => change(line, total(line))),
       ...LOSSES.flatMap((line) => change(line, -total(line))),
     ],
-    columns: [{ title: 'Class' }, { title: 'Group' }, ...TABLE_ORDER.map((line) => countColumn(LINES[line]))],
+    columns: [
+      { title: 'Class' },
+      { title: 'Group' },
+      ...TABLE_ORDER.map((line) => ({ ...countColumn(LINES[line]), leads: line === 'closing' })),
+    ],
     keyColumns: 2,
     rows: lines.map(({ className, group, count }) => ({
       cells: [className, group, ...TABLE_ORDER.map((line) => count[line])],

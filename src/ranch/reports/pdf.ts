@@ -74,7 +74,7 @@ export async function printReport(ranch: Ranch, report: Report): Promise<{ html:
     HEIGHT.figures + Math.ceil(facts.length / FACTS_ACROSS) * HEIGHT.fact + (chart ? HEIGHT.chart : 0);
   const pages = paginate(body, room - summaryHeight, room);
 
-  const widths = sheet.widths.map((width) => `<col style="width:${width.toFixed(1)}pt">`).join('');
+  const widths = sheet.widths.map((width) => `<col style="width:${width.toFixed(2)}%">`).join('');
   const sections = pages.map(
     (lines, index) => `<section>
 <header><h1>${escaped(title)}</h1><b>${escaped(ranch.settings.name)}</b><p>${escaped(subtitle)}</p></header>

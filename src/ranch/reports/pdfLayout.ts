@@ -14,23 +14,26 @@ export interface SheetPlan {
   /** Inside the margins. */
   height: number;
   fontSize: number;
+  /** In percent of the table. */
   widths: number[];
   /** How many letters fit on a line of each column. */
   letters: number[];
 }
 
 export const MARGIN = 36;
-export const CELL_PADDING = 3;
+export const CELL_PADDING = 4;
 
 const PAPERS = { imperial: { width: 612, height: 792 }, metric: { width: 595, height: 842 } };
 const FONT_SIZE = 9;
 /** A little over a digit's width, in ems, so that a page is never fuller than it was reckoned. */
 const LETTER_WIDTH = 0.6;
+/** Leaves room for a phone that prints larger than it is asked to. */
+const PAGE_FILL = 0.95;
 const WRAP_BEYOND = 22;
 
 /** Upright while the columns fit, then on its side, then in smaller type. */
 export function planSheet(ranch: Ranch, report: Report): SheetPlan {
-  const longest = longestCells(report, ranch.measures.style);
+  const longest = longestCells(report, ranch.measures.style).map(({ length }) => length);
   const needs = report.columns.map(({ title }, index) =>
     Math.max(Math.min(longest[index] ?? 0, WRAP_BEYOND), ...title.split(' ').map((word) => word.length + 1)),
   );
@@ -48,10 +51,10 @@ export function planSheet(ranch: Ranch, report: Report): SheetPlan {
   const letters = needs.map((need, index) => need + (spare * (wants[index] ?? 0)) / sum(wants));
   return {
     paper,
-    height: paper.height - 2 * MARGIN,
+    height: (paper.height - 2 * MARGIN) * PAGE_FILL,
     fontSize,
-    widths: letters.map((count) => count * letter + 2 * CELL_PADDING),
-    letters: letters.map(Math.floor),
+    widths: letters.map((count) => (100 * (count * letter + 2 * CELL_PADDING)) / (paper.width - 2 * MARGIN)),
+    letters: letters.map((count) => Math.floor(count)),
   };
 }
 

@@ -32,7 +32,7 @@ dd { font-weight: bold; }
 .facts { display: grid; grid-template-columns: repeat(${factsAcross}, 1fr); gap: 6pt 12pt; padding-bottom: 12pt; }
 figure { height: ${HEIGHT.chart}pt; }
 .bars { display: flex; gap: 6pt; align-items: flex-end; padding-top: 6pt; text-align: center; }
-.bars div { flex: 1; }
+.bars div { flex: 1; max-width: 60pt; }
 .bars i { display: block; margin: 2pt 0; border-top: solid #0a0a0a; }
 table { width: 100%; border-collapse: collapse; table-layout: fixed; font-size: ${fontSize.toFixed(2)}pt; }
 th, td { padding: 2.5pt ${CELL_PADDING}pt; text-align: left; vertical-align: top; border-bottom: 0.75pt solid #e5e5e5; }

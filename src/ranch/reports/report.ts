@@ -17,6 +17,8 @@ export interface ReportScope {
 export interface Column extends CsvColumn {
   /** The heading on a phone, where the title is too wide. */
   short?: string;
+  /** Comes first on a phone, which shows only a few columns at a time. */
+  leads?: boolean;
 }
 
 export interface ReportRow {
@@ -95,13 +97,15 @@ export function cellText(cell: Cell, column: Column, style: NumberStyle, today?:
 
 const WIDTH_SAMPLE = 400;
 
-/** In characters, the longest cell of each column, judged by the totals and rows spread over the table. */
-export function longestCells({ columns, rows, totals }: Report, style: NumberStyle, today?: Day): number[] {
+/** The longest cell of each column, judged by the totals and rows spread over the table. */
+export function longestCells({ columns, rows, totals }: Report, style: NumberStyle, today?: Day): string[] {
   const step = Math.ceil(rows.length / WIDTH_SAMPLE);
   const sample = [...rows.filter((_, index) => index % step === 0).map(({ cells }) => cells), totals ?? []];
   return columns.map((column, index) => {
     const distinct = [...new Set(sample.map((cells) => cells[index]))];
-    return Math.max(...distinct.map((cell) => cellText(cell, column, style, today).length));
+    return distinct
+      .map((cell) => cellText(cell, column, style, today))
+      .reduce((a, b) => (b.length > a.length ? b : a));
   });
 }
 
