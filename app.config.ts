@@ -1,4 +1,3 @@
-import type { ExpoConfig } from 'expo/config';
 import { AndroidConfig, withGradleProperties, type ConfigPlugin } from 'expo/config-plugins';
 import { version } from './package.json';
 

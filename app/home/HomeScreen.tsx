@@ -6,6 +6,7 @@ import { DueSoon } from '../health/DueSoon';
 import { HomeSearch } from '../herd/HomeSearch';
 import { TabPage } from '../shared/TabPage';
 import { DownloadProgress } from '../sync/DownloadProgress';
+import { RecentRain } from '../weather/RecentRain';
 import { HeadCount } from './HeadCount';
 import { NeedsAttention } from './NeedsAttention';
 
@@ -18,6 +19,7 @@ export function HomeScreen(): ReactNode {
         <HeadCount ranch={ranch} />
         <NeedsAttention ranch={ranch} />
         <DueSoon ranch={ranch} />
+        <RecentRain ranch={ranch} />
       </HomeSearch>
     </TabPage>
   );

@@ -1,6 +1,7 @@
 import type { Ranch } from '@/src/ranch/core';
 
 import { useChuteAttention } from '../chute/useChuteAttention';
+import { useMaintenanceAttention } from '../equipment/useMaintenanceAttention';
 import { useHealthAttention } from '../health/useHealthAttention';
 import { useDuplicateAttention } from '../herd/duplicates/useDuplicateAttention';
 import { useMoneyAttention } from '../money/useMoneyAttention';
@@ -13,6 +14,7 @@ export function useAttention(ranch: Ranch): AttentionItem[] {
     ...useSyncAttention(ranch),
     ...useChuteAttention(ranch),
     ...useHealthAttention(ranch),
+    ...useMaintenanceAttention(ranch),
     ...useDuplicateAttention(ranch),
     ...useMoneyAttention(ranch),
   ];

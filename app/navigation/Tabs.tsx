@@ -1,9 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 
+import { EquipmentScreen } from '../equipment/EquipmentScreen';
+import { FieldsScreen } from '../fields/FieldsScreen';
 import { HerdScreen } from '../herd/HerdScreen';
 import { HomeScreen } from '../home/HomeScreen';
 import { MoreScreen } from '../more/MoreScreen';
+import { WeatherScreen } from '../weather/WeatherScreen';
 import type { TabRoutes } from './routes';
 import { ScreenGuard } from './ScreenGuard';
 import { TabBar } from './TabBar';
@@ -19,6 +22,9 @@ export function Tabs(): ReactNode {
     >
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Herd" component={HerdScreen} />
+      <Tab.Screen name="Fields" component={FieldsScreen} />
+      <Tab.Screen name="Equipment" component={EquipmentScreen} />
+      <Tab.Screen name="Weather" component={WeatherScreen} />
       <Tab.Screen name="More" component={MoreScreen} />
     </Tab.Navigator>
   );

@@ -1,10 +1,16 @@
 import { useNavigation, type NavigatorScreenParams, type RouteProp } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
 
 import type { ReportName } from '@/src/ranch/reports/catalog';
 import type { Id } from '@/src/records/ids';
 import type { EventType } from '@/src/records/schemas/health';
 import type { HerdStatus, Status } from '@/src/records/schemas/herd';
+
+import type { EquipmentRoutes } from '../equipment/routes';
+import type { FieldRoutes } from '../fields/routes';
+import type { TransferRoutes } from '../transfer/routes';
+import type { WeatherRoutes } from '../weather/routes';
 
 export type TabRoutes = {
   Home: undefined;
@@ -16,8 +22,7 @@ export type TabRoutes = {
   More: undefined;
 };
 
-/** A form edits the record `id` when it is given one, and adds a record when it is not. */
-export type Routes = {
+type CoreRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Record: undefined;
 
@@ -77,19 +82,12 @@ export type Routes = {
   Expenses: { targetId: Id } | undefined;
   TradeForm: { id?: Id; kind: 'sale' | 'purchase'; animalIds?: Id[] };
   ExpenseForm: { id?: Id; animalId?: Id; groupId?: Id; equipmentId?: Id };
-
-  // Import and export
-
-  // Fields
-  RotationForm: { id?: Id; groupId?: Id; fieldId?: Id };
-
-  // Equipment
-  MaintenanceForm: { id?: Id; equipmentId?: Id; scheduleId?: Id };
-
-  // Weather
-  RainForm: { id?: Id; location?: string };
 };
 
+/** A form edits the record `id` when it is given one, and adds a record when it is not. */
+export type Routes = CoreRoutes & FieldRoutes & EquipmentRoutes & WeatherRoutes & TransferRoutes;
+
+export type Screens = { [Name in keyof Routes]?: ComponentType<ScreenProps<Name>> };
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
 export type TabProps<Name extends keyof TabRoutes> = { route: RouteProp<TabRoutes, Name> };
 export type Navigator = NativeStackNavigationProp<Routes>;

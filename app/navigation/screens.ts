@@ -1,5 +1,3 @@
-import type { ComponentType } from 'react';
-
 import { CalvingFormScreen } from '../breeding/CalvingFormScreen';
 import { GraftFormScreen } from '../breeding/GraftFormScreen';
 import { ChuteScreen } from '../chute/ChuteScreen';
@@ -40,10 +38,12 @@ import { ReportScreen } from '../reports/ReportScreen';
 import { ReportsScreen } from '../reports/ReportsScreen';
 import { DisputesScreen } from '../sync/DisputesScreen';
 import { SyncScreen } from '../sync/SyncScreen';
-import type { Routes, ScreenProps } from './routes';
+import { EQUIPMENT_SCREENS } from '../equipment/screens';
+import { FIELD_SCREENS } from '../fields/screens';
+import { TRANSFER_SCREENS } from '../transfer/screens';
+import { WEATHER_SCREENS } from '../weather/screens';
+import type { Screens } from './routes';
 import { Tabs } from './Tabs';
-
-export type Screens = { [Name in keyof Routes]?: ComponentType<ScreenProps<Name>> };
 
 export const SCREENS: Screens = {
   Tabs,
@@ -93,11 +93,9 @@ export const SCREENS: Screens = {
   Reports: ReportsScreen,
   Report: ReportScreen,
 
-  // Fields
-
-  // Equipment
-
-  // Weather
+  ...FIELD_SCREENS,
+  ...EQUIPMENT_SCREENS,
+  ...WEATHER_SCREENS,
 };
 
 /** A hand's navigator doesn't hold these, so no route can reach them. */
@@ -109,13 +107,11 @@ export const OWNER_SCREENS: Screens = {
   RanchSettings: RanchSettingsScreen,
   DeleteRanch: DeleteRanchScreen,
 
-  // Herd
-
   // Money
   Trades: TradesScreen,
   TradeForm: TradeFormScreen,
   Expenses: ExpensesScreen,
   ExpenseForm: ExpenseFormScreen,
 
-  // Import and export
+  ...TRANSFER_SCREENS,
 };

@@ -5,10 +5,10 @@ import type { LaunchOptions } from '@playwright/test';
 const COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium(): string {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
-  const candidates = CHROMIUM_PATH
-    ? [CHROMIUM_PATH]
-    : COMMANDS.flatMap((command) => PATH.split(path.delimiter).map((folder) => path.join(folder, command)));
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const candidates = process.env.CHROMIUM_PATH
+    ? [process.env.CHROMIUM_PATH]
+    : COMMANDS.flatMap((command) => directories.map((directory) => path.join(directory, command)));
   const found = candidates.find((candidate) => existsSync(candidate));
   if (!found) throw new Error('Chromium was not found. Put it on PATH, or set CHROMIUM_PATH to its file.');
   return found;

@@ -1,0 +1,5 @@
+import type { Id } from '@/src/records/ids';
+
+export type EquipmentRoutes = {
+  MaintenanceForm: { id?: Id; equipmentId?: Id; scheduleId?: Id };
+};

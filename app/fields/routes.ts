@@ -1,0 +1,5 @@
+import type { Id } from '@/src/records/ids';
+
+export type FieldRoutes = {
+  RotationForm: { id?: Id; groupId?: Id; fieldId?: Id };
+};
