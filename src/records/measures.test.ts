@@ -86,7 +86,7 @@ describe('money', () => {
     ['USD', '1.005', 101, '$1.01'],
     ['JPY', '1500', 1500, '¥1,500'],
     ['KWD', '1.25', 1250, 'KD1.250'],
-  ])('%s %s is %i minor units', (currency, typed, minor, shown) => {
+  ] as const)('%s %s is %i minor units', (currency, typed, minor, shown) => {
     const { money } = createMeasures('metric', currency, POINT_STYLE);
     expect(money.parse(typed)).toBe(minor);
     expect(money.format(minor)).toBe(shown);

@@ -1,45 +1,39 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
-import { createDraft } from '@/dev/sample/draft';
+import { createDraft, type Draft } from '@/dev/sample/draft';
+import { problemsIn } from '@/dev/sample/outcomes';
+import type { Fields, Kind } from '@/src/records/kinds';
 
-import { create, deleteRecords, propose, RanchIndex, update } from '.';
+import { create, deleteRecords, propose, RanchIndex, update, type Change, type Write } from '.';
 
 const today = '2026-10-15';
-const weighing = (animalId, weightKg = 250) => ({ animalId, date: today, weightKg, method: 'scale' });
-const problemsOf = (draft, write) => propose(draft.ranch, { label: 'Entry', writes: [write] }).problems;
+
+function buildWeight(animalId: string, weightKg = 250): Fields<'weights'> {
+  return { animalId, date: today, weightKg, method: 'scale' };
+}
+
+function validateWrite(draft: Draft, write: Write) {
+  return problemsIn(propose(draft.ranch, { label: 'Entry', writes: [write] }));
+}
 
 describe('every action', () => {
-  test('trims text and leaves out what is blank', () => {
+  test('trims text and omits blank fields', () => {
     expect(create('groups', 'g', { name: ' Heifers ', batchId: '' }).fields).toEqual({ name: 'Heifers' });
   });
 
-  test('refuses a future date, a missing value and text that is no number, each at its field', () => {
+  test('reports each invalid value under its field name', () => {
     const write = create('rainReadings', 'r', { location: ' ', date: '2026-10-16', amountMm: NaN });
-    expect(problemsOf(createDraft({ today }), write)).toEqual({
+    expect(validateWrite(createDraft({ today }), write)).toEqual({
       location: 'Fill this in.',
       date: 'Pick today or an earlier day.',
       amountMm: 'Enter a number.',
     });
   });
 
-  test("keeps a hand from money, from selling and from another person's record", () => {
-    const draft = createDraft({ today });
-    const { id: animalId, record } = draft.animal(draft.addAnimal('41'));
-    draft.role = 'hand';
-    const sold = create('events', 'e', { animalId, type: 'statusChange', status: 'sold', date: today });
-    expect(problemsOf(draft, sold)).toEqual({ form: 'Only the owner can record this.' });
-    expect(problemsOf(draft, create('expenses', 'x', { category: 'feed', date: today, amount: 1 }))).toEqual({
-      form: 'Only the owner can record this.',
-    });
-    expect(problemsOf(draft, update('animals', record, { name: 'Juniper' })).form).toMatch(
-      /whoever logged this/,
-    );
-  });
-
-  test('keeps a field from a newer version through an edit', () => {
-    const draft = createDraft({ today });
-    const group = draft.add('groups', { name: 'Heifers', ration: 'hay' });
+  test('preserves a field from a newer app version through an update', () => {
+    const newerFields = { name: 'Heifers', ration: 'hay' };
+    const group = createDraft({ today }).add('groups', newerFields);
     expect(update('groups', group, { name: 'Yearlings' }).fields).toEqual({
       name: 'Yearlings',
       ration: 'hay',
@@ -47,65 +41,100 @@ describe('every action', () => {
   });
 });
 
-describe('the indexes', () => {
-  test("a weight changes only that animal's weights", () => {
-    const draft = createDraft({ today });
-    const [weighed, other] = ['1', '2'].map((tag) => draft.animal(draft.addAnimal(tag)));
-    draft.add('weights', weighing(other.id));
-    const [animals, othersWeights] = [draft.ranch.animals(), draft.ranch.weights(other)];
-    draft.add('weights', weighing(weighed.id, 300));
-    expect(draft.ranch.weights(weighed)).toMatchObject([{ weightKg: 300 }]);
-    expect(draft.ranch.animals()).toBe(animals);
-    expect(draft.ranch.weights(other)).toBe(othersWeights);
+describe('the hand role', () => {
+  const draft = createDraft({ today });
+  const { id: animalId, record } = draft.animal(draft.addAnimal('41'));
+  draft.role = 'hand';
+
+  test('cannot write the sold status', () => {
+    const write = create('events', 'e', { animalId, type: 'statusChange', status: 'sold', date: today });
+    expect(validateWrite(draft, write)).toEqual({ form: 'Only the owner can record this.' });
   });
 
-  test('a deleted animal stays in view for as long as an entry points to it', () => {
+  test('cannot write an expense', () => {
+    const write = create('expenses', 'x', { category: 'feed', date: today, amount: 1 });
+    expect(validateWrite(draft, write)).toEqual({ form: 'Only the owner can record this.' });
+  });
+
+  test("cannot update another user's record", () => {
+    expect(validateWrite(draft, update('animals', record, { name: 'Juniper' }))).toEqual({
+      form: 'Only the owner, or whoever logged this, can change it.',
+    });
+  });
+});
+
+describe('the indexes', () => {
+  test("a new weight invalidates only that animal's weight list", () => {
+    const draft = createDraft({ today });
+    const weighedAnimal = draft.animal(draft.addAnimal('1'));
+    const otherAnimal = draft.animal(draft.addAnimal('2'));
+    draft.add('weights', buildWeight(otherAnimal.id));
+    const animalsBefore = draft.ranch.animals();
+    const otherWeightsBefore = draft.ranch.weights(otherAnimal);
+
+    draft.add('weights', buildWeight(weighedAnimal.id, 300));
+
+    expect(draft.ranch.weights(weighedAnimal)).toMatchObject([{ weightKg: 300 }]);
+    expect(draft.ranch.animals()).toBe(animalsBefore);
+    expect(draft.ranch.weights(otherAnimal)).toBe(otherWeightsBefore);
+  });
+
+  test('a deleted animal is visible exactly while a record references it', () => {
     const draft = createDraft({ today });
     const id = draft.addAnimal('41');
-    const weight = draft.add('weights', weighing(id));
+    const weight = draft.add('weights', buildWeight(id));
     draft.run(deleteRecords, { kind: 'animals', ids: [id], what: '41' });
     expect(draft.animal(id).record).toMatchObject({ tag: '41', deleted: true });
     draft.run(deleteRecords, { kind: 'weights', ids: [weight.id], what: 'Weight' });
     expect(draft.ranch.animals()).toEqual([]);
-    draft.add('weights', weighing(id));
+    draft.add('weights', buildWeight(id));
     expect(draft.ranch.animals()).toHaveLength(1);
   });
 
-  test('updated one change at a time, they equal indexes built from the final records', () => {
+  test('incremental updates give the same herd as a rebuild from the final records', () => {
     const animalId = fc.constantFrom('a', 'b', 'c', 'd');
-    const maybe = (value) => fc.option(value, { nil: undefined, freq: 2 });
     const date = fc.constantFrom('2026-01-01', '2026-02-01');
     const tag = fc.constantFrom('2', '10', 'R2');
-    const change = (kind, ids, fields) =>
-      fc.tuple(ids, fc.option(fc.record(fields))).map(([id, content]) => ({
-        kind,
-        id,
-        record: content ? { id, createdAt: 1, ...content } : undefined,
-      }));
-    const changes = fc.array(
+    const generateChange = (
+      kind: Kind,
+      ids: fc.Arbitrary<string>,
+      fields: Record<string, fc.Arbitrary<unknown>>,
+    ) =>
+      fc.tuple(ids, fc.option(fc.record(fields))).map(([id, content]) => {
+        const record = content ? { id, createdAt: 1, ...content } : undefined;
+        return { kind, id, record } as Change;
+      });
+    const histories = fc.array(
       fc.oneof(
-        change('animals', animalId, {
+        generateChange('animals', animalId, {
           tag,
           sex: fc.constant('heifer'),
-          damId: maybe(animalId),
+          damId: fc.option(animalId, { nil: undefined, freq: 2 }),
           deleted: fc.boolean(),
         }),
-        change('events', fc.constantFrom('e', 'f'), { animalId, date, tag, type: fc.constant('retag') }),
-        change('merges', fc.constantFrom('m', 'n'), { animalId, intoId: animalId, date }),
+        generateChange('events', fc.constantFrom('e', 'f'), {
+          animalId,
+          date,
+          tag,
+          type: fc.constant('retag'),
+        }),
+        generateChange('merges', fc.constantFrom('m', 'n'), { animalId, intoId: animalId, date }),
       ),
       { minLength: 10, maxLength: 40 },
     );
-    const herdOf = (index) => index.view({}).animals();
+    const context = createDraft({ today }).ranch;
+    const listAnimals = (index: RanchIndex) => index.view(context).animals();
+
     fc.assert(
-      fc.property(changes, (history) => {
-        const updated = new RanchIndex();
-        for (const each of history) {
-          updated.apply([each]);
-          herdOf(updated);
+      fc.property(histories, (history) => {
+        const incrementalIndex = new RanchIndex();
+        for (const change of history) {
+          incrementalIndex.apply([change]);
+          listAnimals(incrementalIndex);
         }
-        const built = new RanchIndex();
-        built.apply(new Map(history.map((each) => [each.id, each])).values());
-        expect(herdOf(updated)).toEqual(herdOf(built));
+        const rebuiltIndex = new RanchIndex();
+        rebuiltIndex.apply(new Map(history.map((change) => [change.id, change])).values());
+        expect(listAnimals(incrementalIndex)).toEqual(listAnimals(rebuiltIndex));
       }),
       { seed: 7, numRuns: 1000 },
     );
