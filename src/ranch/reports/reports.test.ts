@@ -78,14 +78,14 @@ it('reconciles each class and group from its opening to its closing count', asyn
   draft.run(saveTrade, { kind: 'sale', date: today, animalIds: [calf], priceBasis: 'total', price: 1 });
 
   expect(await csvLines('inventory')).toEqual([
-    'Class,Group,Closing,Opening,Born,Purchased,Found,Moved,Sold,Dead,Culled,Missing',
-    'Bull calf,Cows,0,0,1,0,0,-1,0,0,0,0',
-    'Cow,Cows,1,2,0,0,0,0,0,0,0,1',
-    'Heifer,No group,1,0,0,0,0,1,0,0,0,0',
-    'Heifer calf,No group,0,1,0,0,0,-1,0,0,0,0',
-    'Steer calf,Stockers,0,0,0,0,0,1,1,0,0,0',
+    'Class,Group,Opening,Born,Purchased,Found,Moved,Sold,Dead,Culled,Missing,Closing',
+    'Bull calf,Cows,0,1,0,0,-1,0,0,0,0,0',
+    'Cow,Cows,2,0,0,0,0,0,0,0,1,1',
+    'Heifer,No group,0,0,0,0,1,0,0,0,0,1',
+    'Heifer calf,No group,1,0,0,0,-1,0,0,0,0,0',
+    'Steer calf,Stockers,0,0,0,0,1,1,0,0,0,0',
   ]);
-  expect(report('inventory').totals?.slice(2)).toEqual([2, 3, 1, 0, 0, 0, 1, 0, 0, 1]);
+  expect(report('inventory').totals?.slice(2)).toEqual([3, 1, 0, 0, 0, 1, 0, 0, 1, 2]);
   const april = report('inventory', { groupId: cows, range: { ...range, to: '2026-04-01' } });
   expect(april.figures.map(({ value }) => value)).toEqual(['2', '3']);
 });

@@ -1,4 +1,4 @@
-import { isWithin, type Day } from '@/src/records/days';
+import { isWithin } from '@/src/records/days';
 import type { Saved } from '@/src/records/documents';
 import { dotted } from '@/src/records/text';
 
