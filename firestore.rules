@@ -408,7 +408,7 @@ service cloud.firestore {
     }
 
     function fitsEquipment(d) {
-      return contentFields(d).hasOnly(['name', 'meterUnit', 'type', 'make', 'model', 'year', 'serial', 'meter', 'notes'])
+      return contentFields(d).hasOnly(['name', 'meterUnit', 'type', 'make', 'model', 'year', 'serial', 'meter', 'retired', 'notes'])
         && d.name.matches('(?s).{1,80}')
         && d.meterUnit.matches('hours|miles|km')
         && ('type' in d ? d.type.matches('(?s).{1,80}') : true)
@@ -417,6 +417,7 @@ service cloud.firestore {
         && ('year' in d ? d.year is int && d.year >= 1900 && d.year <= 2199 : true)
         && ('serial' in d ? d.serial.matches('(?s).{1,80}') : true)
         && ('meter' in d ? d.meter is number && d.meter >= 0 && d.meter <= 100000000 : true)
+        && ('retired' in d ? d.retired is bool : true)
         && ('notes' in d ? d.notes.size() >= 1 && length(d.notes) <= 4000 : true);
     }
 

@@ -21,6 +21,8 @@ export const machine = z.object({
     year: z.int().min(1900).max(2199),
     serial: label,
     meter,
+    /** Sold or scrapped. Its history and costs remain, and its schedules are never due. */
+    retired: z.boolean(),
     notes,
   }),
 });
