@@ -2,10 +2,18 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator, ProgressBar } from 'react-native-paper';
 import { CORNER, SPACE } from '@/constants/theme';
+import { usePalette } from '../theme/palette';
 import { Text } from './Text';
 
+interface ProgressLineProps {
+  label: string;
+  progress: number;
+  alert?: boolean;
+}
+
 /** A thin bar filled to `progress`, from 0 to 1. Its label is spoken, not shown. */
-export function ProgressLine({ label, progress }: { label: string; progress: number }): ReactNode {
+export function ProgressLine({ label, progress, alert }: ProgressLineProps): ReactNode {
+  const palette = usePalette();
   const share = Math.min(1, Math.max(0, progress || 0));
   return (
     <View style={styles.bar}>
@@ -13,6 +21,7 @@ export function ProgressLine({ label, progress }: { label: string; progress: num
         aria-label={label}
         aria-valuenow={Math.round(share * 100)}
         progress={share}
+        color={alert ? palette.alert : palette.ink}
         style={styles.bar}
         fillStyle={styles.bar}
       />
