@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip, IconAction, MenuChip, RECORD_CLEARANCE, TextLink, type Option } from '@/components';
+import { Chip, MenuChip, RECORD_CLEARANCE, TextLink, type Option } from '@/components';
 import { SPACE } from '@/constants/theme';
 import type { Ranch } from '@/src/ranch/core';
 import type { Animal } from '@/src/ranch/herd/animal';
@@ -64,11 +64,7 @@ export function HerdList({ ranch, query: firstQuery, ...asked }: Props): ReactNo
             onScan={(animal) => choose(animal, true)}
           />
         </View>
-        <IconAction
-          icon={isSelecting ? 'close' : 'checkbox-multiple-marked-outline'}
-          label={isSelecting ? 'Stop selecting' : 'Select animals'}
-          onPress={toggleSelecting}
-        />
+        <TextLink label={isSelecting ? 'Done' : 'Select'} onPress={toggleSelecting} />
       </View>
       <FilterChips ranch={ranch} filter={filter} onChange={setFilter}>
         <MenuChip label="Sort" options={ORDERS} value={order} onChange={setOrder} />
@@ -103,7 +99,7 @@ export function HerdList({ ranch, query: firstQuery, ...asked }: Props): ReactNo
 }
 
 const styles = StyleSheet.create({
-  top: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, marginRight: -SPACE.sm },
+  top: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   search: { flex: 1 },
   list: { paddingBottom: RECORD_CLEARANCE },
 });

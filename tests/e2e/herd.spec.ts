@@ -75,7 +75,7 @@ test('acceptance 2: a bulk add of R1 to R50 lists 50 active animals', async ({ o
   await look(phone, 'bulk-add');
   await phone.button('Add 2 head').click();
 
-  await phone.button('Select animals').click();
+  await phone.button('Select').click();
   await search(phone).fill('R5');
   await expect(phone.text('4 of 52')).toBeVisible();
   await phone.button('Select all').click();

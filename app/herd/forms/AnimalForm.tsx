@@ -14,11 +14,11 @@ import { isFemale, type Animal } from '@/src/ranch/herd/animal';
 import { canBeSire } from '@/src/ranch/herd/family';
 import { eidHolder, suggestCalfTag, tagHolder } from '@/src/ranch/herd/identity';
 import { usualColors } from '@/src/ranch/herd/usual';
-import { callName, fullName } from '@/src/ranch/herd/words';
+import { callName, classWord, fullName } from '@/src/ranch/herd/words';
 import type { Id } from '@/src/records/ids';
 
 import { saveValues, startingValues, type AnimalValues } from './animalValues';
-import { KindFields, ORIGINS } from './KindFields';
+import { KindFields, ORIGINS, adjustSexForAge } from './KindFields';
 
 const BIRTH_KNOWN: Option<AnimalValues['birthKnown']>[] = [
   { value: 'exact', label: 'Exact' },
@@ -144,7 +144,7 @@ function HolderNotice({ ranch, form, edited }: Part): ReactNode {
   return (
     <Notice
       icon="tag-outline"
-      title={fullName(holder)}
+      title={`${classWord(holder)} ${fullName(holder)}`}
       message={`has this ${tagged ? 'tag' : 'EID'}.`}
       action={action}
     />
@@ -159,7 +159,13 @@ function OriginFields({ ranch, form, edited }: Part): ReactNode {
       <form.Choice name="birthKnown" label="Birth date" options={BIRTH_KNOWN} />
       {birthKnown === 'year' && <form.Number name="birthYear" label="Birth year" whole />}
       {(birthKnown === 'exact' || birthKnown === 'estimated') && (
-        <form.Day name="birthDate" label="Born on" />
+        <form.Day
+          name="birthDate"
+          label="Born on"
+          onChange={(day) =>
+            !edited && form.setFieldValue('sex', (sex) => adjustSexForAge(sex, day, ranch.today))
+          }
+        />
       )}
       <form.Choice
         name="origin"

@@ -13,7 +13,7 @@ import type { TagSource } from '@/src/ranch/herd/tagList';
 import { usualSpecies } from '@/src/ranch/herd/usual';
 
 import { BulkPreview } from './BulkPreview';
-import { KindFields, ORIGINS, type KindValues } from './KindFields';
+import { KindFields, ORIGINS, adjustSexForAge, type KindValues } from './KindFields';
 
 interface Values extends KindValues, Record<'prefix' | 'start' | 'end' | 'list', string> {
   source: 'range' | 'list';
@@ -114,7 +114,14 @@ export function BulkAdd({ navigation, route }: ScreenProps<'BulkAdd'>): ReactNod
         {isPurchased && (
           <form.Day name="arrivalDate" label="Arrived on" look="box" placeholder="Unknown" clearable />
         )}
-        <form.Day name="birthDate" label="Birth date" look="box" placeholder="Unknown" clearable />
+        <form.Day
+          name="birthDate"
+          label="Birth date"
+          onChange={(day) => form.setFieldValue('sex', (sex) => adjustSexForAge(sex, day, ranch.today))}
+          look="box"
+          placeholder="Unknown"
+          clearable
+        />
       </Inline>
       {hasBirthDate && (
         <form.Switch

@@ -5,6 +5,7 @@ import { sexOptions, SPECIES_OPTIONS } from '@/app/shared/herdOptions';
 import type { EntryForm } from '@/components';
 import type { Ranch } from '@/src/ranch/core';
 import { usualBreeds } from '@/src/ranch/herd/usual';
+import { addMonths, type Day } from '@/src/records/days';
 import type { Sex, Species } from '@/src/records/schemas/herd';
 
 export interface KindValues {
@@ -17,6 +18,11 @@ export const ORIGINS = [
   { value: 'born', label: 'Born here' },
   { value: 'purchased', label: 'Purchased' },
 ] as const;
+
+/** Replaces the default `female` with `heifer` when `birthDate` is under 12 months before `today`. */
+export function adjustSexForAge(sex: KindValues['sex'], birthDate: Day, today: Day): KindValues['sex'] {
+  return sex === 'female' && birthDate > addMonths(today, -12) ? 'heifer' : sex;
+}
 
 /** Species, sex in that species' words, and breed. */
 export function KindFields<Values extends KindValues>(props: {

@@ -5,7 +5,7 @@ import { AnimalsField } from '@/app/shared/AnimalsField';
 import { FormPage } from '@/app/shared/FormPage';
 import { NewTagsField } from '@/app/shared/NewTagsField';
 import { useRecordForm } from '@/app/shared/useRecordForm';
-import { Chip, ChipBar, Notice, useFormValues, type EntryForm, type Option } from '@/components';
+import { Chip, ChipBar, Notice, TextLink, useFormValues, type EntryForm, type Option } from '@/components';
 import { useRanch } from '@/src/hooks/useRanch';
 import { refuse, type Outcome, type Ranch } from '@/src/ranch/core';
 import type { HoldStop } from '@/src/ranch/health/withdrawal';
@@ -34,6 +34,7 @@ const CHOICES: Option<Choice>[] = [
   { value: 'active', label: 'Found' },
   { value: 'culled', label: 'Culled' },
   { value: 'toCull', label: 'To cull' },
+  { value: 'sold', label: 'Sold' },
 ];
 
 const HINTS: Partial<Record<Values['status'], string>> = {
@@ -49,7 +50,7 @@ function save(ranch: Ranch, { status, ...values }: Values, id: Id | undefined): 
   return markToCull(ranch, { id, animalIds, date, reason, notes, toCull: true });
 }
 
-export function StatusForm({ route: { params } }: ScreenProps<'StatusForm'>): ReactNode {
+export function StatusForm({ route: { params }, navigation }: ScreenProps<'StatusForm'>): ReactNode {
   const ranch = useRanch();
   const { id } = params;
   const saved = ranch.get('events', id);
@@ -66,6 +67,9 @@ export function StatusForm({ route: { params } }: ScreenProps<'StatusForm'>): Re
   const stop = change && cullStop(ranch, change);
   const orphans =
     status === 'dead' || status === 'culled' ? unweanedCalves(ranch, animalsOf(ranch, animalIds), date) : [];
+  // New sales use the trade form. An edit cannot convert between a cull mark and a status change.
+  const isOffered = ({ value }: Option<Choice>): boolean =>
+    value === 'sold' ? saved?.status === value : !id || (value === 'toCull') === isMark;
   const word = CHOICES.find(({ value }) => value === status)?.label.toLowerCase();
   return (
     <FormPage
@@ -84,9 +88,16 @@ export function StatusForm({ route: { params } }: ScreenProps<'StatusForm'>): Re
         label="Status"
         hideLabel
         hint={HINTS[status]}
-        options={id ? CHOICES.filter(({ value }) => (value === 'toCull') === isMark) : CHOICES}
+        options={CHOICES.filter(isOffered)}
         onChange={() => form.setFieldValue('reason', '')}
       />
+      {!status && ranch.role === 'owner' && (
+        <TextLink
+          icon="cash-plus"
+          label="Sold? Record the sale"
+          onPress={() => navigation.replace('TradeForm', { kind: 'sale', animalIds })}
+        />
+      )}
       <form.Day name="date" label="Date" showLabel />
       {stop && <CullStop ranch={ranch} form={form} stop={stop} />}
       {change && (

@@ -1,6 +1,6 @@
 import { formatDay, type Day } from '@/src/records/days';
 import type { Problems } from '@/src/records/problems';
-import type { HerdStatus, Status } from '@/src/records/schemas/herd';
+import type { HerdStatus } from '@/src/records/schemas/herd';
 
 import { propose, remove, type Outcome, type Question, type Ranch, type Write } from '../core';
 import { holdStop, type HoldStop } from '../health/withdrawal';
@@ -82,10 +82,11 @@ export function returningWith(ranch: Ranch, input: StatusInput): Animal[] {
   return draftStatus(ranch, input).returning;
 }
 
-/** What stands in the way of a cull. One that is on record for that day has been answered for already. */
+/** The withdrawal holds that block a cull or sale. Skipped when an edit keeps the saved status and date. */
 export function cullStop(ranch: Ranch, { id, animalIds, status, date }: StatusInput): HoldStop | undefined {
   const saved = ranch.get('events', id);
-  if (status !== 'culled' || (saved?.status === status && saved.date === date)) return undefined;
+  const needsHoldCheck = status === 'culled' || status === 'sold';
+  if (!needsHoldCheck || (saved?.status === status && saved.date === date)) return undefined;
   return holdStop(ranch, animalsOf(ranch, animalIds), date);
 }
 
@@ -104,7 +105,9 @@ export function changeStatus(ranch: Ranch, input: StatusInput): Outcome {
   const { problems, questions } = checkStatusChange(ranch, before, status, date);
   const stop = cullStop(ranch, input);
   const holdReason = stop && input.holdReason?.trim();
-  const notes = holdReason ? `Culled while on hold: ${holdReason}\n${input.notes ?? ''}` : input.notes;
+  const notes = holdReason
+    ? `${STATUS_WORDS[status]} while on hold: ${holdReason}\n${input.notes ?? ''}`
+    : input.notes;
   const { writes, returning } = draftStatus(ranch, { ...input, notes });
   const retags = draftReturn(ranch, returning, input.newTags);
   return propose(ranch, {
