@@ -6,7 +6,7 @@ export type UnitSystem = (typeof UNIT_SYSTEMS)[number];
 
 export const LB_PER_KG = 2.20462;
 const MM_PER_INCH = 25.4;
-const HA_PER_ACRE = 0.40468564224;
+export const HA_PER_ACRE = 0.40468564224;
 
 /** Carries one quantity between its stored form (metric, or minor units) and what people read and type. */
 export interface Measure {

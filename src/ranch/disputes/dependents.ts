@@ -7,7 +7,8 @@ import { mayEdit, remove, update, type Ranch, type Write } from '../core';
 /** Without these a record means nothing, though its schema lets them be absent. */
 function isAboutIt(kind: Kind, record: Saved<Kind>, field: string): boolean {
   if (kind === 'events' && field === 'groupId') return (record as Saved<'events'>).type !== 'weaning';
-  return field === 'transactionId' || kind === 'rotations';
+  // A rotation without `fieldId` is a move out, which still closes the group's previous stay.
+  return field === 'transactionId';
 }
 
 function dependentsOf(ranch: Ranch, parent: Kind, id: Id): ReturnType<Ranch['dependents']> {
