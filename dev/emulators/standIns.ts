@@ -1,3 +1,5 @@
+import { startWeatherStandIn } from '@/dev/weather/standIn';
+
 /** A local server that takes the place of an outside service which the Cloud Functions call. */
 export interface StandIn {
   /** The settings that point the functions at it. */
@@ -6,4 +8,4 @@ export interface StandIn {
 }
 
 /** Started with every set of emulators, for development and tests alike. */
-export const STAND_INS: (() => Promise<StandIn>)[] = [];
+export const STAND_INS: (() => Promise<StandIn>)[] = [startWeatherStandIn];

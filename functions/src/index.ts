@@ -5,6 +5,7 @@ import { forgetOldGuesses } from './guesses';
 
 export * from './crew';
 export { requestDeletion } from './deletion';
+export { getWeatherHistory } from './weather';
 
 // A deployment whose app is given a `MediaStore` hands the same store to `purgeDueRanches` here.
 export const purge = onSchedule({ schedule: 'every day 03:00', timeoutSeconds: 1_800 }, async () => {
