@@ -4,6 +4,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 
 import { CrashBoundary, FeedbackHost, FONT_ASSETS } from '@/components';
 import type { Backend } from '@/src/auth/backend';
@@ -19,8 +20,9 @@ import { Appearance } from './Appearance';
 void preventAutoHideAsync();
 
 export function App({ devices, backend }: { devices: Devices; backend: Backend }): ReactNode {
-  const [session] = useState(() => new Session(backend, devices.storage, phoneCopies(devices, backend)));
+  const [session] = useState(() => new Session(backend, devices, phoneCopies(devices, backend)));
   const [hasFonts, fontError] = useFonts(FONT_ASSETS);
+  const isInRanch = useStore(session.stage, (stage) => stage.name === 'inRanch');
   useEffect(() => session.start(), [session]);
 
   return (
@@ -30,7 +32,8 @@ export function App({ devices, backend }: { devices: Devices; backend: Backend }
           <DevicesContext value={devices}>
             <SessionContext value={session}>
               <Appearance>
-                <FeedbackHost>
+                {/* The key discards a ranch's open dialog and Undo toast when its user is signed out. */}
+                <FeedbackHost key={String(isInRanch)}>
                   <CrashBoundary>{(hasFonts || fontError) && <Gate />}</CrashBoundary>
                   <devices.DayPickerHost />
                 </FeedbackHost>

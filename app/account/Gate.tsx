@@ -62,7 +62,7 @@ export function Gate(): ReactNode {
             icon="alert-circle-outline"
             title="Can’t read this phone’s storage"
             message="Nothing has been erased. Free some space or restart the phone, then try again."
-            actions={[{ label: 'Try again', onPress: () => session.reopen() }]}
+            actions={[{ label: 'Try again', onPress: () => session.refreshPointer() }]}
           />
         </Page>
       );

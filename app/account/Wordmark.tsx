@@ -5,7 +5,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { EarTag, Text } from '@/components';
 import { SPACE } from '@/constants/theme';
 
-/** What the sign-in page needs. A taller screen shares the rest out, above and below. */
+/** What the sign-in page needs. A taller screen shares the rest out; a shorter one drops the motto. */
 const CONTENT_HEIGHT = 640;
 
 export function Wordmark(): ReactNode {
@@ -19,9 +19,11 @@ export function Wordmark(): ReactNode {
       <Text role="heading" variant="headline">
         Headgate
       </Text>
-      <Text tone="muted" align="center">
-        Ranch records that work without signal
-      </Text>
+      {room > 0 && (
+        <Text tone="muted" align="center">
+          Ranch records that work without signal
+        </Text>
+      )}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import type { KeyValueStore } from '@/src/devices';
+import type { Disks } from '@/src/offline/shelf';
 import type { Ending, Membership } from '@/src/records/accounts';
 import type { Id } from '@/src/records/ids';
 import type { RanchSettings } from '@/src/records/ranch';
@@ -36,13 +36,16 @@ function parsed<Value>(text: string | null): Value | undefined {
 /**
  * What lets the app open with no signal. The server can tell all of it again, so a value that is
  * garbled or can't be written costs one more sign-in and stops nothing.
+ *
+ * Each seat also has a spare file. If Android deletes the database, the spares of unsent saves remain,
+ * and only their seat leads to them for an export or a wipe.
  */
 export class Remembered {
   account: LastAccount | undefined;
   private readonly seatsByKey = new Map<string, Seat>();
   private isRead = false;
 
-  constructor(private readonly storage: KeyValueStore) {}
+  constructor(private readonly disks: Disks) {}
 
   get seats(): Seat[] {
     return Array.from(this.seatsByKey.values());
@@ -50,12 +53,14 @@ export class Remembered {
 
   async readOnce(): Promise<void> {
     if (this.isRead) return;
-    const seatKeys = (await this.storage.getAllKeys()).filter((key) => key.startsWith(SEAT_PREFIX));
-    for (const [key, text] of await this.storage.multiGet(seatKeys)) {
-      const seat = parsed<Seat>(text);
+    const { storage, spares } = this.disks;
+    const keys = (await Promise.all([storage.getAllKeys(), spares.list()])).flat();
+    for (const key of new Set(keys.filter((each) => each.startsWith(SEAT_PREFIX)))) {
+      const seat =
+        parsed<Seat>(await storage.getItem(key)) ?? parsed<Seat>(await spares.read(key).catch(() => null));
       if (seat) this.seatsByKey.set(key, seat);
     }
-    this.account = parsed(await this.storage.getItem(ACCOUNT_KEY));
+    this.account = parsed(await storage.getItem(ACCOUNT_KEY));
     this.isRead = true;
   }
 
@@ -64,20 +69,23 @@ export class Remembered {
     return this.write(ACCOUNT_KEY, account);
   }
 
-  putSeat(seat: Seat): Promise<void> {
-    this.seatsByKey.set(seatKey(seat), seat);
-    return this.write(seatKey(seat), seat);
+  async putSeat(seat: Seat): Promise<void> {
+    const key = seatKey(seat);
+    this.seatsByKey.set(key, seat);
+    await this.write(key, seat);
+    await this.disks.spares.write(key, JSON.stringify(seat)).catch(() => {});
   }
 
-  dropSeat(seat: Seat): Promise<void> {
-    this.seatsByKey.delete(seatKey(seat));
-    return this.write(seatKey(seat), undefined);
+  async dropSeat(seat: Seat): Promise<void> {
+    const key = seatKey(seat);
+    this.seatsByKey.delete(key);
+    await this.disks.spares.remove(key).catch(() => {});
+    await this.write(key, undefined);
   }
 
   private write(key: string, value: object | undefined): Promise<void> {
-    const written = value
-      ? this.storage.setItem(key, JSON.stringify(value))
-      : this.storage.multiRemove([key]);
+    const { storage } = this.disks;
+    const written = value ? storage.setItem(key, JSON.stringify(value)) : storage.multiRemove([key]);
     return written.catch(() => {});
   }
 }

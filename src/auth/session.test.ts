@@ -1,6 +1,7 @@
 import { describe, expect, test, vi } from 'vitest';
+import { createStore } from 'zustand/vanilla';
 
-import type { KeyValueStore } from '@/src/devices';
+import type { KeyValueStore, SpareFiles } from '@/src/devices';
 import type { Pointer } from '@/src/records/accounts';
 import type { RanchStore } from '@/src/store/types';
 
@@ -19,11 +20,13 @@ const copyName = ({ userId, ranchId }: Seat) => `${userId}@${ranchId}`;
 class TestPhone {
   session!: Session;
   readonly values = new Map<string, string>();
+  readonly files = new Map<string, string>();
   /** Each stored copy, with its count of unsent saves. */
   readonly stored = new Map<string, number>();
   readonly open = new Set<string>();
   readonly listeners = new Map<string, (word?: unknown) => void>();
   readonly call = vi.fn(async () => {});
+  readonly sync = createStore(() => ({ connection: 'online' }));
   broken: 'open' | 'wipe' | 'write' | undefined;
 
   get stage() {
@@ -53,7 +56,14 @@ class TestPhone {
       multiRemove: async (keys) => keys.forEach((key) => this.values.delete(key)),
       getAllKeys: async () => [...this.values.keys()],
     };
-    this.session = new Session(backend, storage, {
+    const spares: SpareFiles = {
+      write: async (name, text) => void this.unless('write').files.set(name, text),
+      read: async (name) => this.files.get(name) ?? Promise.reject(new Error(`File not found: ${name}`)),
+      list: async () => [...this.files.keys()],
+      remove: async (name) => void this.files.delete(name),
+    };
+    const disks = { storage, spares };
+    this.session = new Session(backend, disks, {
       open: async (seat) => this.unless('open').openCopy(copyName(seat)),
       wipe: async (seat) => {
         expect(this.open).not.toContain(copyName(seat));
@@ -86,9 +96,10 @@ class TestPhone {
     this.open.add(name);
     this.stored.set(name, this.stored.get(name) ?? 0);
     return {
+      sync: this.sync,
       unsent: () => Array(this.stored.get(name)).fill({}),
       close: async () => void this.open.delete(name),
-    } as RanchStore;
+    } as unknown as RanchStore;
   }
 }
 
@@ -148,6 +159,15 @@ describe('the copy and its queue are kept', () => {
     expect(phone.stage).toEqual({ name: 'noRanch', ended: 'removed' });
   });
 
+  test('when the server denies access, which only restarts the pointer listener', async () => {
+    const phone = await phoneInRanch(3);
+    const firstWatch = phone.listeners.get('pointer hand');
+    phone.sync.setState({ connection: 'refused' });
+    await quiet();
+    expect(phone.listeners.get('pointer hand')).not.toBeOneOf([firstWatch, undefined]);
+    expect([...phone.open]).toEqual(['hand@creek']);
+  });
+
   test('when the copy won’t open', async () => {
     const phone = await phoneInRanch(3);
     phone.broken = 'open';
@@ -155,7 +175,7 @@ describe('the copy and its queue are kept', () => {
     await phone.hear('pointer hand', { ...ON_CREW, ended: 'removed' });
     expect(phone.stage.name).toBe('storageFailed');
     phone.broken = undefined;
-    await phone.session.reopen();
+    await phone.session.refreshPointer();
     expect(phone.stage.name).toBe('offCrew');
   });
 });
@@ -191,7 +211,7 @@ describe('a deleted ranch', () => {
     const phone = await phoneInRanch(5);
     await phone.hear(topic, word);
     expect(phone.stage).toEqual({ name: 'signedOut', farewell: 'ranchDeleted' });
-    expect([phone.stored.size, phone.values.size]).toEqual([0, 0]);
+    expect([phone.stored.size, phone.values.size, phone.files.size]).toEqual([0, 0, 0]);
     expect([...phone.listeners.keys()]).toEqual(['account']);
   });
 
@@ -222,7 +242,7 @@ test('an account is wiped from the phone only once the server has deleted it', a
   expect(phone.stage.name).toBe('inRanch');
   await phone.session.deleteAccount();
   expect(phone.stage).toEqual({ name: 'signedOut', farewell: 'accountDeleted' });
-  expect([phone.stored.size, phone.values.size]).toEqual([0, 0]);
+  expect([phone.stored.size, phone.values.size, phone.files.size]).toEqual([0, 0, 0]);
 });
 
 test('unreadable or unwritable session values cost a sign-in and no records', async () => {
@@ -233,4 +253,24 @@ test('unreadable or unwritable session values cost a sign-in and no records', as
   await phone.signIn();
   expect(phone.stage.name).toBe('inRanch');
   expect(phone.stored.get('hand@creek')).toBe(4);
+});
+
+describe('after the key-value database is deleted', () => {
+  async function restartWithEmptyDatabase() {
+    const phone = await phoneInRanch(2);
+    phone.values.clear();
+    return phone.restart();
+  }
+
+  test('a removed hand is still offered an export of unsent saves', async () => {
+    const phone = await restartWithEmptyDatabase();
+    await phone.signIn(HAND, { ...ON_CREW, ended: 'removed' });
+    expect(phone.stage.name).toBe('offCrew');
+  });
+
+  test('a deleted ranch is still wiped', async () => {
+    const phone = await restartWithEmptyDatabase();
+    await phone.hear('deletion creek');
+    expect([phone.stored.size, phone.files.size]).toEqual([0, 0]);
+  });
 });

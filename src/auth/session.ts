@@ -1,6 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { KeyValueStore, Unsubscribe } from '@/src/devices';
+import type { Unsubscribe } from '@/src/devices';
+import { createTurns } from '@/src/offline/clock';
+import type { Disks } from '@/src/offline/shelf';
 import type { Ending, Pointer } from '@/src/records/accounts';
 import type { Id } from '@/src/records/ids';
 import type { RanchSettings } from '@/src/records/ranch';
@@ -35,7 +37,7 @@ export class Session {
   private answer: { pointer: Pointer | undefined } | undefined;
   private farewell: Farewell | undefined;
   private opened: { seat: Seat; store: RanchStore } | undefined;
-  private steps = Promise.resolve();
+  private readonly inTurn = createTurns();
 
   private readonly watchPointers = watchEach((userId) =>
     this.backend.watchPointer(userId, (pointer) => this.step(() => this.hearPointer(userId, pointer))),
@@ -49,10 +51,10 @@ export class Session {
 
   constructor(
     readonly backend: Backend,
-    storage: KeyValueStore,
+    disks: Disks,
     private readonly copies: RanchCopies,
   ) {
-    this.remembered = new Remembered(storage);
+    this.remembered = new Remembered(disks);
   }
 
   get account(): Account | undefined {
@@ -61,19 +63,23 @@ export class Session {
   }
 
   start(): Unsubscribe {
-    void this.reopen();
+    void this.refreshPointer();
     const stopAccount = this.backend.watchAccount((account) => this.step(() => this.hearAccount(account)));
     return () => {
       stopAccount();
-      this.steps = this.steps.then(() => {
+      void this.inTurn(() => {
         for (const watch of [this.watchPointers, this.watchNewRanches, this.watchDeletions]) watch([]);
         return this.closeStore();
       });
     };
   }
 
-  reopen(): Promise<void> {
-    return this.step(async () => {});
+  /** Discards the cached pointer and restarts its listener. */
+  refreshPointer(): Promise<void> {
+    return this.step(async () => {
+      this.answer = undefined;
+      this.watchPointers([]);
+    });
   }
 
   /** Takes in someone whom the backend has just signed in or up. */
@@ -102,12 +108,15 @@ export class Session {
 
   /** Changes come from the user, Auth and the server at any moment, and are taken one at a time. */
   private step(change: () => Promise<void>): Promise<void> {
-    return (this.steps = this.steps
-      .then(() => this.remembered.readOnce())
-      .then(change)
-      .then(() => this.settle())
-      .catch((): Stage => ({ name: 'storageFailed' }))
-      .then((stage) => this.stage.setState(stage, true)));
+    return this.inTurn(async () => {
+      try {
+        await this.remembered.readOnce();
+        await change();
+        this.stage.setState(await this.settle(), true);
+      } catch {
+        this.stage.setState({ name: 'storageFailed' }, true);
+      }
+    });
   }
 
   private ownSeats(): Seat[] {
@@ -185,9 +194,16 @@ export class Session {
   }
 
   private async openStore(seat: Seat): Promise<RanchStore> {
-    if (this.opened?.seat !== seat) await this.closeStore();
-    this.opened ??= { seat, store: await this.copies.open(seat) };
-    return this.opened.store;
+    if (this.opened?.seat === seat) return this.opened.store;
+    await this.closeStore();
+    const store = await this.copies.open(seat);
+    this.opened = { seat, store };
+    store.sync.subscribe((status, previousStatus) => {
+      // A denied listener can block the pointer snapshot that reports a removal or a deletion.
+      const hasLostAccess = status.connection === 'refused' && previousStatus.connection !== 'refused';
+      if (hasLostAccess) void this.refreshPointer();
+    });
+    return store;
   }
 
   private async closeStore(): Promise<void> {
