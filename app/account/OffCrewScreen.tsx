@@ -1,7 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 
-import { ActionButton, EmptyState, Inline, ListLine, Page, SectionHeading, useFeedback } from '@/components';
+import { ActionButton, Inline, ListLine, Notice, Page, SectionHeading, useFeedback } from '@/components';
+import { LAYOUT } from '@/constants/theme';
 import type { Seat } from '@/src/auth/remembered';
 import { useDevices } from '@/src/hooks/useDevices';
 import { useSession } from '@/src/hooks/useSession';
@@ -12,19 +13,19 @@ import type { RanchStore } from '@/src/store/types';
 import { useRequest } from '../shared/useRequest';
 import { useAccountNavigator } from './routes';
 import { SignOutButton } from './SignOutButton';
-import { unsentCsv } from './unsentCsv';
+import { createUnsentCsv } from './unsentCsv';
 
 /** For a former hand whose phone holds entries that the ranch never received. */
 export function OffCrewScreen({ seat, store }: { seat: Seat; store: RanchStore }): ReactNode {
   const session = useSession();
   const navigator = useAccountNavigator();
-  const { share, numberStyle } = useDevices();
+  const { share } = useDevices();
   const { ask } = useFeedback();
   const { busy, run } = useRequest();
 
   async function exportEntries(): Promise<void> {
     await store.whenLoaded();
-    const content = await unsentCsv(store.ranch.getState(), store.unsent(), numberStyle);
+    const content = await createUnsentCsv(store.ranch.getState(), store.unsent());
     await share.file({ name: 'Unsent entries.csv', mimeType: CSV_TYPE, content });
   }
 
@@ -40,6 +41,8 @@ export function OffCrewScreen({ seat, store }: { seat: Seat; store: RanchStore }
 
   return (
     <Page
+      large
+      title="Off the crew"
       scroll={false}
       footer={
         <>
@@ -58,12 +61,13 @@ export function OffCrewScreen({ seat, store }: { seat: Seat; store: RanchStore }
     >
       <FlashList
         data={store.unsent()}
+        ListHeaderComponentStyle={{ gap: LAYOUT.gap }}
         ListHeaderComponent={
           <>
-            <EmptyState
+            <Notice
               icon="account-off-outline"
-              title="You’re no longer on this crew"
-              message="Some of your entries never reached the ranch. Export them for the owner, or join again and they’ll be sent."
+              title={`You’re no longer on ${store.ranch.getState().settings.name}.`}
+              message="Some of your entries never reached it. Export them for the owner, or join again and they’ll be sent."
             />
             <ActionButton
               look="outline"

@@ -1,52 +1,41 @@
 import type { Ranch } from '@/src/ranch/core';
-import { writeCsv, type Cell } from '@/src/ranch/reports/csv';
-import type { StoredDocument } from '@/src/records/documents';
-import { KINDS } from '@/src/records/kinds';
-import type { NumberStyle } from '@/src/records/numbers';
-import { capitalized } from '@/src/records/text';
+import {
+  formatFieldText,
+  getFieldLabel,
+  getFieldMeasure,
+  INTERNAL_FIELDS,
+  isDayField,
+} from '@/src/ranch/disputes/recordFields';
+import { writeCsv, type Cell, type CsvColumn } from '@/src/ranch/reports/csv';
 import type { UnsentSave } from '@/src/store/types';
 
-const REFERENCE = /Ids?$|^completes$/;
-
-/** An id means nothing on paper: this gives the tag or name of what it points to. */
-function nameOf(ranch: Ranch, id: string): string | undefined {
-  const animal = ranch.animal(id);
-  if (animal) return animal.tag ?? animal.name ?? animal.externalId;
-  const record = KINDS.map((kind) => ranch.get(kind, id)).find(Boolean);
-  return record && 'name' in record ? record.name : undefined;
+function createColumn({ measures }: Ranch, field: string): CsvColumn {
+  const label = getFieldLabel(field);
+  const measure = getFieldMeasure(measures, field);
+  return { title: measure ? `${label} (${measure.unit})` : label, isDay: isDayField(field) };
 }
 
-/** "weightKg" becomes "Weight kg", and "animalId" becomes "Animal". */
-function titleOf(field: string): string {
-  return capitalized(
-    field.replace(/Id(s?)$/, '$1').replace(/[A-Z]/g, (capital) => ` ${capital.toLowerCase()}`),
-  );
+function createCell(ranch: Ranch, field: string, value: unknown): Cell {
+  if (value === undefined) return undefined;
+  if (typeof value === 'boolean') return value ? 'Yes' : 'No';
+  if (typeof value === 'string') return formatFieldText(ranch, field, value);
+  if (typeof value !== 'number') return JSON.stringify(value);
+  const measure = getFieldMeasure(ranch.measures, field);
+  // `typed` rounds away the error of the conversion from metric.
+  return measure ? ranch.measures.number.parse(measure.typed(value)) : value;
 }
 
-function cellsOf(ranch: Ranch, label: string, document: StoredDocument): Map<string, Cell> {
-  const { id, createdBy, createdAt, updatedAt, deleted, ...content } = document;
-  const cells = new Map<string, Cell>([['Entry', label]]);
-  for (const [field, value] of Object.entries(content)) {
-    if (REFERENCE.test(field)) {
-      const names = [value].flat().flatMap((each) => nameOf(ranch, String(each)) ?? []);
-      if (names.length > 0) cells.set(titleOf(field), names.join(', '));
-    } else {
-      const isPlain = typeof value === 'string' || typeof value === 'number';
-      cells.set(titleOf(field), isPlain ? value : JSON.stringify(value));
-    }
-  }
-  return cells;
-}
-
-/** A row for each record and a column for each field in use, whatever their kinds. */
-export function unsentCsv(ranch: Ranch, saves: readonly UnsentSave[], style: NumberStyle): Promise<string> {
+/** One row for each record and one column for each field in use, in the ranch's units. */
+export function createUnsentCsv(ranch: Ranch, saves: readonly UnsentSave[]): Promise<string> {
   const rows = saves.flatMap(({ label, records }) =>
-    records.map(({ document }) => cellsOf(ranch, label, document)),
+    records.map(({ document }): Record<string, unknown> => ({ ...document, entry: label })),
   );
-  const titles = [...new Set(['Entry', 'Date', 'Animal', ...rows.flatMap((row) => [...row.keys()])])];
+  const fields = [...new Set(['entry', 'date', 'animalId', ...rows.flatMap(Object.keys)])].filter(
+    (field) => !INTERNAL_FIELDS.has(field),
+  );
   return writeCsv(
-    titles.map((title) => ({ title, isDay: /date$|expiry$/i.test(title) })),
-    rows.map((row) => titles.map((title) => row.get(title))),
-    style,
+    fields.map((field) => createColumn(ranch, field)),
+    rows.map((row) => fields.map((field) => createCell(ranch, field, row[field]))),
+    ranch.measures.style,
   );
 }

@@ -5,7 +5,7 @@ import { counted } from '@/src/records/text';
 
 import { memberName, propose, refuse, remove, update, type Outcome, type Ranch } from '../core';
 import { releaseDependents } from './dependents';
-import { differences, type Difference } from './differences';
+import { findDifferences, type Difference } from './differences';
 import { nameRecord } from './words';
 
 /** A record with a `rival`, or a deleted parent that other records keep in view. The owner settles it. */
@@ -68,7 +68,7 @@ export function describeDispute(ranch: Ranch, { kind, id }: Dispute): DisputeWor
   return {
     ...keepOrDelete,
     summary: `You corrected it, and ${author} changed it too`,
-    differences: differences(ranch, shown, theirs),
+    differences: findDifferences(ranch, shown, theirs),
     choices: [
       { label: 'Keep mine', verdict: 'shown' },
       { label: 'Use theirs', verdict: 'rival' },

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 
 import type { SimulatedPhone } from '@/dev/soak/world';
 import { mayEdit, remove, type Write } from '@/src/ranch/core';
-import { differences } from '@/src/ranch/disputes/differences';
+import { findDifferences } from '@/src/ranch/disputes/differences';
 import { describeDispute, settleDispute, type Verdict } from '@/src/ranch/disputes/disputes';
 
 import { cow, crew, dose } from './support';
@@ -113,10 +113,19 @@ test('differences are in a rancher’s words and units', async () => {
     date: '2027-01-02',
     cost: 150,
   };
-  expect(differences(ranch, first, { weightKg: 255, type: 'note', date: '2026-12-30', cost: 150 })).toEqual([
+  expect(
+    findDifferences(ranch, first, { weightKg: 255, type: 'note', date: '2026-12-30', cost: 150 }),
+  ).toEqual([
     { label: 'Weight', values: ['250 kg', '255 kg'] },
     { label: 'Type', values: ['Preg check', 'Note'] },
     { label: 'Dam', values: ['cow', '—'] },
     { label: 'Date', values: ['Jan 2', 'Dec 30, 2026'] },
+  ]);
+});
+
+test('a difference in the case of user text is listed', async () => {
+  const { ranch } = (await crew()).owner;
+  expect(findDifferences(ranch, { name: 'juniper' }, { name: 'Juniper' })).toEqual([
+    { label: 'Name', values: ['juniper', 'Juniper'] },
   ]);
 });
