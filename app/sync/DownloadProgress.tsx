@@ -25,7 +25,7 @@ export function DownloadProgress(): ReactNode {
         <Strong tone="ink">{isPaused ? 'Download paused' : 'Downloading the ranch'}</Strong>
         {received > 0 && ` · ${count}`}
       </Text>
-      <ProgressLine label="First download" progress={total ? received / total : 0} />
+      {total !== undefined && <ProgressLine label="First download" progress={received / total} />}
       {loaded ? (
         <Text variant="detail" tone="muted">
           Counts and withdrawal holds may be incomplete until it ends.

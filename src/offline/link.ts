@@ -27,6 +27,8 @@ export class Link {
   caughtUpAt: number | undefined;
   private readonly sender: Sender;
   private receiver: Receiver;
+  /** The first download's total before a reconnect, reported until the new receiver has its own. */
+  private previousTotal: number | undefined;
   private readonly silence: Alarm;
   private readonly retry: Alarm;
   private state: 'new' | 'dialling' | 'running' | 'halted' | 'closed' = 'new';
@@ -62,7 +64,8 @@ export class Link {
   }
 
   get download(): DownloadCount | undefined {
-    return this.receiver.download;
+    const { download } = this.receiver;
+    return download && { ...download, total: download.total ?? this.previousTotal };
   }
 
   start(): void {
@@ -99,6 +102,7 @@ export class Link {
     this.state = state;
     this.silence.clear();
     this.retry.clear();
+    this.previousTotal = this.download?.total;
     this.receiver.stop();
     this.receiver = this.newReceiver();
   }

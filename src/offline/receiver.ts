@@ -11,7 +11,7 @@ const RECHECK_MS = OVERLAP_MS + 10_000;
 /** Pulls each kind from its cursor a page at a time, and stays on the last page for live changes. */
 export class Receiver {
   private readonly watches = new Map<string, () => void>();
-  /** Kinds whose first pull of this connection has not ended. */
+  /** Kinds with pages still to receive. */
   private readonly behind: Set<string>;
   /** Kinds with documents so recent that the cursor can't pass them yet. */
   private readonly unsettled = new Set<string>();
@@ -87,6 +87,7 @@ export class Receiver {
       const before = this.copy.cursor(kind);
       const isDownloaded = !!before?.isDownloaded;
       if (isFull && last) {
+        this.behind.add(kind);
         if (!isDownloaded) this.count(kind);
         this.follow(kind, last, settled);
         const cursor: Cursor = { after: last, rewindTo: settled, isDownloaded };

@@ -58,8 +58,10 @@ export class SaveFiles {
     for (const name of new Set([...stored, ...(await this.shelf.spareNames())])) {
       let text = await this.shelf.read(name);
       const parts = readParts(text) ?? readParts((text = await this.shelf.readSpare(name)));
-      // The spare is written first, so a broken one with no twin was cut short before "saved".
-      if (!parts || !text) (stored.has(name) ? this.unreadable : this.abandoned).push(name);
+      // The spare is written first, so a truncated one without a stored value was never reported saved.
+      // A read error proves nothing about its content.
+      const isTruncated = text !== null && !stored.has(name);
+      if (!parts || !text) (isTruncated ? this.abandoned : this.unreadable).push(name);
       else this.register(name, text, parts);
       for (const part of parts ?? []) {
         const known = partsById.get(part.id) ?? [];

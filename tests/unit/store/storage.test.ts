@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
 import { SimulatedPhone, World } from '@/dev/soak/world';
 import { pack, unpack } from '@/src/offline/packing';
@@ -139,6 +139,23 @@ test('a save that lost both copies of one part keeps its other parts, and says s
   expect(hand.sync.unreadable.unsent).toBe(1);
   expect(owner.ranch.all('events')).toHaveLength(20);
   expect(hand.disk.values.get(key)).toBe('{"format":2}');
+});
+
+test('a spare that fails to read once is kept, and sent after the next launch', async () => {
+  const { hand, owner, pass } = await crew();
+  hand.line.set({ signal: 'cut' });
+  await hand.save('Dose', dose('a'));
+  hand.disk.values.clear();
+  vi.spyOn(hand.disk.files, 'get').mockImplementationOnce(() => {
+    throw new Error('Simulated read error.');
+  });
+  await hand.restart();
+  await pass();
+  expect(hand.sync.unreadable.unsent).toBe(1);
+  hand.line.set({ signal: 'good' });
+  await hand.restart();
+  await pass();
+  expect(owner.ranch.all('events')).toHaveLength(1);
 });
 
 test('a full phone keeps syncing, and writes it all down once there is room', async () => {

@@ -165,6 +165,32 @@ describe('receiving', () => {
     expect(heard.mock.calls.length).toBeLessThan(6);
   });
 
+  test('a first download keeps its total when the connection drops', async () => {
+    const { world, owner, pass } = await crew({ pageSize: 20 });
+    await owner.save('History', ...doses(999));
+    await pass();
+    const phone = new SimulatedPhone(world, 'hand', 'android');
+    await phone.launch();
+    await pass(MINUTE, () => phone.sync.download?.total !== undefined);
+    phone.line.set({ signal: 'cut' });
+    phone.store.syncNow();
+    await pass();
+    expect(phone.sync.download?.total).toBe(1_000);
+  });
+
+  test('isCaughtUp is false while a live listener pages through a large backlog', async () => {
+    const { hand, owner, pass } = await crew({ pageSize: 20 });
+    await pass(10 * MINUTE);
+    hand.line.set({ signal: 'cut' });
+    await owner.save('Import', ...doses(1_000));
+    await pass();
+    hand.line.set({ signal: 'good' });
+    await pass(1_000);
+    expect(hand.sync.isCaughtUp).toBe(false);
+    await pass(MINUTE, () => hand.sync.isCaughtUp);
+    expect(hand.ranch.all('events')).toHaveLength(1_000);
+  });
+
   test('a new phone that can’t reach the server counts as loaded, and as never synced', async () => {
     const { world, pass } = await crew();
     const phone = new SimulatedPhone(world, 'hand', 'android');
