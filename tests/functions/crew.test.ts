@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 
 import { auth, db, joinCodes, ranches } from '@/functions/src/admin';
@@ -90,23 +91,22 @@ describe('joining', () => {
   });
 
   test('new accounts don’t buy one address more than thirty guesses', async () => {
-    const { FUNCTIONS_EMULATOR_HOST, GCLOUD_PROJECT } = process.env;
+    const functionsUrl = `http://${process.env.FUNCTIONS_EMULATOR_HOST}/${process.env.GCLOUD_PROJECT}/us-central1`;
+    // Unique, because a running emulator keeps the counts of an earlier run.
+    const address = randomUUID();
     const statuses: number[] = [];
     for (let account = 0; account < 8; account++) {
       const token = await (await newUser()).user.getIdToken();
       for (let guess = 0; guess < 4; guess++) {
-        const reply = await fetch(
-          `http://${FUNCTIONS_EMULATOR_HOST}/${GCLOUD_PROJECT}/us-central1/joinRanch`,
-          {
-            method: 'POST',
-            headers: {
-              authorization: `Bearer ${token}`,
-              'content-type': 'application/json',
-              'x-forwarded-for': `claimed-${account}, one-address`,
-            },
-            body: JSON.stringify({ data: { code: '000000', displayName: 'Guesser' } }),
+        const reply = await fetch(`${functionsUrl}/joinRanch`, {
+          method: 'POST',
+          headers: {
+            authorization: `Bearer ${token}`,
+            'content-type': 'application/json',
+            'x-forwarded-for': `claimed-${account}, ${address}`,
           },
-        );
+          body: JSON.stringify({ data: { code: '000000', displayName: 'Guesser' } }),
+        });
         statuses.push(reply.status);
       }
     }
