@@ -1,0 +1,211 @@
+import { collection, getDocs } from 'firebase/firestore/lite';
+
+import { namedPorts } from '@/dev/emulators/forTests';
+import { asServer } from '@/dev/emulators/seed';
+import { eidOf, penCalves, startWorking } from '@/dev/sample/chuteDay';
+import { roundTo, sum } from '@/src/records/numbers';
+
+import { expect, seed, test, type Phone } from './support';
+import { auditAndCapture, countTaps, getRadio, openTab, tapButtons } from './support/actions';
+
+const UNKNOWN_TAG = 900;
+const UNKNOWN_EID = eidOf(7777);
+
+/** A distinct weight for each tag, so that a weight saved to the wrong animal fails the test. */
+function getWeightLb(tag: number) {
+  return 470 + ((tag * 7) % 100);
+}
+
+function listTags(first: number, last: number) {
+  return Array.from({ length: last - first + 1 }, (_, index) => first + index);
+}
+
+/** Clicks each digit of a number, or a named button, in one task: nothing renders or is stored in between. */
+function pressKeys(phone: Phone, ...inputs: (number | string)[]) {
+  const labels = inputs.flatMap((input) => (typeof input === 'number' ? [...String(input)] : input));
+  return phone.page.evaluate((names) => {
+    for (const name of names) document.querySelector<HTMLElement>(`button[aria-label="${name}"]`)!.click();
+  }, labels);
+}
+
+function scanEid(phone: Phone, eid: string) {
+  return phone.page.keyboard.type(`${eid.slice(0, 3)} ${eid.slice(3)}\n`);
+}
+
+function pickAnimal(phone: Phone, tag: number) {
+  return phone.button(new RegExp(`^${tag} `)).click();
+}
+
+function expectSaved(phone: Phone, tag: number) {
+  return expect(phone.button(`Undo ${tag} · ${getWeightLb(tag)} lb`)).toBeVisible();
+}
+
+function getCurrentAnimal(phone: Phone) {
+  return phone.page.getByRole('group', { name: 'In the chute' });
+}
+
+/** One line for each weight and event on the server that belongs to a working. */
+async function fetchWorkingRecords(ranch: Awaited<ReturnType<typeof seed>>) {
+  const [animals = [], weights = [], events = []] = await asServer(namedPorts(), (db) =>
+    Promise.all(
+      ['animals', 'weights', 'events'].map(async (kind) =>
+        (await getDocs(collection(db, 'ranches', ranch.id, kind))).docs.map((document) => document.data()),
+      ),
+    ),
+  );
+  const tagsById = new Map(animals.map(({ id, tag }) => [id, tag]));
+  const { format } = ranch.draft.ranch.measures.weight;
+  return [...weights, ...events]
+    .filter(({ workingId }) => workingId)
+    .map(({ animalId, weightKg, product, dose, lot, externalId }) =>
+      [tagsById.get(animalId), weightKg && format(weightKg), product, dose, lot, externalId]
+        .filter(Boolean)
+        .join(' '),
+    );
+}
+
+test('50 head are worked offline, and a second phone receives exactly their records', async ({
+  openPhone,
+}) => {
+  const ranch = await seed((draft) => penCalves(draft, 51));
+  const workedTags = [...listTags(601, 650), UNKNOWN_TAG];
+  const phone = await openPhone(ranch.hand);
+  const { page } = phone;
+  await phone.cut();
+
+  await test.step('set up the working', async () => {
+    await tapButtons(phone, 'Record', /^Work the chute/, /^Group/);
+    await getRadio(phone, /^Spring calves/).click();
+    await phone.field('Name').fill('Fall working');
+    for (const name of [/^7-way/, /^Pour-on/]) {
+      await tapButtons(phone, 'Add a product');
+      await getRadio(phone, name).click();
+    }
+    await phone.field('Lot of 7-way').fill('C2291');
+    await auditAndCapture(phone, 'chute-setup');
+    await tapButtons(phone, 'Start working');
+    await expect(phone.text('0 of 51 worked')).toBeVisible();
+  });
+
+  await test.step('two taps a head, with the next tag keyed immediately after Save', async () => {
+    const tags = listTags(601, 624);
+    await pressKeys(phone, 601);
+    const tapCount = await countTaps(phone, async () => {
+      for (const tag of tags) {
+        await pickAnimal(phone, tag);
+        await pressKeys(phone, getWeightLb(tag), 'Save and next', tag + 1);
+      }
+    });
+    expect(tapCount).toBe(2 * tags.length);
+    await auditAndCapture(phone, 'chute-next');
+  });
+
+  await test.step('the gain and dose follow the weight, and a double tap saves once', async () => {
+    await pickAnimal(phone, 625);
+    await pressKeys(phone, getWeightLb(625));
+    await expect(phone.text('+140 lb · 2.0 lb/day')).toBeVisible();
+    await expect(page.getByRole('checkbox', { name: 'Pour-on 24.8 mL' })).toBeChecked();
+    await auditAndCapture(phone, 'chute');
+    await phone.button('Save and next').dblclick();
+    await expectSaved(phone, 625);
+  });
+
+  await test.step('the working resumes after a restart', async () => {
+    await phone.restart();
+    await tapButtons(phone, /^Resume Fall working.*25 of 51 worked/);
+    await expectSaved(phone, 625);
+  });
+
+  await test.step('a repeat is not dosed twice', async () => {
+    await scanEid(phone, eidOf(610));
+    await expect(getCurrentAnimal(phone)).toContainText('Already worked');
+    await expect(page.getByRole('checkbox', { name: '7-way given' })).toBeDisabled();
+    await tapButtons(phone, 'Save and next');
+  });
+
+  await test.step('an unknown tag is added as a new animal', async () => {
+    await pressKeys(phone, UNKNOWN_TAG);
+    await tapButtons(phone, `Add ${UNKNOWN_TAG} as a new animal`);
+    await pressKeys(phone, getWeightLb(UNKNOWN_TAG));
+    await page.getByRole('checkbox', { name: 'Steer' }).click();
+    await tapButtons(phone, 'Save and next');
+    await expectSaved(phone, UNKNOWN_TAG);
+  });
+
+  await test.step('Undo reverts the last animal', async () => {
+    await scanEid(phone, eidOf(651));
+    await pressKeys(phone, 500, 'Save and next');
+    await tapButtons(phone, 'Undo 651 · 500 lb');
+    await expect(getCurrentAnimal(phone)).toContainText('651');
+    await tapButtons(phone, 'Back', 'Don’t save');
+    await expect(page.getByRole('alertdialog')).toBeHidden();
+  });
+
+  await test.step('an unknown EID is assigned to a known animal', async () => {
+    await scanEid(phone, UNKNOWN_EID);
+    await pressKeys(phone, 626);
+    await pickAnimal(phone, 626);
+    await pressKeys(phone, getWeightLb(626), 'Save and next');
+    await tapButtons(phone, 'Save anyway');
+    await expectSaved(phone, 626);
+  });
+
+  await test.step('one tap a head with an EID reader', async () => {
+    const tags = listTags(627, 650);
+    const tapCount = await countTaps(phone, async () => {
+      for (const tag of tags) {
+        await scanEid(phone, eidOf(tag));
+        await pressKeys(phone, getWeightLb(tag), 'Save and next');
+      }
+    });
+    expect(tapCount).toBe(tags.length);
+    await expectSaved(phone, 650);
+    await expect(phone.text('51 of 52 worked')).toBeVisible();
+  });
+
+  await phone.restore();
+  await phone.synced();
+
+  await test.step("the owner's phone shows the summary and finishes the working", async () => {
+    const owner = await openPhone(ranch.owner);
+    await tapButtons(owner, /^Resume Fall working.*51 of 52 worked/, '1 not seen');
+    await expect(owner.button(/^651 /)).toBeVisible();
+    const weightsLb = workedTags.map(getWeightLb);
+    const pourOnMl = sum(weightsLb.map((weightLb) => roundTo(weightLb / 22, 1)));
+    await expect(owner.page.getByRole('group', { name: 'Average weight' })).toContainText(
+      `${roundTo(sum(weightsLb) / 51, 1)}`,
+    );
+    await expect(owner.text('102 mL · 51 head')).toBeVisible();
+    await expect(owner.text(`${pourOnMl.toLocaleString('en-US')} mL · 51 head`)).toBeVisible();
+    await auditAndCapture(owner, 'working');
+    await tapButtons(owner, 'Finish');
+    await openTab(owner, 'More');
+    await tapButtons(owner, /^Chute workings/);
+    await expect(owner.button(/^Fall working.*51 head/)).toBeVisible();
+    await auditAndCapture(owner, 'workings');
+  });
+
+  await test.step('the server holds each weight and dose once, on the correct animal', async () => {
+    const expected = workedTags.flatMap((tag) => [
+      `${tag} ${getWeightLb(tag)} lb`,
+      `${tag} 7-way 2 C2291`,
+      `${tag} Pour-on ${roundTo(getWeightLb(tag) / 22, 1)}`,
+    ]);
+    const actual = await fetchWorkingRecords(ranch);
+    expect(actual.sort()).toEqual([...expected, `626 ${UNKNOWN_EID}`].sort());
+  });
+});
+
+test('a storage failure at the chute keeps the entry for a retry', async ({ openPhone }) => {
+  const ranch = await seed((draft) => startWorking(draft, penCalves(draft, 2)));
+  const phone = await openPhone(ranch.hand);
+  await tapButtons(phone, /^Resume Fall working/);
+  await expect(phone.text('0 of 2 worked')).toBeVisible();
+  await phone.fail('storage');
+  await scanEid(phone, eidOf(601));
+  await pressKeys(phone, getWeightLb(601), 'Save and next');
+  await expect(phone.page.getByRole('alert')).toContainText('601 is not saved.');
+  await phone.fail();
+  await tapButtons(phone, 'Try again');
+  await expectSaved(phone, 601);
+});
