@@ -1,14 +1,54 @@
-import { createDraft, type Draft, type DraftOptions } from './draft';
+import { daysBetween, yearOf, type Day } from '@/src/records/days';
 
-export interface DemoOptions extends DraftOptions {
-  /** Past and present. */
-  animals?: number;
+import { runCalendar, SEASON_START, STOCKERS_PER_COW } from './demo/calendar';
+import { COWS_PER_BULL, startSimulation } from './demo/openingStock';
+import { padWithWeights } from './demo/padding';
+import { createDraft, type Draft, type DraftOptions } from './draft';
+import { seededRandom } from './random';
+
+export interface DemoSize {
+  /** Past and present. Twins and stillbirths of the last 25 days can shift the total by a few. */
+  animals: number;
+  /** Completed calving seasons. */
+  seasons: number;
+  /** The minimum number of records other than animals. */
+  otherRecords: number;
 }
 
-export function demoRanch({ animals = 500, ...options }: DemoOptions): Draft {
-  const draft = createDraft(options);
-  const groupId = draft.add('groups', { name: 'Main herd' }).id;
-  for (let number = 1; number <= animals; number++)
-    draft.addAnimal(String(number), { breed: 'Angus', groupId });
+export type DemoOptions = DraftOptions & Partial<DemoSize>;
+
+export const DEMO_SIZES = {
+  /** About 400 active head. */
+  demo: { animals: 690, seasons: 2, otherRecords: 0 },
+  usual: { animals: 500, seasons: 10, otherRecords: 15_000 },
+  large: { animals: 10_000, seasons: 10, otherRecords: 250_000 },
+} satisfies Record<string, DemoSize>;
+
+const CALVES_PER_COW = 0.87;
+/** The share of `animals` that is left for the current stocker lot. */
+const CURRENT_LOT_SHARE = 0.08;
+const MIN_COW_COUNT = 6;
+
+function getLastSeasonYear(today: Day): number {
+  return yearOf(today) - (today.slice(5) < SEASON_START ? 1 : 0);
+}
+
+function estimateCowCount(today: Day, { animals, seasons }: DemoSize): number {
+  const calvingDays = daysBetween(`${getLastSeasonYear(today) + 1}-03-01`, today);
+  const calfCrops = seasons + Math.min(Math.max(calvingDays / 45, 0), 1);
+  const animalsPerCow = 1 + 2 / COWS_PER_BULL + calfCrops * CALVES_PER_COW + seasons * STOCKERS_PER_COW;
+  return Math.max(MIN_COW_COUNT, Math.floor((animals * (1 - CURRENT_LOT_SHARE)) / animalsPerCow));
+}
+
+/** A cow-calf and stocker ranch, simulated day by day up to `today` through the app's own actions. */
+export function demoRanch(options: DemoOptions): Draft {
+  const { animals, seasons, otherRecords, ...draftOptions } = { ...DEMO_SIZES.demo, ...options };
+  const { today, seed = 1 } = draftOptions;
+  const startDate = `${getLastSeasonYear(today) - seasons}-${SEASON_START}`;
+  const draft = createDraft({ ...draftOptions, today: startDate });
+  const cowCount = estimateCowCount(today, { animals, seasons, otherRecords });
+  const simulation = startSimulation(draft, seededRandom(seed), cowCount, today);
+  runCalendar(simulation, animals);
+  padWithWeights(simulation, otherRecords);
   return draft;
 }
