@@ -66,7 +66,7 @@ export function DoseFields({ form, ranch }: FieldGroupProps): ReactNode {
       {showsAll ? (
         <OwnFields form={form} ranch={ranch} fields={doseFieldsOf(type)} />
       ) : (
-        <TextLink icon="chevron-down" label="Site, given by and more" onPress={() => setShowsAll(true)} />
+        <TextLink icon="chevron-down" label="Withdrawal, site and more" onPress={() => setShowsAll(true)} />
       )}
     </>
   );

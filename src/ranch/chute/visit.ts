@@ -6,6 +6,7 @@ import { counted, dotted } from '@/src/records/text';
 import { mayEdit, propose, refuse, remove, update, type Outcome, type Question, type Ranch } from '../core';
 import { buildEvent } from '../health/buildEvent';
 import { doseFor } from '../health/doses';
+import { getCastrationQuestion } from '../health/eventChecks';
 import { logEvent } from '../health/logEvent';
 import { deriveAnimal, type Animal } from '../herd/animal';
 import { checkEventDate } from '../herd/checks';
@@ -147,6 +148,7 @@ function jobsPart({ ranch, working, animal, input: { weightKg }, jobs }: Scene):
       buildEvent(ranch, animal, { ...details, workingId: working.id }, weightKg),
     ),
     problems: { weightKg: unknown && `${unknown.name} goes by weight. Key a weight or a guess, or skip it.` },
+    questions: jobs.map(({ details }) => getCastrationQuestion([animal], details)),
   });
 }
 

@@ -12,6 +12,7 @@ import type { EventDetails } from './buildEvent';
 import { isExpired, isSameProduct } from './doses';
 import { EVENT_KINDS, leftOutBecause } from './eventTypes';
 import { expectsRepeat } from './followUps';
+import { isAdult } from './maturity';
 import { labelProblems } from './products';
 import { clearDay } from './withdrawal';
 
@@ -131,6 +132,21 @@ export function shippedTooSoon(animals: readonly Animal[], details: EventDetails
       message: `${nameList(shipped)} left before ${formatDay(clearOn)}, when this dose clears. Tell the buyer.`,
       confirm: 'Save',
       danger: true,
+    }
+  );
+}
+
+/** Selecting a group for castration also selects any herd bull that runs with it. */
+export function getCastrationQuestion(
+  animals: readonly Animal[],
+  { type, date }: EventDetails,
+): Question | false {
+  const adults = type === 'castration' ? animals.filter((animal) => isAdult(animal, date)) : [];
+  return (
+    adults.length > 0 && {
+      title: `Castrate ${nameList(adults)}?`,
+      message: `${adults.length === 1 ? 'He is' : 'They are'} full grown.`,
+      confirm: 'Save anyway',
     }
   );
 }

@@ -12,6 +12,7 @@ import { isFemale, sexOn, type Animal } from '../herd/animal';
 import { groupName } from '../herd/groups';
 import { classWord, fullName, STATUS_WORDS } from '../herd/words';
 import { isDayCount } from './doses';
+import { isAdult, isUnweanedCalf } from './maturity';
 
 type Event = Saved<'events'>;
 type Words = string | false | undefined;
@@ -39,9 +40,19 @@ export interface EventKind {
 }
 
 const classOf = (animal: Animal): string => classWord(animal).toLowerCase();
-const unlessFemale = (animal: Animal): Words => animal.sex && !isFemale(animal) && classOf(animal);
 const unlessEntire = (animal: Animal, date?: Day): Words =>
   animal.sex && sexOn(animal, date) !== 'male' && classOf(animal);
+
+function getBreedingExclusion(animal: Animal, date: Day): Words {
+  if (animal.sex && !isFemale(animal)) return classOf(animal);
+  return isUnweanedCalf(animal, date) && 'not weaned';
+}
+
+function getWeaningExclusion(animal: Animal, date: Day): Words {
+  if (animal.weanedOn) return 'already weaned';
+  if (animal.firstCalvedOn !== undefined && animal.firstCalvedOn <= date) return 'a dam';
+  return isAdult(animal, date) && 'grown';
+}
 
 const worded = (lead: string, rest: Words): Words => rest && `${lead} ${rest}`;
 
@@ -98,7 +109,7 @@ const KINDS = {
       { name: 'daysBred', label: 'Days bred' },
       { name: 'method', label: 'Method', usual: ['Palpation', 'Ultrasound', 'Blood test'] },
     ],
-    rulesOut: unlessFemale,
+    rulesOut: getBreedingExclusion,
     title: ({ result }) => worded('Preg check ·', result),
     details: (event, ranch) =>
       event.daysBred ? [`${counted(event.daysBred, 'day')} bred`, dueWords(event, ranch)] : [],
@@ -111,7 +122,7 @@ const KINDS = {
       { name: 'sireId', label: 'Sire' },
       { name: 'subject', label: 'Straw or outside sire', usual: [] },
     ],
-    rulesOut: unlessFemale,
+    rulesOut: getBreedingExclusion,
     followedBy: 'pregCheck',
     details: (event, ranch) => [
       worded('To', nameOf(ranch, event.sireId)),
@@ -139,8 +150,7 @@ const KINDS = {
     name: 'Weaning',
     icon: 'call-split',
     fields: [{ name: 'groupId', label: 'Move to group' }],
-    rulesOut: ({ weanedOn, firstCalvedOn }, date) =>
-      (weanedOn && 'already weaned') || (firstCalvedOn !== undefined && firstCalvedOn <= date && 'a dam'),
+    rulesOut: getWeaningExclusion,
     followedBy: 'other',
     details: (event, ranch) => [worded('Moved to', groupName(ranch, event.groupId))],
   },

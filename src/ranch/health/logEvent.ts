@@ -8,7 +8,7 @@ import { checkWeight, weightProblem } from '../herd/weights';
 import { callName, headLabel, nameList } from '../herd/words';
 import { eventFields, type EventDetails } from './buildEvent';
 import { doseFor, WEIGHT_KEEPS_DAYS } from './doses';
-import { detailProblems, doseQuestions, sortOut } from './eventChecks';
+import { detailProblems, doseQuestions, getCastrationQuestion, sortOut } from './eventChecks';
 import { EVENT_KINDS } from './eventTypes';
 
 /** Weaning records these as weights. For any other event they are guesses, for a dose by weight. */
@@ -115,6 +115,7 @@ export function logEvent(ranch: Ranch, input: EventInput): Outcome {
     questions: [
       ...(isWeighed ? checkWeight(ranch, only, { date, weightKg: input.weightKg }) : dated).questions,
       ...doseQuestions(ranch, animals, input),
+      getCastrationQuestion(animals, input),
     ],
   });
 }

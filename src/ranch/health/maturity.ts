@@ -1,0 +1,17 @@
+import { daysBetween, type Day } from '@/src/records/days';
+
+import type { Animal } from '../herd/animal';
+import { LONGEST_NURSING_DAYS } from '../herd/family';
+
+/** Requires a dam and a birth date on record, since a bulk-added heifer's birth date is only an estimate. */
+export function isUnweanedCalf(animal: Animal, date: Day): boolean {
+  const { weanedOn, firstCalvedOn, fosterDamId, species, record } = animal;
+  if (!record.birthDate || !(record.damId ?? fosterDamId)) return false;
+  if ((weanedOn && weanedOn <= date) || firstCalvedOn !== undefined) return false;
+  return daysBetween(record.birthDate, date) <= LONGEST_NURSING_DAYS[species];
+}
+
+/** Older than twice the longest nursing period: 22 months for cattle. False without a birth date. */
+export function isAdult({ species, record }: Animal, date: Day): boolean {
+  return !!record.birthDate && daysBetween(record.birthDate, date) > 2 * LONGEST_NURSING_DAYS[species];
+}
