@@ -112,12 +112,13 @@ function CalfLine({ ranch, animal: calf, note }: Props & { note: string }): Reac
   const { birthDate, birthAccuracy } = calf.record;
   const weighed = (words: string, weightKg: number | undefined): string | false =>
     weightKg !== undefined && `${words} ${ranch.measures.weight.format(weightKg)}`;
-  const detail = dotted(
-    weighed('Born', birthWeightOf(ranch, calf)?.weightKg),
-    weighed('Weaned', weaningWeightOf(ranch, calf)?.weightKg),
-    weighed('205-day', adjustedWeaningWeight(ranch, calf)?.weightKg),
-    note,
-  );
+  const detailLines = [
+    dotted(
+      weighed('Born', birthWeightOf(ranch, calf)?.weightKg),
+      weighed('Weaned', weaningWeightOf(ranch, calf)?.weightKg),
+    ),
+    dotted(weighed('205-day', adjustedWeaningWeight(ranch, calf)?.weightKg), note),
+  ];
   return (
     <AnimalLine
       ranch={ranch}
@@ -126,7 +127,7 @@ function CalfLine({ ranch, animal: calf, note }: Props & { note: string }): Reac
         classWord(calf),
         birthDate && (birthAccuracy === 'year' ? `${yearOf(birthDate)}` : formatDay(birthDate)),
       )}
-      detail={detail}
+      detail={detailLines.filter(Boolean).join('\n')}
       onPress={() => navigator.push('Animal', { id: calf.id })}
     />
   );

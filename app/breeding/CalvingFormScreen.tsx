@@ -91,7 +91,7 @@ function CalvingForm({ ranch, damId }: { ranch: Ranch; damId: Id | undefined }):
               onPress={() => form.setFieldValue('calves', withAnotherNewborn(ranch, values))}
             />
           )}
-          <form.Choice name="ease" label="Ease" options={EASE_OPTIONS} clearable scroll />
+          <form.Choice name="ease" label="Ease" options={EASE_OPTIONS} clearable />
           <SectionHeading title="From the dam" />
           <form.AppField name="sireId">
             {() => (

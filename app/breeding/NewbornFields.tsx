@@ -41,7 +41,6 @@ export function NewbornFields({ ranch, form, calves, dam, index }: Props): React
         label={`${title}: outcome`}
         options={FATES.filter(({ value }) => isAlone || value !== 'abortion')}
         hideLabel
-        scroll
       />
       {fate !== 'abortion' && (
         <form.Choice

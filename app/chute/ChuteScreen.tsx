@@ -18,8 +18,9 @@ import { SyncBadge } from '../shared/SyncBadge';
 import { createChuteDesk, type ChuteDesk } from './chuteDesk';
 import { ChuteButton, ChuteKeys } from './ChuteKeys';
 import { ChuteLinks, ChuteProgress } from './ChuteProgress';
-import { EntryChips } from './EntryChips';
 import { ChuteSheet, type SheetName } from './ChuteSheet';
+import { EntryChips } from './EntryChips';
+import { EntryToolbar } from './EntryToolbar';
 import { AnimalHeading, Figures } from './InTheChute';
 import { ReaderInput } from './ReaderInput';
 import { KeptForNext, nameOfEntry, StopPanel } from './StopPanel';
@@ -106,7 +107,8 @@ function Stage({ ranch, working, desk, compact }: Chute & { desk: ChuteDesk; com
             <>
               <AnimalHeading {...inChute} />
               <Figures {...inChute} />
-              <EntryChips {...inChute} onOpen={setSheet} />
+              <EntryChips {...inChute} />
+              <EntryToolbar {...inChute} onOpen={setSheet} />
             </>
           )}
           {!isStopped && !entry && (

@@ -1,8 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { ActionButton, Sheet, TextBox } from '@/components';
-import type { Entry } from '@/src/ranch/chute/entry';
-import type { Ranch } from '@/src/ranch/core';
+import type { Chute, Entry } from '@/src/ranch/chute/entry';
 import type { Animal } from '@/src/ranch/herd/animal';
 import { cleanExternalId, takenProblems } from '@/src/ranch/herd/identity';
 import { callName } from '@/src/ranch/herd/words';
@@ -11,8 +10,7 @@ import { LIMITS } from '@/src/records/limits';
 import { GroupSheet } from '../shared/GroupField';
 import { TreatSheet } from './TreatSheet';
 
-export interface SheetProps {
-  ranch: Ranch;
+export interface SheetProps extends Chute {
   animal: Animal;
   entry: Entry;
   onChange(changes: Partial<Entry>): void;

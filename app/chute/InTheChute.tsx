@@ -49,6 +49,8 @@ function remarks({ ranch, working, animal, entry }: EntryProps): string {
     animal.toCull && 'To cull',
     state && state !== 'exposed' && PREGNANCY_WORDS[state],
     isStray && `In ${groupName(ranch, animal.groupId) ?? 'no group'}`,
+    entry.groupId && `Sort to ${groupName(ranch, entry.groupId)}`,
+    !entry.isNew && entry.tag && `New tag ${entry.tag}`,
     entry.externalId && `New ID …${entry.externalId.slice(-6)}`,
   );
 }
@@ -73,7 +75,16 @@ export function AnimalHeading(props: EntryProps): ReactNode {
         </Text>
         {remark ? <Text variant={compact ? 'badge' : 'label'}>{remark}</Text> : null}
       </View>
-      {hold && <Marker alert label={holdBadge(hold)} />}
+      {hold && (
+        <View style={styles.hold}>
+          <Marker alert label={holdBadge(hold)} />
+          {hold.clearOn && hold.unrecorded.length === 0 ? (
+            <Text variant="axis" tone="alert">
+              Clear {formatDay(hold.clearOn, ranch.today)}
+            </Text>
+          ) : null}
+        </View>
+      )}
     </View>
   );
 }
@@ -129,5 +140,6 @@ export function Figures({ ranch, working, animal, entry, compact, send }: EntryP
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   figures: { flexDirection: 'row', gap: SPACE.sm },
+  hold: { alignItems: 'flex-end', gap: 2 },
   share: { flex: 1 },
 });

@@ -11,31 +11,52 @@ import {
   useEntryForm,
   useFormValues,
 } from '@/components';
-import { extraProblems } from '@/src/ranch/chute/jobs';
-import { describeEvent } from '@/src/ranch/health/describe';
+import { visitOfEntry } from '@/src/ranch/chute/entry';
+import { extraProblems, type Extra } from '@/src/ranch/chute/jobs';
+import type { Ranch } from '@/src/ranch/core';
+import { doseFor, productDetails } from '@/src/ranch/health/doses';
+import { expiredLot } from '@/src/ranch/health/eventChecks';
 import { EVENT_KINDS } from '@/src/ranch/health/eventTypes';
-import { earlierAnswers, recentTreatments } from '@/src/ranch/health/history';
+import { earlierAnswers } from '@/src/ranch/health/history';
 import { describeProduct } from '@/src/ranch/health/products';
 import { callName } from '@/src/ranch/herd/words';
-import { formatNearDay } from '@/src/records/days';
-import { dotted } from '@/src/records/text';
+import type { Id } from '@/src/records/ids';
 
+import { PatientHistory } from '../health/PatientHistory';
 import { ProductPicker } from '../health/ProductPicker';
+import { RecentProducts } from '../health/RecentProducts';
 import type { SheetProps } from './ChuteSheet';
 
 const USUAL_AILMENTS =
   EVENT_KINDS.treatment.fields?.flatMap((field) => (field.name === 'subject' ? field.usual : [])) ?? [];
 
-export function TreatSheet({ ranch, animal, entry, onChange, onClose }: SheetProps): ReactNode {
+const INITIAL_VALUES = {
+  productId: '',
+  subject: '',
+  dose: '',
+  temperatureC: '',
+  withdrawalDays: '',
+  lot: '',
+  lotExpiry: '',
+};
+
+function parseTreatment({ measures }: Ranch, values: typeof INITIAL_VALUES): Extra {
+  return {
+    ...values,
+    dose: measures.number.parse(values.dose),
+    temperatureC: measures.temperature.parse(values.temperatureC),
+    withdrawalDays: measures.number.parse(values.withdrawalDays),
+    lotExpiry: values.lotExpiry || undefined,
+  };
+}
+
+export function TreatSheet({ ranch, working, animal, entry, onChange, onClose }: SheetProps): ReactNode {
   const { measures, today } = ranch;
+  const [isChoosing, setChoosing] = useState(false);
   const form = useEntryForm({
-    defaultValues: { productId: '', subject: '', dose: '', temperatureC: '' },
+    defaultValues: INITIAL_VALUES,
     onSubmit: ({ value, formApi }) => {
-      const extra = {
-        ...value,
-        dose: measures.number.parse(value.dose),
-        temperatureC: measures.temperature.parse(value.temperatureC),
-      };
+      const extra = parseTreatment(ranch, value);
       const problems = extraProblems(ranch, animal, extra);
       showProblems(formApi, problems);
       if (Object.keys(problems).length > 0) return;
@@ -46,9 +67,24 @@ export function TreatSheet({ ranch, animal, entry, onChange, onClose }: SheetPro
       onClose();
     },
   });
-  const product = ranch.get('products', useFormValues(form).productId);
-  const [last] = recentTreatments(ranch, animal);
-  const [isChoosing, setChoosing] = useState(false);
+  const { productId, lot, lotExpiry } = useFormValues(form);
+  const product = ranch.get('products', productId);
+  const { weightKg } = visitOfEntry({ ranch, working }, entry);
+  const labelDose = product && doseFor(ranch, animal, product, today, weightKg).dose;
+  const expiryWarning = expiredLot(ranch, { type: 'treatment', date: today, lot, lotExpiry });
+
+  function selectProduct(id: Id, currentRanch: Ranch = ranch): void {
+    const selected = currentRanch.get('products', id);
+    if (!selected) return;
+    const details = productDetails(currentRanch, selected);
+    const bottle = working.products.find((other) => other.productId === id) ?? details;
+    form.setFieldValue('productId', id);
+    form.setFieldValue('dose', '');
+    form.setFieldValue('withdrawalDays', measures.number.typed(details.withdrawalDays));
+    form.setFieldValue('lot', bottle.lot ?? '');
+    form.setFieldValue('lotExpiry', bottle.lotExpiry ?? '');
+  }
+
   return (
     <Sheet
       visible
@@ -56,13 +92,7 @@ export function TreatSheet({ ranch, animal, entry, onChange, onClose }: SheetPro
       onClose={onClose}
       footer={<ActionButton label="Add treatment" onPress={form.handleSubmit} />}
     >
-      {last && (
-        <Notice
-          icon="history"
-          title={`Last treated: ${formatNearDay(last.date, today)}.`}
-          message={dotted(last.subject, describeEvent(ranch, last).detail)}
-        />
-      )}
+      <PatientHistory ranch={ranch} animal={animal} />
       <form.AppField name="productId">
         {() => (
           <ChosenProduct
@@ -72,24 +102,47 @@ export function TreatSheet({ ranch, animal, entry, onChange, onClose }: SheetPro
           />
         )}
       </form.AppField>
+      {!product && <RecentProducts ranch={ranch} type="treatment" onSelect={selectProduct} />}
       {isChoosing && (
         <ProductPicker
           ranch={ranch}
           use="treatment"
           value={product?.id}
-          onPick={(id) => form.setFieldValue('productId', id)}
+          onPick={selectProduct}
           onClose={() => setChoosing(false)}
         />
+      )}
+      {expiryWarning ? <Notice alert message={expiryWarning} /> : null}
+      {product && (
+        <>
+          <Inline>
+            <form.Number
+              name="dose"
+              label="Dose"
+              placeholder={measures.number.typed(labelDose) || 'As labelled'}
+              unit={product.doseUnit}
+            />
+            <form.Number name="withdrawalDays" label="Meat withdrawal" unit="days" whole />
+          </Inline>
+          <Inline>
+            <form.Text name="lot" label="Lot" autoCapitalize="characters" />
+            <form.Day
+              name="lotExpiry"
+              label="Lot expires"
+              look="box"
+              placeholder="Not noted"
+              future
+              clearable
+            />
+          </Inline>
+        </>
       )}
       <form.Text
         name="subject"
         label="Ailment"
         suggestions={earlierAnswers(ranch, 'treatment', 'subject', USUAL_AILMENTS)}
       />
-      <Inline>
-        <form.Number name="dose" label="Dose" placeholder="As labelled" unit={product?.doseUnit} />
-        <form.Number name="temperatureC" label="Temperature" unit={measures.temperature.unit} />
-      </Inline>
+      <form.Number name="temperatureC" label="Temperature" unit={measures.temperature.unit} />
     </Sheet>
   );
 }

@@ -5,12 +5,14 @@ import type { Chute } from '@/src/ranch/chute/entry';
 import type { WorkingSummary } from '@/src/ranch/chute/summary';
 import { doseText } from '@/src/ranch/health/doses';
 import { nameList } from '@/src/ranch/herd/words';
+import { formatDay } from '@/src/records/days';
 import { roundTo, UNKNOWN } from '@/src/records/numbers';
 import { dotted } from '@/src/records/text';
 
 export function WorkingFigures({ ranch, working, summary }: Chute & { summary: WorkingSummary }): ReactNode {
   const { weight, gain } = ranch.measures;
   const { worked, notSeen, meanWeightKg, meanKgPerDay, checked, bred, products, tasks, dosedTwice } = summary;
+  const { lastClearDate, hasUnrecordedWithdrawal } = summary;
   const hasWeights = working.weigh || meanWeightKg !== undefined;
   const hasChecks = working.pregCheck || checked > 0;
   return (
@@ -40,6 +42,12 @@ export function WorkingFigures({ ranch, working, summary }: Chute & { summary: W
             value: dotted(doseText(ranch, use), `${use.doses} head`),
           })),
           ...tasks.map(({ name, head }) => ({ label: name, value: `${head} head` })),
+          hasUnrecordedWithdrawal
+            ? { label: 'Withdrawal', value: 'Not recorded', alert: true }
+            : !!lastClearDate && {
+                label: 'Withdrawal',
+                value: `Last dose clears ${formatDay(lastClearDate, ranch.today)}`,
+              },
         ]}
       />
       {dosedTwice.length > 0 && (

@@ -23,6 +23,13 @@ import { WithWorking } from './WithWorking';
 import { WorkingFigures } from './WorkingFigures';
 
 type Line = Worked | { animal: Animal };
+type ListName = 'worked' | 'notSeen' | 'open';
+
+const EMPTY_LIST_MESSAGES: Record<ListName, string> = {
+  worked: 'No animal has come through yet.',
+  notSeen: 'Every one was seen.',
+  open: 'None was checked open.',
+};
 
 /** A working's summary, while it runs and ever after. */
 export function WorkingScreen({ route: { params } }: ScreenProps<'Working'>): ReactNode {
@@ -41,12 +48,15 @@ function describeWorked(ranch: Ranch, { weightKg, kgPerDay, events }: Worked): s
 function Summary({ ranch, working, list: firstList }: Chute & Pick<Routes['Working'], 'list'>): ReactNode {
   const navigator = useNavigator();
   const save = useSave();
-  const [list, setList] = useState(firstList ?? 'worked');
+  const [list, setList] = useState<ListName>(firstList ?? 'worked');
   const [chosen, setChosen] = useState<Animal>();
   const { id } = working;
   const summary = summarize(ranch, working);
-  const lines: readonly Line[] =
-    list === 'worked' ? summary.worked : summary.notSeen.map((animal) => ({ animal }));
+  const lines: readonly Line[] = {
+    worked: summary.worked,
+    notSeen: summary.notSeen.map((animal) => ({ animal })),
+    open: summary.worked.filter(({ pregCheck }) => pregCheck?.result === 'open'),
+  }[list];
   const open = (animal: Animal): void => navigator.navigate('Animal', { id: animal.id });
 
   async function remove(): Promise<void> {
@@ -82,13 +92,10 @@ function Summary({ ranch, working, list: firstList }: Chute & Pick<Routes['Worki
               options={[
                 { value: 'worked', label: 'Worked' },
                 { value: 'notSeen', label: 'Not seen' },
+                ...(summary.checked > 0 ? [{ value: 'open', label: 'Open' } as const] : []),
               ]}
             />
-            {lines.length === 0 && (
-              <Text tone="muted">
-                {list === 'worked' ? 'No animal has come through yet.' : 'Every one was seen.'}
-              </Text>
-            )}
+            {lines.length === 0 && <Text tone="muted">{EMPTY_LIST_MESSAGES[list]}</Text>}
           </View>
         }
         renderItem={({ item }) => (

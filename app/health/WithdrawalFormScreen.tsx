@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { ActionButton, EmptyState, Inline, ListLine, Notice, NumberBox, Text } from '@/components';
+import { ActionButton, EmptyState, ListLine, Notice, NumberBox, Text } from '@/components';
 import { useRanch } from '@/src/hooks/useRanch';
 import { memberName, type Ranch } from '@/src/ranch/core';
 import { blankWithdrawals, fillWithdrawal, type BlankWithdrawal } from '@/src/ranch/health/blankWithdrawals';
@@ -82,7 +82,7 @@ function Blank({
         detail={dotted(isOneDay ? formatDay(first.date, ranch.today) : 'Several days', nameList(animals, 3))}
       />
       {mayFill ? (
-        <Inline>
+        <>
           <NumberBox
             label="Meat withdrawal"
             unit="days"
@@ -93,7 +93,7 @@ function Blank({
             onSubmitEditing={fill}
           />
           <ActionButton label={`Save for ${headLabel(animals)}`} onPress={fill} />
-        </Inline>
+        </>
       ) : (
         <Notice
           message={`${memberName(ranch, first.createdBy)} logged this. Only they or the owner can fill it in.`}

@@ -47,6 +47,7 @@ export const useBoxStyles = themedStyles((palette) => ({
   prefix: { paddingTop: LABEL_HEIGHT - SPACE.sm, marginLeft: LAYOUT.inset, marginRight: -LAYOUT.inset },
   suffix: { paddingTop: LABEL_HEIGHT - SPACE.sm, marginLeft: -SPACE.sm, paddingRight: LAYOUT.inset },
   opener: { flex: 1, flexDirection: 'row', alignItems: 'center' },
-  shown: { paddingLeft: LAYOUT.inset, paddingBottom: SPACE.sm },
+  // A text input's line is 2 points taller than this text, and the two boxes stand side by side.
+  shown: { paddingLeft: LAYOUT.inset, paddingTop: 1, paddingBottom: SPACE.sm + 1 },
   chevron: { paddingLeft: SPACE.xs, paddingRight: LAYOUT.inset },
 }));

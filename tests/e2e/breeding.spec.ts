@@ -137,7 +137,7 @@ test("one cow's year: bull in, checked bred, twins, branding, castration, treatm
 
   await test.step("the dam's page", async () => {
     await leaveAnimalPage(phone);
-    const calfLine = new RegExp(`^${CALF_TAG} Steer.*Weaned 550 lb · 205-day 647.1 lb.*Hold`);
+    const calfLine = new RegExp(`^${CALF_TAG} Steer.*Weaned 550 lb 205-day 647.1 lb.*Hold`);
     await expect(phone.button(calfLine)).toBeVisible();
     await getResultLine(phone, 'Average 205-day weight').scrollIntoViewIfNeeded();
     await auditAndCapture(phone, 'cow');

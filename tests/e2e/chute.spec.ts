@@ -6,7 +6,14 @@ import { eidOf, penCalves, startWorking } from '@/dev/sample/chuteDay';
 import { roundTo, sum } from '@/src/records/numbers';
 
 import { expect, seed, test, type Phone } from './support';
-import { auditAndCapture, countTaps, getRadio, openTab, tapButtons } from './support/actions';
+import {
+  auditAndCapture,
+  countTaps,
+  formatDayOffset,
+  getRadio,
+  openTab,
+  tapButtons,
+} from './support/actions';
 
 const UNKNOWN_TAG = 900;
 const UNKNOWN_EID = eidOf(7777);
@@ -208,4 +215,30 @@ test('a storage failure at the chute keeps the entry for a retry', async ({ open
   await phone.fail();
   await tapButtons(phone, 'Try again');
   await expectSaved(phone, 601);
+});
+
+test('an open heifer is treated, retagged and sorted in one save on a small phone', async ({ openPhone }) => {
+  const ranch = await seed((draft) => {
+    draft.add('groups', { name: 'Opens' });
+    draft.add('products', { name: 'Oxytet', use: 'treatment', dose: 25, doseUnit: 'mL', withdrawalDays: 28 });
+    startWorking(draft, penCalves(draft, 2), { weigh: false, pregCheck: true, products: [] });
+  });
+  const phone = await openPhone(ranch.hand, { viewport: { width: 320, height: 568 } });
+  await tapButtons(phone, /^Resume Fall working/, '6', '0', '2');
+  await pickAnimal(phone, 602);
+  await phone.page.getByRole('checkbox', { name: 'Open' }).click();
+  await tapButtons(phone, 'Treat', 'Oxytet');
+  await phone.field('Meat withdrawal').fill('45');
+  await auditAndCapture(phone, 'chute-treat');
+  await tapButtons(phone, 'Add treatment', 'Retag');
+  await phone.field('New tag').fill('702');
+  await tapButtons(phone, 'Done', 'Sort to');
+  await getRadio(phone, /^Opens/).click();
+  await expect(getCurrentAnimal(phone)).toContainText('Sort to Opens · New tag 702');
+  await auditAndCapture(phone, 'chute-small');
+  await tapButtons(phone, 'Save and next', 'Summary and finish');
+  await expect(phone.text(`Last dose clears ${formatDayOffset(46)}`)).toBeVisible();
+  await getRadio(phone, 'Open').click();
+  await tapButtons(phone, /^702 /, 'Open its record');
+  await expect(phone.button(/^Moved to Opens/)).toBeVisible();
 });

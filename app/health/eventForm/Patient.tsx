@@ -1,17 +1,14 @@
 import { useSelector } from '@tanstack/react-form';
 import type { ReactNode } from 'react';
 
-import { HistoryEntry, Notice, Section } from '@/components';
+import { Notice } from '@/components';
 import { pregnancyOf } from '@/src/ranch/breeding/pregnancy';
-import { describePregnancy } from '@/src/ranch/breeding/words';
-import type { Ranch } from '@/src/ranch/core';
-import { describeEvent } from '@/src/ranch/health/describe';
 import { RECENT_DAYS, recentTreatments } from '@/src/ranch/health/history';
 import type { Animal } from '@/src/ranch/herd/animal';
 import { animalsOf } from '@/src/ranch/herd/checks';
 import { nameList } from '@/src/ranch/herd/words';
-import { formatNearDay } from '@/src/records/days';
 
+import { PatientHistory } from '../PatientHistory';
 import type { FieldGroupProps } from './values';
 
 /** What to know before choosing a drug: who is bred, and what they have had lately. */
@@ -19,7 +16,7 @@ export function Patient({ form, ranch }: FieldGroupProps): ReactNode {
   const animalIds = useSelector(form.store, ({ values }) => values.animalIds);
   const animals = animalsOf(ranch, animalIds);
   const [first] = animals;
-  if (first && animals.length === 1) return <OnePatient ranch={ranch} animal={first} />;
+  if (first && animals.length === 1) return <PatientHistory ranch={ranch} animal={first} />;
   const inState = (state: string): Animal[] =>
     animals.filter((animal) => pregnancyOf(ranch, animal)?.state === state);
   const lists = {
@@ -33,26 +30,4 @@ export function Patient({ form, ranch }: FieldGroupProps): ReactNode {
     some.length > 0 ? `${fact}: ${nameList(some)}.` : [],
   );
   return facts.length > 0 && <Notice message={facts.join(' ')} />;
-}
-
-function OnePatient({ ranch, animal }: { ranch: Ranch; animal: Animal }): ReactNode {
-  const pregnancy = pregnancyOf(ranch, animal);
-  const treatments = recentTreatments(ranch, animal);
-  return (
-    <>
-      {pregnancy && <Notice icon="stethoscope" message={describePregnancy(pregnancy, ranch.today)} />}
-      {treatments.length > 0 && (
-        <Section title="Recent treatments">
-          {treatments.map((event) => (
-            <HistoryEntry
-              key={event.id}
-              {...describeEvent(ranch, event)}
-              when={formatNearDay(event.date, ranch.today)}
-              last={event === treatments.at(-1)}
-            />
-          ))}
-        </Section>
-      )}
-    </>
-  );
 }

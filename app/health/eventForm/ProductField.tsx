@@ -1,17 +1,15 @@
 import { useSelector } from '@tanstack/react-form';
 import { useState, type ReactNode } from 'react';
 
-import { Chip, ChipBar, SelectBox } from '@/components';
+import { SelectBox } from '@/components';
 import type { Ranch } from '@/src/ranch/core';
 import { productDetails } from '@/src/ranch/health/doses';
 import { EVENT_KINDS } from '@/src/ranch/health/eventTypes';
-import { productsByLastUse } from '@/src/ranch/health/products';
 import type { Id } from '@/src/records/ids';
 
 import { ProductPicker } from '../ProductPicker';
+import { RecentProducts } from '../RecentProducts';
 import { chosenProductValues, type FieldGroupProps } from './values';
-
-const MOST_OFFERED = 6;
 
 /** Fills in everything that the product knows, or with no product empties it. */
 export function fillFromProduct(form: FieldGroupProps['form'], ranch: Ranch, id?: Id): void {
@@ -30,7 +28,6 @@ export function ProductField({ form, ranch }: FieldGroupProps): ReactNode {
   const name = useSelector(form.store, ({ values }) => values.product);
   const productId = useSelector(form.store, ({ values }) => values.productId);
   const [isChoosing, setChoosing] = useState(false);
-  const likely = productsByLastUse(ranch).filter(({ use }) => use === type);
 
   const choose = (id?: Id, current = ranch): void => fillFromProduct(form, current, id);
   return (
@@ -42,13 +39,7 @@ export function ProductField({ form, ranch }: FieldGroupProps): ReactNode {
         onPress={() => setChoosing(true)}
         onClear={() => choose()}
       />
-      {!name && likely.length > 0 && (
-        <ChipBar scroll>
-          {likely.slice(0, MOST_OFFERED).map((product) => (
-            <Chip key={product.id} label={product.name} onPress={() => choose(product.id)} />
-          ))}
-        </ChipBar>
-      )}
+      {!name && <RecentProducts ranch={ranch} type={type} onSelect={choose} />}
       {isChoosing && (
         <ProductPicker
           ranch={ranch}

@@ -1,3 +1,4 @@
+import type { Day } from '@/src/records/days';
 import type { Saved } from '@/src/records/documents';
 import type { Id } from '@/src/records/ids';
 import type { Problems } from '@/src/records/problems';
@@ -16,6 +17,9 @@ export interface Extra {
   subject?: string;
   dose?: number;
   temperatureC?: number;
+  withdrawalDays?: number;
+  lot?: string;
+  lotExpiry?: Day;
 }
 
 /** A product to give or a task to do. */

@@ -1,7 +1,9 @@
+import type { Day } from '@/src/records/days';
 import type { Saved } from '@/src/records/documents';
 import { mean, sum } from '@/src/records/numbers';
 
 import { groupBy, inOrder, type Ranch } from '../core';
+import { clearDay, lacksWithdrawal } from '../health/withdrawal';
 import type { Animal } from '../herd/animal';
 import { dailyGain } from '../herd/gain';
 import { progressOf, visitsOf, type Visit } from './roster';
@@ -32,6 +34,9 @@ export interface WorkingSummary {
   checked: number;
   bred: number;
   products: ProductUse[];
+  /** The latest clear date among the working's doses. */
+  lastClearDate: Day | undefined;
+  hasUnrecordedWithdrawal: boolean;
   tasks: { name: string; head: number }[];
   /** Two phones without signal can't warn each other. */
   dosedTwice: Animal[];
@@ -84,6 +89,11 @@ export function summarize(ranch: Ranch, working: Working): WorkingSummary {
     checked: checks.length,
     bred: checks.filter(({ result }) => result === 'bred').length,
     products: productUses(events),
+    lastClearDate: events
+      .flatMap((event) => clearDay(event) ?? [])
+      .sort()
+      .at(-1),
+    hasUnrecordedWithdrawal: events.some(lacksWithdrawal),
     tasks: working.tasks.map((task) => ({
       name: taskName(task),
       head: events.filter(({ type }) => type === task.type).length,

@@ -104,6 +104,18 @@ describe('an animal through the chute', () => {
     ).toEqual(['dose', 'temperatureC']);
   });
 
+  it('stores the withdrawal and lot entered for its own treatment', () => {
+    const { pen, bull, work, events } = day();
+    work(bull, 562, { extras: [{ productId: pen.pourOn, withdrawalDays: 90, lot: 'X1' }] });
+    expect(events(bull).at(-1)).toMatchObject({ product: 'Pour-on', withdrawalDays: 90, lot: 'X1' });
+  });
+
+  it('needs confirmation for a castration when it is an adult', () => {
+    const { draft, work } = day({ tasks: [{ type: 'castration' }] });
+    const herdBullId = draft.addAnimal('900', { sex: 'male', birthDate: '2022-02-01' });
+    expect(work(herdBullId, 1900).questions).toMatchObject([{ title: 'Castrate 900?' }]);
+  });
+
   it('gets only the tasks that can apply to it', () => {
     const tasks: Setup['tasks'] = [{ type: 'castration', method: 'Band' }, { type: 'weaning' }];
     const { draft, bull, heifer, work, events } = day({ products: [], tasks, pregCheck: true });
@@ -207,6 +219,12 @@ describe('a working', () => {
       doseUnit: 'mL',
       lots: ['C2291', 'C2300'],
     });
+  });
+
+  it('reports the clear date of its longest withdrawal', () => {
+    const { bull, work, summary } = day();
+    work(bull, 562);
+    expect(summary()).toMatchObject({ lastClearDate: '2026-12-03', hasUnrecordedWithdrawal: false });
   });
 
   it('asks before starting with an expired lot', () => {
