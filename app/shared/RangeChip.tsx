@@ -4,32 +4,41 @@ import { ActionButton, Chip, ChoiceChips, DayPicker, Inline, Sheet, useCalendar 
 import { FIRST_DAY, formatRange, RANGE_PRESETS, type RangePreset } from '@/src/ranch/reports/ranges';
 import type { Day, DayRange } from '@/src/records/days';
 
-interface ChosenRange {
+interface ChosenRange<Preset extends string> {
   range: DayRange;
-  preset: RangePreset | undefined;
-  onChange(choice: RangePreset | DayRange): void;
+  preset: Preset | undefined;
+  presetNames: readonly Preset[];
+  onChange(choice: Preset | DayRange): void;
 }
 
-/** A preset is kept by name, so that it moves on at midnight. */
-export function useRange(today: Day, start: RangePreset = 'Last 12 months'): ChosenRange {
-  const [choice, onChange] = useState<RangePreset | DayRange>(start);
+/** A preset is stored by name, so that its range advances at midnight. */
+export function usePresetRange<Preset extends string>(
+  today: Day,
+  presets: Record<Preset, (today: Day) => DayRange>,
+  initialPreset: NoInfer<Preset>,
+): ChosenRange<Preset> {
+  const [choice, onChange] = useState<Preset | DayRange>(initialPreset);
+  const presetNames = Object.keys(presets) as Preset[];
   return typeof choice === 'string'
-    ? { range: RANGE_PRESETS[choice](today), preset: choice, onChange }
-    : { range: choice, preset: undefined, onChange };
+    ? { range: presets[choice](today), preset: choice, presetNames, onChange }
+    : { range: choice, preset: undefined, presetNames, onChange };
 }
 
-const PRESET_OPTIONS = (Object.keys(RANGE_PRESETS) as RangePreset[]).map((value) => ({
-  value,
-  label: value,
-}));
+export function useRange(
+  today: Day,
+  initialPreset: RangePreset = 'Last 12 months',
+): ChosenRange<RangePreset> {
+  return usePresetRange(today, RANGE_PRESETS, initialPreset);
+}
 
-export function RangeChip({ range, preset, onChange }: ChosenRange): ReactNode {
+export function RangeChip<Preset extends string>(props: ChosenRange<Preset>): ReactNode {
+  const { range, preset, presetNames, onChange } = props;
   const { today } = useCalendar();
   // Both ends are picked before anything is worked out again.
   const [picked, setPicked] = useState<DayRange>();
   const label = preset ?? formatRange(range, today);
 
-  function choose(choice: RangePreset | DayRange): void {
+  function choose(choice: Preset | DayRange): void {
     setPicked(undefined);
     onChange(choice);
   }
@@ -54,7 +63,7 @@ export function RangeChip({ range, preset, onChange }: ChosenRange): ReactNode {
           <ChoiceChips
             label="Period"
             hideLabel
-            options={PRESET_OPTIONS}
+            options={presetNames.map((name) => ({ value: name, label: name }))}
             value={preset ?? null}
             onChange={choose}
           />

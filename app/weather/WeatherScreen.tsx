@@ -1,7 +1,24 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+
+import { ChoiceChips } from '@/components';
+import { useRanch } from '@/src/hooks/useRanch';
 
 import { TabPage } from '../shared/TabPage';
+import { GaugesPanel } from './GaugesPanel';
+import { HistoryPanel } from './history/HistoryPanel';
+
+const PANELS = [
+  { value: 'gauges', label: 'Rain gauges' },
+  { value: 'history', label: 'History' },
+] as const;
 
 export function WeatherScreen(): ReactNode {
-  return <TabPage title="Weather">{null}</TabPage>;
+  const ranch = useRanch();
+  const [panel, setPanel] = useState<(typeof PANELS)[number]['value']>('gauges');
+  return (
+    <TabPage title="Weather">
+      <ChoiceChips label="Show" hideLabel options={PANELS} value={panel} onChange={setPanel} />
+      {panel === 'gauges' ? <GaugesPanel ranch={ranch} /> : <HistoryPanel ranch={ranch} />}
+    </TabPage>
+  );
 }

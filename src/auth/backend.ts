@@ -4,6 +4,7 @@ import type { CallInput, CallName, Pointer } from '@/src/records/accounts';
 import type { Id } from '@/src/records/ids';
 import type { Problems } from '@/src/records/problems';
 import type { RanchSettings } from '@/src/records/ranch';
+import type { WeatherHistory, WeatherQuery } from '@/src/records/weather';
 
 import type { Credentials } from './credentials';
 
@@ -19,6 +20,11 @@ export class RequestFailed extends Error {
   }
 }
 
+export type WeatherFailure =
+  { status: 'unreachable' } | { status: 'notConfigured' } | { status: 'failed'; message: string };
+
+export type WeatherResponse = { status: 'loaded'; history: WeatherHistory } | WeatherFailure;
+
 /** What the app asks of its server. A request rejects with `RequestFailed`; a watch waits out a lost signal. */
 export interface Backend {
   signIn(credentials: Credentials): Promise<Account>;
@@ -26,6 +32,8 @@ export interface Backend {
   sendPasswordReset(email: string): Promise<void>;
   signOut(): Promise<void>;
   call<Name extends CallName>(name: Name, input: CallInput<Name>): Promise<void>;
+  /** Never rejects: a failure resolves to a `WeatherFailure`. */
+  getWeatherHistory(query: WeatherQuery): Promise<WeatherResponse>;
   ranchServer(member: { ranchId: Id; userId: Id }): RanchServer;
 
   /** On one bar, the first answer can take a minute. */

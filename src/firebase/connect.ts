@@ -27,6 +27,7 @@ import type { RanchDocument } from '@/src/records/ranch';
 
 import { firestoreRanchServer } from './ranchServer';
 import { throwInPlainWords } from './refusals';
+import { callWeatherHistory } from './weather';
 
 const CALL_TIMEOUT = 30_000;
 
@@ -82,6 +83,7 @@ export function firebaseBackend({ auth, firestore, functions }: FirebaseServices
     call: async (name, input) => {
       await httpsCallable(functions, name, { timeout: CALL_TIMEOUT })(input).catch(throwInPlainWords);
     },
+    getWeatherHistory: (query) => callWeatherHistory(functions, query, CALL_TIMEOUT),
     ranchServer: (member) => firestoreRanchServer(firestore, member),
 
     watchAccount: (listener) =>

@@ -5,7 +5,7 @@ import { propose, refuse, update, type Outcome, type Question, type Ranch } from
 import { findGauge, getReadingsOnDay, type Gauge } from './gauges';
 
 export interface GaugeInput {
-  key: string;
+  currentName: string;
   /** The new name. Another gauge's name merges this gauge into that one. */
   location: string;
   /** Undefined clears the position. */
@@ -28,7 +28,7 @@ function buildMergeQuestion(source: Gauge, target: Gauge): Question {
 
 /** Renames, repositions or merges a gauge by rewriting its readings. */
 export function updateGauge(ranch: Ranch, input: GaugeInput): Outcome {
-  const gauge = findGauge(ranch, input.key);
+  const gauge = findGauge(ranch, input.currentName);
   if (!gauge) return refuse({ form: 'This gauge has been renamed, or its readings deleted.' });
 
   const sameNameGauge = findGauge(ranch, input.location);
