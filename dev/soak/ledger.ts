@@ -4,7 +4,7 @@ import { SETTINGS, type Filed } from '@/src/offline/server';
 import { groupBy, type Write } from '@/src/ranch/core';
 import { contentOf, CORRECTION_SUFFIX, documentName, type Saved } from '@/src/records/documents';
 import type { Id } from '@/src/records/ids';
-import { mayRead, type Kind } from '@/src/records/kinds';
+import { mayRead, SCHEMAS, type Kind } from '@/src/records/kinds';
 import { compareText } from '@/src/records/text';
 import type { Receipt } from '@/src/store/types';
 
@@ -24,6 +24,14 @@ export interface Fault {
 const pathOf = ({ kind, document }: Filed): string => `${kind}/${documentName(document)}`;
 const notesOf = (record: object | null | undefined): unknown =>
   record && 'notes' in record ? record.notes : undefined;
+
+const STAMP_FIELDS = ['id', 'createdBy', 'createdAt', 'updatedAt', 'deleted', 'corrects'];
+
+/** The security rules reject such a field, whereas the simulated server does not. */
+function findUnknownField({ kind, document }: Filed): string | undefined {
+  const { shape } = SCHEMAS[kind as Kind];
+  return Object.keys(document).find((field) => !(field in shape) && !STAMP_FIELDS.includes(field));
+}
 
 /** What the users were told, kept apart from the code under test. Every write has notes of its own. */
 export class Ledger {
@@ -60,6 +68,10 @@ export class Ledger {
       } else if (before && isOwn && document.updatedAt <= before.updatedAt) {
         this.fault('lost', `An edit of ${id} is stamped no later than what it replaced.`);
       } else this.saved.push({ kind, document, phone });
+    }
+    for (const record of receipt?.records ?? []) {
+      const field = findUnknownField(record);
+      if (field) this.fault('lost', `${pathOf(record)} has the unknown field ${field}.`);
     }
     return receipt;
   }

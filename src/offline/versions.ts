@@ -15,8 +15,9 @@ export function isSame(a: unknown, b: unknown): boolean {
   return fields.length === Object.keys(b).length && fields.every((field) => isSame(a[field], b[field]));
 }
 
+/** Omits the stamp and the fields that `shownVersion` adds, which the security rules reject. */
 export function fieldsOf(document: StoredDocument): Record<string, unknown> {
-  const { id, createdBy, createdAt, updatedAt, deleted, corrects, ...fields } = document;
+  const { id, createdBy, createdAt, updatedAt, deleted, corrects, correctedBy, rival, ...fields } = document;
   return fields;
 }
 

@@ -129,3 +129,20 @@ test('a difference in the case of user text is listed', async () => {
     { label: 'Name', values: ['juniper', 'Juniper'] },
   ]);
 });
+
+test('deleting a corrected animal writes only its content and stamp', async () => {
+  const { owner, hand, pass } = await crew();
+  await hand.save('Calf', cow('calf'));
+  await pass();
+  await owner.save('Correction', cow('calf', { name: 'Juniper' }));
+  const receipt = await owner.save('Deletion', remove('animals', { id: 'calf' }));
+  expect(receipt.records[0]?.document).toEqual({
+    ...cow('calf', { name: 'Juniper' }).fields,
+    id: 'calf',
+    createdBy: 'owner',
+    createdAt: expect.any(Number),
+    updatedAt: expect.any(Number),
+    corrects: expect.any(Number),
+    deleted: true,
+  });
+});
