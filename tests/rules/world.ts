@@ -1,5 +1,6 @@
 import { initializeTestEnvironment, type RulesTestEnvironment } from '@firebase/rules-unit-testing';
 import { doc, serverTimestamp, setDoc, setLogLevel, writeBatch, type Firestore } from 'firebase/firestore';
+import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { afterAll, beforeAll } from 'vitest';
 
@@ -71,13 +72,13 @@ function ranchWith(id: string, crew: Record<string, Content>, deletionRequestedA
   };
 }
 
-/** Each test file takes a project of its own, so that files can run side by side. */
-export function setUpRanches(projectId: string) {
+/** Each call uses a unique project id, so concurrent files and runs can share one emulator. */
+export function setUpRanches(projectPrefix: string) {
+  const projectId = `${projectPrefix}-${randomUUID().slice(0, 8)}`;
   beforeAll(async () => {
     setLogLevel('silent');
     const rules = readFileSync(RULES_FILE, 'utf8');
     environment = await initializeTestEnvironment({ projectId, firestore: { rules } });
-    await environment.clearFirestore();
     for (const actor of ACTORS) {
       const context =
         actor === 'signedOut'
