@@ -9,7 +9,7 @@ export function PrivacyScreen(): ReactNode {
   const { mediaStore } = useDevices();
   const topics = {
     'On this phone':
-      'A copy of the ranch, so that everything works without signal. It stays when you sign out, and opens again only for you. Your phone’s own lock is what protects it.',
+      'A copy of the ranch and recent weather history, so that everything works without signal. It stays when you sign out, and opens again only for you. Your phone’s own lock is what protects it.',
     'On the server':
       'The ranch’s records, and each crew member’s name and email, kept with Google Firebase. They are encrypted on the way there and where they are stored.',
     Photos: mediaStore
@@ -18,7 +18,7 @@ export function PrivacyScreen(): ReactNode {
     'Who can see it':
       'The crew, and no other user. Sales, purchases and expenses never reach a hand’s phone.',
     'What else leaves the phone':
-      'Weather history sends a place and dates to a weather service, without your name. The map’s pictures come from Apple or Google. There are no ads or analytics, and nothing is sold.',
+      'Weather history sends dates and a rough position through our server to a weather service, without your name or the ranch’s. The map’s pictures come from Apple or Google. There are no ads or analytics, and nothing is sold.',
     'Deleting it':
       'The owner can request the ranch’s deletion: it closes at once and is erased within 30 days. A hand can delete their own account; what they recorded stays with the ranch, under their name.',
   };
