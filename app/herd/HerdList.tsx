@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip, MenuChip, RECORD_CLEARANCE, TextLink, type Option } from '@/components';
+import { MenuChip, RECORD_CLEARANCE, TextLink, type Option } from '@/components';
 import { SPACE } from '@/constants/theme';
 import type { Ranch } from '@/src/ranch/core';
 import type { Animal } from '@/src/ranch/herd/animal';
@@ -52,6 +52,11 @@ export function HerdList({ ranch, query: firstQuery, ...asked }: Props): ReactNo
   return (
     <TabPage
       title="Herd"
+      actions={
+        <View style={styles.links}>
+          <TextLink label="Groups" onPress={() => navigator.navigate('Groups')} />
+        </View>
+      }
       scroll={false}
       footer={selected.length > 0 && <SelectionBar ranch={ranch} animals={selected} />}
     >
@@ -68,7 +73,6 @@ export function HerdList({ ranch, query: firstQuery, ...asked }: Props): ReactNo
       </View>
       <FilterChips ranch={ranch} filter={filter} onChange={setFilter}>
         <MenuChip label="Sort" options={ORDERS} value={order} onChange={setOrder} />
-        <Chip label="Edit groups" icon="pencil-outline" onPress={() => navigator.navigate('Groups')} />
       </FilterChips>
       <MatchCount ranch={ranch} listing={listing}>
         {isSelecting && matches.length > 0 && <TextLink {...selectAllAction(selection, matches)} />}
@@ -100,6 +104,7 @@ export function HerdList({ ranch, query: firstQuery, ...asked }: Props): ReactNo
 
 const styles = StyleSheet.create({
   top: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  links: { paddingRight: SPACE.lg },
   search: { flex: 1 },
   list: { paddingBottom: RECORD_CLEARANCE },
 });

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { EmptyState, Waiting } from '@/components';
+import { EmptyState, Waiting, type Action } from '@/components';
 import { useRanch } from '@/src/hooks/useRanch';
 
 import { useNavigator, type TabProps } from '../navigation/routes';
@@ -22,6 +22,11 @@ export function HerdScreen({ route: { params } }: TabProps<'Herd'>): ReactNode {
       </TabPage>
     );
   }
+  const importAction: Action = {
+    label: 'Import a spreadsheet',
+    icon: 'file-import-outline',
+    onPress: () => navigator.navigate('Import'),
+  };
   return (
     <TabPage title="Herd">
       <EmptyState
@@ -31,6 +36,7 @@ export function HerdScreen({ route: { params } }: TabProps<'Herd'>): ReactNode {
         actions={[
           { label: 'Add animal', icon: 'plus', onPress: () => navigator.navigate('AnimalForm', {}) },
           { label: 'Bulk add', icon: 'playlist-plus', onPress: () => navigator.navigate('BulkAdd') },
+          ...(ranch.role === 'owner' ? [importAction] : []),
         ]}
       />
     </TabPage>

@@ -17,6 +17,7 @@ import { AnimalSearchBox } from './finding/AnimalSearchBox';
 import { FilterChips } from './finding/FilterChips';
 import { MatchCount } from './finding/MatchCount';
 import { NoMatch } from './finding/NoMatch';
+import { useAddedAnimals } from './finding/useAddedAnimals';
 import { useListing } from './finding/useListing';
 import { selectAllAction, useSelection } from './finding/useSelection';
 
@@ -36,9 +37,13 @@ interface Props extends PickerOptions {
   onClose(): void;
 }
 
+/** A single-choice picker with more rows than this opens with its search box focused. */
+const MAX_BROWSABLE_ROWS = 12;
+
 /** The sheet for choosing animals. Mount it to open it. */
 export function AnimalPicker({ ranch, only, anyStatus, title, several, onPick, onClose }: Props): ReactNode {
   const { toast } = useFeedback();
+  const watchAddedAnimals = useAddedAnimals();
   const selection = useSelection(several);
   const candidates = useMemo(() => chosenFirst(ranch.animals(), several, only), [ranch, several, only]);
   const hasPast = anyStatus || several?.some((id) => ranch.animal(id)?.status !== 'active');
@@ -51,6 +56,15 @@ export function AnimalPicker({ ranch, only, anyStatus, title, several, onPick, o
     onPick(ids);
   }
   const close = several ? (): void => finish([...selection.ids]) : onClose;
+
+  function closeAndPickAdded(): void {
+    close();
+    watchAddedAnimals((added) => {
+      const addedIds = (only ? added.filter(only) : added).map(({ id }) => id);
+      if (several) onPick([...selection.ids, ...addedIds]);
+      else if (addedIds.length === 1) onPick(addedIds);
+    });
+  }
 
   function choose(animal: Animal, isChosen: boolean): void {
     if (isChosen && only && !only(animal)) toast({ message: `${fullName(animal)} can’t be chosen here.` });
@@ -66,7 +80,12 @@ export function AnimalPicker({ ranch, only, anyStatus, title, several, onPick, o
       onClose={close}
       footer={several && <ActionButton label={count > 0 ? `Use ${count} head` : 'Done'} onPress={close} />}
     >
-      <AnimalSearchBox ranch={ranch} onQuery={listing.setQuery} onScan={(animal) => choose(animal, true)} />
+      <AnimalSearchBox
+        ranch={ranch}
+        autoFocus={!several && listing.total > MAX_BROWSABLE_ROWS}
+        onQuery={listing.setQuery}
+        onScan={(animal) => choose(animal, true)}
+      />
       <FilterChips ranch={ranch} filter={listing.filter} onChange={listing.setFilter} />
       <MatchCount ranch={ranch} listing={listing}>
         {several && matches.length > 0 && <TextLink {...selectAllAction(selection, matches)} />}
@@ -92,7 +111,7 @@ export function AnimalPicker({ ranch, only, anyStatus, title, several, onPick, o
             onPress={() => choose(item, !selection.ids.has(item.id))}
           />
         )}
-        ListEmptyComponent={<NoMatch ranch={ranch} query={query} beforeAdding={close} />}
+        ListEmptyComponent={<NoMatch ranch={ranch} query={query} beforeAdding={closeAndPickAdded} />}
       />
     </Sheet>
   );

@@ -1,4 +1,4 @@
-import { Children, type ReactNode } from 'react';
+import { Children, createContext, use, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { CORNER, LAYOUT, SPACE } from '@/constants/theme';
 import { Touchable } from '../controls/Touchable';
@@ -14,15 +14,18 @@ interface Props {
   onPress?: () => void;
 }
 
+const CompactContext = createContext(false);
+
 /** A grey tile with one figure under its label. */
 export function FigureTile({ label, value, unit, detail, alert, onPress }: Props): ReactNode {
   const styles = useStyles();
+  const isCompact = use(CompactContext);
   const content = (
     <>
       <Text variant="detail" tone="muted">
         {label}
       </Text>
-      <Text variant="title" tone={alert ? 'alert' : 'ink'}>
+      <Text variant={isCompact ? 'heading' : 'title'} tone={alert ? 'alert' : 'ink'}>
         {value}
         {unit ? (
           <Text variant="detail" tone="muted">
@@ -48,14 +51,24 @@ export function FigureTile({ label, value, unit, detail, alert, onPress }: Props
   );
 }
 
+interface StripProps {
+  /** Uses smaller figures and sizes tiles by their content, so that three long values share a row. */
+  compact?: boolean;
+  children: ReactNode;
+}
+
 /** Figure tiles side by side. A long figure widens its tile, and tiles wrap before a number breaks. */
-export function FigureStrip({ children }: { children: ReactNode }): ReactNode {
+export function FigureStrip({ compact = false, children }: StripProps): ReactNode {
   const styles = useStyles();
   const tiles = Children.toArray(children).length;
   const share = tiles === 2 || tiles === 4 ? styles.half : styles.third;
   return (
     <View style={styles.strip}>
-      {Children.map(children, (tile) => (tile ? <View style={[styles.cell, share]}>{tile}</View> : null))}
+      <CompactContext value={compact}>
+        {Children.map(children, (tile) =>
+          tile ? <View style={[styles.cell, !compact && share]}>{tile}</View> : null,
+        )}
+      </CompactContext>
     </View>
   );
 }

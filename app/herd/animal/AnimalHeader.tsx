@@ -5,6 +5,7 @@ import { useNavigator } from '@/app/navigation/routes';
 import { EarTag, Text, TextLink } from '@/components';
 import { LAYOUT, SPACE } from '@/constants/theme';
 import { grazedFieldName, groupName } from '@/src/ranch/herd/groups';
+import { formatExternalId } from '@/src/ranch/herd/identity';
 import { ageOrYear, classWord, fullName } from '@/src/ranch/herd/words';
 import { dotted } from '@/src/records/text';
 
@@ -12,11 +13,12 @@ import type { SectionProps } from './section';
 
 export function AnimalHeader({ ranch, animal }: SectionProps): ReactNode {
   const navigator = useNavigator();
-  const { name, record, groupId } = animal;
+  const { name, record, groupId, externalId } = animal;
   const isActive = animal.status === 'active';
   const kind = record.breed ? `${record.breed} ${classWord(animal).toLowerCase()}` : classWord(animal);
   const what = dotted(kind, ageOrYear(animal, ranch.today));
   const where = isActive && dotted(groupName(ranch, groupId), grazedFieldName(ranch, groupId));
+  const idLine = externalId && `ID ${formatExternalId(externalId)}`;
   const dam = ranch.animal(record.damId);
   return (
     <View style={styles.header}>
@@ -25,7 +27,7 @@ export function AnimalHeader({ ranch, animal }: SectionProps): ReactNode {
         <Text role="heading" aria-level={1} variant="heading">
           {name ?? what}
         </Text>
-        {[name && what, !animal.tag && animal.externalId, where].filter(Boolean).map((line, index) => (
+        {[name && what, where, idLine].filter(Boolean).map((line, index) => (
           <Text key={index} variant="detail" tone="muted">
             {line}
           </Text>
@@ -44,8 +46,9 @@ export function AnimalHeader({ ranch, animal }: SectionProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: LAYOUT.inset },
-  words: { flex: 1 },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: LAYOUT.inset },
+  // The text wraps below a tag that leaves it less than this width.
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 170 },
   // The link keeps its full touch area, and takes up one line.
   dam: {
     flexDirection: 'row',

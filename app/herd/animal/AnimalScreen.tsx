@@ -15,8 +15,10 @@ import { AnimalHeader } from './AnimalHeader';
 import { AnimalMenu } from './AnimalMenu';
 import { Details } from './Details';
 import { Family } from './Family';
+import { FieldStays } from './FieldStays';
 import { Figures } from './Figures';
 import { History } from './History';
+import { NotesNotice } from './NotesNotice';
 import { StandingNotices } from './StandingNotices';
 import { WeightTrend } from './WeightTrend';
 
@@ -57,6 +59,7 @@ export function AnimalScreen({ route, navigation }: ScreenProps<'Animal'>): Reac
       <AnimalHeader ranch={ranch} animal={animal} />
       <HoldNotice ranch={ranch} animal={animal} />
       <StandingNotices ranch={ranch} animal={animal} />
+      {animal.record.notes ? <NotesNotice notes={animal.record.notes} /> : null}
       {ranch.loaded ? (
         <Figures ranch={ranch} animal={animal} gainRange={gainRange} />
       ) : (
@@ -68,10 +71,11 @@ export function AnimalScreen({ route, navigation }: ScreenProps<'Animal'>): Reac
           <PhotoStrip ranch={ranch} animal={animal} />
           <FollowUps ranch={ranch} animal={animal} />
           <BreedingSection ranch={ranch} animal={animal} />
-          <GrowthSection ranch={ranch} animal={animal} />
-          <CostSection ranch={ranch} animal={animal} />
           <History ranch={ranch} animal={animal} />
+          <GrowthSection ranch={ranch} animal={animal} />
           <Family ranch={ranch} animal={animal} />
+          <FieldStays ranch={ranch} animal={animal} />
+          <CostSection ranch={ranch} animal={animal} />
           <Details ranch={ranch} animal={animal} />
         </>
       )}

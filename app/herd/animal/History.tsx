@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { ActionButton, HistoryEntry, OptionSheet, Section, Text } from '@/components';
+import { HistoryEntry, OptionSheet, Section, Text, TextLink } from '@/components';
 import { memberName, type Ranch } from '@/src/ranch/core';
 import { lacksWithdrawal } from '@/src/ranch/health/withdrawal';
 import {
@@ -17,12 +17,12 @@ import { formatDay, formatNearDay, yearOf } from '@/src/records/days';
 import { dotted } from '@/src/records/text';
 
 import { EntrySheet } from './EntrySheet';
+import { formatExcerpt } from './formatExcerpt';
 import type { SectionProps } from './section';
 import { useEntryPage } from './useEntryPage';
 
 const FIRST_ENTRIES = 8;
 const MORE_ENTRIES = 40;
-const LONGEST_EXCERPT = 90;
 
 /** One timeline of everything, newest first. */
 export function History({ ranch, animal }: SectionProps): ReactNode {
@@ -61,8 +61,7 @@ export function History({ ranch, animal }: SectionProps): ReactNode {
       ))}
       {entries.length === 0 && <Text tone="muted">Nothing logged yet. Start with an event or a weight.</Text>}
       {entries.length > most && (
-        <ActionButton
-          look="outline"
+        <TextLink
           label={`Show earlier (${entries.length - most})`}
           onPress={() => setMost(most + MORE_ENTRIES)}
         />
@@ -93,13 +92,11 @@ export function History({ ranch, animal }: SectionProps): ReactNode {
 
 function lineOf(ranch: Ranch, entry: Entry): { title: string; detail: string; alert: boolean } {
   const { title, detail } = describeEntry(ranch, entry);
-  const notes = notesOf(entry)?.replace(/\s+/g, ' ') ?? '';
-  const excerpt = notes.length > LONGEST_EXCERPT ? `${notes.slice(0, LONGEST_EXCERPT)}…` : notes;
   return {
     title,
     detail: dotted(
       detail,
-      excerpt,
+      formatExcerpt(notesOf(entry) ?? ''),
       `by ${memberName(ranch, entry.record.createdBy)}`,
       entry.record.correctedBy && 'corrected',
     ),

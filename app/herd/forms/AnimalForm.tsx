@@ -7,7 +7,7 @@ import { AnimalField } from '@/app/shared/AnimalField';
 import { FormPage } from '@/app/shared/FormPage';
 import { GroupField } from '@/app/shared/GroupField';
 import { useRecordForm } from '@/app/shared/useRecordForm';
-import { Inline, Notice, useFormValues, type EntryForm, type Option } from '@/components';
+import { Notice, useFormValues, type EntryForm, type Option } from '@/components';
 import { useRanch } from '@/src/hooks/useRanch';
 import type { Plan, Ranch } from '@/src/ranch/core';
 import { isFemale, type Animal } from '@/src/ranch/herd/animal';
@@ -84,10 +84,8 @@ export function AnimalForm({ route: { params }, navigation }: ScreenProps<'Anima
         hint={edited?.tag && 'Change it here only to fix a mistake. Retag keeps the old tag on record.'}
       />
       <HolderNotice ranch={ranch} form={form} edited={edited} />
-      <Inline>
-        <form.Text name="name" label="Name" autoCapitalize="words" />
-        <form.Text name="externalId" label="ID or EID" autoCapitalize="characters" />
-      </Inline>
+      <form.Text name="name" label="Name" autoCapitalize="words" />
+      <form.Text name="externalId" label="ID or EID" autoCapitalize="characters" />
       <KindFields ranch={ranch} form={form} />
       <OriginFields ranch={ranch} form={form} edited={edited} />
       <form.AppField name="damId">

@@ -9,6 +9,7 @@ import { Chip, ChipBar, Notice, TextLink, useFormValues, type EntryForm, type Op
 import { useRanch } from '@/src/hooks/useRanch';
 import { refuse, type Outcome, type Ranch } from '@/src/ranch/core';
 import type { HoldStop } from '@/src/ranch/health/withdrawal';
+import { statusOn } from '@/src/ranch/herd/animal';
 import { animalsOf } from '@/src/ranch/herd/checks';
 import { unweanedCalves } from '@/src/ranch/herd/family';
 import type { NewTags } from '@/src/ranch/herd/retag';
@@ -63,14 +64,21 @@ export function StatusForm({ route: { params }, navigation }: ScreenProps<'Statu
     newTags: {},
   }));
   const { animalIds, status, date } = useFormValues(form);
+  const animals = animalsOf(ranch, animalIds);
   const change = status && status !== 'toCull' ? { id, animalIds, status, date } : undefined;
   const stop = change && cullStop(ranch, change);
-  const orphans =
-    status === 'dead' || status === 'culled' ? unweanedCalves(ranch, animalsOf(ranch, animalIds), date) : [];
-  // New sales use the trade form. An edit cannot convert between a cull mark and a status change.
-  const isOffered = ({ value }: Option<Choice>): boolean =>
-    value === 'sold' ? saved?.status === value : !id || (value === 'toCull') === isMark;
+  const orphans = status === 'dead' || status === 'culled' ? unweanedCalves(ranch, animals, date) : [];
   const word = CHOICES.find(({ value }) => value === status)?.label.toLowerCase();
+
+  function isOffered({ value }: Option<Choice>): boolean {
+    // New sales use the trade form.
+    if (value === 'sold') return saved?.status === value;
+    // An edit cannot convert between a cull mark and a status change.
+    if (id) return (value === 'toCull') === isMark;
+    const isRedundant = animals.length > 0 && animals.every((animal) => statusOn(animal, date) === value);
+    return value === status || !isRedundant;
+  }
+
   return (
     <FormPage
       form={form}

@@ -78,11 +78,29 @@ export function GroupsScreen({ navigation }: ScreenProps<'Groups'>): ReactNode {
               icon: 'location-exit',
               onPress: () => navigation.navigate('MoveForm', { animalIds }),
             },
+            inUse.has(opened) &&
+              ranch.all('fields').length > 0 && {
+                label: 'Move to a field',
+                icon: 'map-marker-right-outline',
+                onPress: () => navigation.navigate('RotationForm', { groupId }),
+              },
             animalIds.length > 0 && {
               label: 'Log an event',
               icon: 'needle',
               onPress: () => navigation.navigate('EventForm', { animalIds }),
             },
+            ranch.role === 'owner' &&
+              animalIds.length > 0 && {
+                label: 'Record sale',
+                icon: 'cash-plus',
+                onPress: () => navigation.navigate('TradeForm', { kind: 'sale', animalIds }),
+              },
+            ranch.role === 'owner' &&
+              inUse.has(opened) && {
+                label: 'Add expense',
+                icon: 'receipt-text-outline',
+                onPress: () => navigation.navigate('ExpenseForm', { groupId }),
+              },
             mayEdit(ranch, opened) && {
               label: opened.retired ? 'Rename or restore' : 'Rename or retire',
               icon: 'pencil-outline',

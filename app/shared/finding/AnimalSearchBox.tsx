@@ -9,13 +9,14 @@ import { readEid, scannedAnimal } from '@/src/ranch/herd/identity';
 interface Props {
   ranch: Ranch;
   startWith?: string;
+  autoFocus?: boolean;
   /** Called in a transition, so the key shows at once and the list follows. */
   onQuery(query: string): void;
   onScan(animal: Animal): void;
 }
 
 /** Finds animals by typing, or by an EID reader, which types the number and then Enter. */
-export function AnimalSearchBox({ ranch, startWith = '', onQuery, onScan }: Props): ReactNode {
+export function AnimalSearchBox({ ranch, startWith = '', autoFocus, onQuery, onScan }: Props): ReactNode {
   const [entry, setEntry] = useState({ text: startWith, isSelected: false });
 
   function type(text: string): void {
@@ -36,6 +37,7 @@ export function AnimalSearchBox({ ranch, startWith = '', onQuery, onScan }: Prop
     <SearchBox
       label="Tag, name or ID"
       value={entry.text}
+      autoFocus={autoFocus}
       selection={entry.isSelected ? { start: 0, end: entry.text.length } : undefined}
       onChange={type}
       submitBehavior="submit"

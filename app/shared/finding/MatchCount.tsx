@@ -29,6 +29,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     columnGap: SPACE.md,
     minHeight: SIZE.touch,
     marginVertical: -SPACE.sm,

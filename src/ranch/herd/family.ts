@@ -1,4 +1,4 @@
-import { daysBetween, type Day } from '@/src/records/days';
+import { dayOf, daysBetween, type Day } from '@/src/records/days';
 import type { Id } from '@/src/records/ids';
 import type { Fields } from '@/src/records/kinds';
 import type { Problems } from '@/src/records/problems';
@@ -38,13 +38,19 @@ export function offspringOf(ranch: Ranch, parent: Animal): Animal[] {
   );
 }
 
+/** Without a birth date, a cow is an adult, and any other animal is at least as old as its record. */
+function isPastNursingAge({ record, sex, species }: Animal, day: Day): boolean {
+  if (!record.birthDate && sex === 'female') return true;
+  const latestBirthDate = record.birthDate ?? record.arrivalDate ?? dayOf(record.createdAt);
+  return daysBetween(latestBirthDate, day) > LONGEST_NURSING_DAYS[species];
+}
+
 /** The cow that it sucks on that day: its foster dam, or else its own. Undefined once it is weaned. */
 export function nursingDam(ranch: Ranch, calf: Animal, day: Day = ranch.today): Animal | undefined {
-  const { weanedOn, firstCalvedOn, record, species } = calf;
+  const { weanedOn, firstCalvedOn, record } = calf;
   if ((weanedOn && weanedOn <= day) || firstCalvedOn !== undefined) return undefined;
   if (statusOn(calf, day) !== 'active') return undefined;
-  if (record.birthDate && daysBetween(record.birthDate, day) > LONGEST_NURSING_DAYS[species])
-    return undefined;
+  if (isPastNursingAge(calf, day)) return undefined;
   return ranch.animal(calf.fosterDamId ?? record.damId);
 }
 

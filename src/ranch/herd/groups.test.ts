@@ -79,6 +79,19 @@ test('a cow’s unweaned calves are her own and those grafted onto her', () => {
   expect(offered(cow, own)).toEqual(['Taken']);
 });
 
+test.each([
+  { sex: 'heifer', date: today, expectedCount: 1 },
+  { sex: 'heifer', date: '2028-06-01', expectedCount: 0 },
+  { sex: 'female', date: today, expectedCount: 0 },
+] as const)(
+  'a $sex with no birth date counts as $expectedCount unweaned on $date',
+  ({ sex, date, expectedCount }) => {
+    const damId = draft.addAnimal('41');
+    draft.addAnimal('641', { damId, sex });
+    expect(unweanedCalves(draft.ranch, [draft.animal(damId)], date)).toHaveLength(expectedCount);
+  },
+);
+
 test('the list filters, and sorts with what is not known last', () => {
   const one = draft.addAnimal('1', { groupId: cows });
   const two = draft.addAnimal('2', { sex: 'steer', birthDate: '2026-03-01' });

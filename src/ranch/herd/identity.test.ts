@@ -4,7 +4,7 @@ import { createDraft, type Draft } from '@/dev/sample/draft';
 import { problemsIn } from '@/dev/sample/outcomes';
 
 import { sexOn, tagOn } from './animal';
-import { animalsTagged, readEid, scannedAnimal, suggestCalfTag } from './identity';
+import { animalsTagged, formatExternalId, readEid, scannedAnimal, suggestCalfTag } from './identity';
 import { deleteEntries, retagAnimal } from './retag';
 import { saveAnimal, type AnimalInput } from './saveAnimal';
 import { formerTagMatch, searchAnimals } from './search';
@@ -82,6 +82,10 @@ describe('search', () => {
 });
 
 describe('an EID', () => {
+  test('is formatted with its prefix apart, unlike a registration number', () => {
+    expect([EID, '19876543'].map(formatExternalId)).toEqual(['982 000123456789', '19876543']);
+  });
+
   test.each([
     '982 000123456789',
     '0982000123456789',

@@ -22,6 +22,11 @@ export function cleanExternalId(text: string): string {
   return readEid(text) ?? text.trim();
 }
 
+/** Separates an EID's three-digit prefix, as printed on the tag. Any other ID is returned unchanged. */
+export function formatExternalId(externalId: string): string {
+  return readEid(externalId)?.replace(/^\d{3}/, '$& ') ?? externalId;
+}
+
 export function ruinedIdProblem(text: string): string | undefined {
   if (!SCIENTIFIC_NOTATION.test(text.trim())) return undefined;
   return `A spreadsheet shortened this ID to ${text.trim()} and its digits are lost. Enter all 15 digits.`;
