@@ -69,6 +69,12 @@ function documentOf(kind: string, snapshot: DocumentSnapshot): StoredDocument {
   return stored;
 }
 
+/** Restarts the SDK's streams at once, skipping their retry backoff. */
+export async function reconnectFirestore(firestore: Firestore): Promise<void> {
+  await disableNetwork(firestore);
+  await enableNetwork(firestore);
+}
+
 export function firestoreRanchServer(
   firestore: Firestore,
   { ranchId, userId }: { ranchId: Id; userId: Id },
@@ -166,9 +172,6 @@ export function firestoreRanchServer(
       );
     },
 
-    async redial() {
-      await disableNetwork(firestore);
-      await enableNetwork(firestore);
-    },
+    redial: () => reconnectFirestore(firestore),
   };
 }
