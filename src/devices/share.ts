@@ -1,9 +1,12 @@
+/** Produces a file that may be too large to hold in memory, one chunk at a time. */
+export type ChunkedContent = (appendChunk: (chunk: Uint8Array) => void) => Promise<void>;
+
 export interface SharedFile {
   /** With its extension. */
   name: string;
   mimeType: string;
   /** Text is written as UTF-8. */
-  content: string | Uint8Array;
+  content: string | ChunkedContent;
 }
 
 /** In points. Android takes a page's margin from the HTML, so give it in an `@page` rule too. */
