@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 
-import { ListLine, Notice, Section } from '@/components';
+import { ActionButton, ListLine, Notice, Section } from '@/components';
 import { useRanch } from '@/src/hooks/useRanch';
 import { useSession } from '@/src/hooks/useSession';
 import { fold } from '@/src/records/text';
 
+import { useNavigator } from '../navigation/routes';
 import { StackPage } from '../shared/StackPage';
 import { SubmitButton } from '../shared/SubmitButton';
 import { useRecordForm } from '../shared/useRecordForm';
@@ -18,6 +19,7 @@ function comparable(name: string): string {
 
 export function DeleteRanchScreen(): ReactNode {
   const { id: ranchId, settings } = useRanch();
+  const navigator = useNavigator();
   const { backend } = useSession();
   const confirmation = z.object({
     name: z
@@ -35,6 +37,12 @@ export function DeleteRanchScreen(): ReactNode {
       footer={<SubmitButton look="danger" label="Delete the ranch for good" request={request} />}
     >
       <Notice alert title="This can’t be undone." message="Export anything that you want to keep first." />
+      <ActionButton
+        look="outline"
+        icon="tray-arrow-up"
+        label="Export everything first"
+        onPress={() => navigator.navigate('Export')}
+      />
       <Section title="What happens">
         <ListLine
           icon="lock-outline"

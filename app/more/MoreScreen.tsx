@@ -69,7 +69,20 @@ const MENU: Record<string, MenuLine[]> = {
     },
   ],
   Data: [
-    // Import and export
+    {
+      title: 'Import',
+      detail: 'Animals or weights from a spreadsheet',
+      icon: 'tray-arrow-down',
+      route: 'Import',
+      ownerOnly: true,
+    },
+    {
+      title: 'Export everything',
+      detail: 'Every record and photo, in one zip',
+      icon: 'tray-arrow-up',
+      route: 'Export',
+      ownerOnly: true,
+    },
     {
       title: 'What is stored where',
       detail: 'And who can see it',
