@@ -65,7 +65,7 @@ export async function asServer<Result>(
   return work(firestore).finally(() => deleteApp(app));
 }
 
-async function writeRecords(firestore: Firestore, ranchId: string, draft: Draft): Promise<void> {
+export async function writeRecords(firestore: Firestore, ranchId: string, draft: Draft): Promise<void> {
   const records = draft.documents();
   const syncedAt = new Date(Date.now() - SEEDED_AGO_MS);
   for (let at = 0; at < records.length; at += BATCH_SIZE) {

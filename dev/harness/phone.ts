@@ -158,8 +158,8 @@ export class Phone {
   }
 }
 
-/** Opens the app, signed out. Call `buildWeb` first. */
-export async function startPhone(
+/** A phone on a blank page, until `restart` loads the app. */
+export async function createPhone(
   browser: Browser,
   ports: EmulatorPorts,
   options?: BrowserContextOptions,
@@ -169,7 +169,12 @@ export async function startPhone(
   await context.addInitScript((port) => {
     window.emulatorPorts = { auth: port, firestore: port, functions: port };
   }, server.port);
-  const phone = new Phone(await context.newPage(), server);
+  return new Phone(await context.newPage(), server);
+}
+
+/** Opens the app, signed out. Call `buildWeb` first. */
+export async function startPhone(...parameters: Parameters<typeof createPhone>): Promise<Phone> {
+  const phone = await createPhone(...parameters);
   await phone.restart();
   return phone;
 }

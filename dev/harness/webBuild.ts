@@ -14,7 +14,8 @@ const SOURCES = [
 ];
 const NOT_BUNDLED = /\.test\.|^dev\/browser\/(dist|\.expo|node_modules)\//;
 
-function hashSources(): string {
+/** `sources` are files or directories relative to the project root. Tests are ignored. */
+export function hashSources(sources: readonly string[]): string {
   const hash = createHash('sha1');
   const add = (entry: string): void => {
     const full = path.join(ROOT, entry);
@@ -22,14 +23,16 @@ function hashSources(): string {
     if (statSync(full).isFile()) hash.update(entry).update(readFileSync(full));
     else for (const name of readdirSync(full).sort()) add(`${entry}/${name}`);
   };
-  SOURCES.forEach(add);
+  sources.forEach(add);
   return hash.digest('hex');
 }
 
 /** Exports the browser entry for production, unless the last export was made from the same sources. */
-export async function buildWeb(): Promise<void> {
-  const sources = hashSources();
-  if (existsSync(STAMP) && readFileSync(STAMP, 'utf8') === sources) return;
-  await run('expo', ['export', '--platform', 'web', '--output-dir', WEB_BUILD], { cwd: PROJECT });
-  writeFileSync(STAMP, sources);
+export async function buildWeb({ sourceMaps = false } = {}): Promise<void> {
+  const flags = sourceMaps ? ['--source-maps'] : [];
+  const stamp = [hashSources(SOURCES), ...flags].join(' ');
+  // An export with source maps also serves a caller that needs none.
+  if (existsSync(STAMP) && readFileSync(STAMP, 'utf8').startsWith(stamp)) return;
+  await run('expo', ['export', '--platform', 'web', '--output-dir', WEB_BUILD, ...flags], { cwd: PROJECT });
+  writeFileSync(STAMP, stamp);
 }
