@@ -7,6 +7,7 @@ import type { Camera, MediaStore, PhotoFiles } from './photos';
 import type { Share } from './share';
 import type { Foreground, Network } from './signals';
 import type { KeyValueStore, SpareFiles } from './storage';
+import type { TileMap } from './tileMap';
 
 export type * from './dayPicker';
 export type * from './documents';
@@ -17,6 +18,7 @@ export type * from './photos';
 export type * from './share';
 export type * from './signals';
 export type * from './storage';
+export type * from './tileMap';
 
 /** Everything that the app asks of the phone. An entry point hands it in. */
 export interface Devices extends DayPicker {
@@ -38,5 +40,7 @@ export interface Devices extends DayPicker {
   documents: Documents;
   share: Share;
   location: Location;
+  /** If undefined, fields are drawn on the app's SVG plan. */
+  TileMap?: TileMap;
   appVersion: string;
 }

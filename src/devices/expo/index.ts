@@ -12,6 +12,7 @@ import { location } from './location';
 import { network } from './network';
 import { appVersion, numberStyle, region } from './settings';
 import { share } from './share';
+import { getTileMap } from './tileMap';
 
 export const phoneDevices: Devices = {
   ...dayPicker,
@@ -30,5 +31,6 @@ export const phoneDevices: Devices = {
   documents,
   share,
   location,
+  TileMap: getTileMap(),
   appVersion,
 };
