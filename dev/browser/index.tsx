@@ -3,8 +3,10 @@ import { browserLocalPersistence } from 'firebase/auth';
 import { App } from '@/app/App';
 import { emulatedBackend } from '@/dev/emulators/backend';
 import { DEV_PORTS, LOOPBACK } from '@/dev/emulators/project';
+import { preserveCoveredScreenLayout } from './coveredScreens';
 import { browserDevices } from './devices';
 
 const backend = emulatedBackend(LOOPBACK, window.emulatorPorts ?? DEV_PORTS, browserLocalPersistence);
 
+preserveCoveredScreenLayout();
 registerRootComponent(() => <App devices={browserDevices} backend={backend} />);

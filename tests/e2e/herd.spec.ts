@@ -126,6 +126,20 @@ test('a sire added from the picker becomes the field’s value', async ({ openPh
   await expect(phone.button('Sire: 900 · Bull')).toBeVisible();
 });
 
+test('the list keeps its scroll position on return from an animal', async ({ openPhone }) => {
+  const ranch = await seed((draft) => {
+    for (let number = 1; number <= 60; number++) draft.addAnimal(`R${number}`);
+  });
+  const phone = await openPhone(ranch.hand);
+  await openTab(phone, 'Herd');
+  await phone.button('R1 Cow').hover();
+  await phone.page.mouse.wheel(0, 2000);
+  await phone.button('R33 Cow').click();
+  await expect(phone.button('Add photo')).toBeVisible();
+  await phone.button('Back').click();
+  await expect(phone.button('R33 Cow')).toBeInViewport();
+});
+
 test('all matches of a search move to a new group', async ({ openPhone }) => {
   const ranch = await seed((draft) => ['R4', 'R5', 'R50'].map((tag) => draft.addAnimal(tag)));
   const phone = await openPhone(ranch.hand);

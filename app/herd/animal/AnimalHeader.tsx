@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { useNavigator } from '@/app/navigation/routes';
 import { EarTag, Text, TextLink } from '@/components';
 import { LAYOUT, SPACE } from '@/constants/theme';
-import { grazedFieldName, groupName } from '@/src/ranch/herd/groups';
+import { getCurrentField } from '@/src/ranch/fields/stays';
+import { groupName } from '@/src/ranch/herd/groups';
 import { formatExternalId } from '@/src/ranch/herd/identity';
 import { ageOrYear, classWord, fullName } from '@/src/ranch/herd/words';
 import { dotted } from '@/src/records/text';
@@ -17,7 +18,7 @@ export function AnimalHeader({ ranch, animal }: SectionProps): ReactNode {
   const isActive = animal.status === 'active';
   const kind = record.breed ? `${record.breed} ${classWord(animal).toLowerCase()}` : classWord(animal);
   const what = dotted(kind, ageOrYear(animal, ranch.today));
-  const where = isActive && dotted(groupName(ranch, groupId), grazedFieldName(ranch, groupId));
+  const where = isActive && dotted(groupName(ranch, groupId), getCurrentField(ranch, groupId)?.name);
   const idLine = externalId && `ID ${formatExternalId(externalId)}`;
   const dam = ranch.animal(record.damId);
   return (

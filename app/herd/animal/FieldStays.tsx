@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { ListLine, Section, TextLink } from '@/components';
-import { getFieldStays } from '@/src/ranch/herd/fieldStays';
+import { getAnimalStays } from '@/src/ranch/herd/animalStays';
 import { daysBetween, formatDay } from '@/src/records/days';
 import { counted } from '@/src/records/text';
 
@@ -14,7 +14,7 @@ const PAGE_SIZE = 20;
 export function FieldStays({ ranch, animal }: SectionProps): ReactNode {
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   const { today } = ranch;
-  const stays = getFieldStays(ranch, animal);
+  const stays = getAnimalStays(ranch, animal);
   if (stays.length === 0) return null;
   return (
     <Section title="Fields grazed">

@@ -6,9 +6,10 @@ import { StackPage } from '@/app/shared/StackPage';
 import { ActionButton, ActionSheet, EmptyState, ListLine, Marker } from '@/components';
 import { useRanch } from '@/src/hooks/useRanch';
 import { groupBy, mayEdit } from '@/src/ranch/core';
+import { getCurrentField } from '@/src/ranch/fields/stays';
 import type { Animal } from '@/src/ranch/herd/animal';
 import { groupMembers } from '@/src/ranch/herd/counts';
-import { allGroups, grazedFieldName, groupsInUse } from '@/src/ranch/herd/groups';
+import { allGroups, groupsInUse } from '@/src/ranch/herd/groups';
 import { classWord } from '@/src/ranch/herd/words';
 import type { Id } from '@/src/records/ids';
 import { counted, dotted } from '@/src/records/text';
@@ -42,7 +43,7 @@ export function GroupsScreen({ navigation }: ScreenProps<'Groups'>): ReactNode {
           <ListLine
             chevron
             title={item.name}
-            detail={dotted(makeUp(groupMembers(ranch, item.id)), grazedFieldName(ranch, item.id))}
+            detail={dotted(makeUp(groupMembers(ranch, item.id)), getCurrentField(ranch, item.id)?.name)}
             trailing={
               inUse.has(item) ? `${groupMembers(ranch, item.id).length} head` : <Marker label="Retired" />
             }

@@ -3,9 +3,10 @@ import { beforeEach, expect, test } from 'vitest';
 import { createDraft, type Draft } from '@/dev/sample/draft';
 import { problemsIn } from '@/dev/sample/outcomes';
 
+import { getCurrentField } from '../fields/stays';
 import { groupMembers } from './counts';
 import { unweanedCalves } from './family';
-import { deleteGroup, grazedFieldName, groupsInUse, moveAnimals, saveGroup } from './groups';
+import { deleteGroup, groupsInUse, moveAnimals, saveGroup } from './groups';
 import { ACTIVE_ANIMALS, filterHerd, NO_GROUP, sortHerd, type HerdFilter, type HerdOrder } from './listing';
 import { deleteEntries } from './retag';
 
@@ -54,10 +55,10 @@ test('only an empty group retires, leaving its field, and only an unused one is 
 
   const fieldId = draft.add('fields', { name: 'Windmill', areaHa: 10 }).id;
   draft.add('rotations', { groupId: heifers, fieldId, date: '2027-05-01', headCount: 0 });
-  expect(grazedFieldName(draft.ranch, heifers)).toBe('Windmill');
+  expect(getCurrentField(draft.ranch, heifers)?.name).toBe('Windmill');
   draft.run(saveGroup, { id: heifers, name: 'Heifers', retired: true });
   expect(groupsInUse(draft.ranch)).toMatchObject([{ name: 'Cows' }]);
-  expect(grazedFieldName(draft.ranch, heifers)).toBeUndefined();
+  expect(getCurrentField(draft.ranch, heifers)).toBeUndefined();
 });
 
 test('a cow’s unweaned calves are her own and those grafted onto her', () => {

@@ -2,7 +2,8 @@ import type { Saved } from '@/src/records/documents';
 import type { Id } from '@/src/records/ids';
 import { fold, sortedByName } from '@/src/records/text';
 
-import { create, inOrder, memoOn, propose, remove, update, type Outcome, type Ranch } from '../core';
+import { create, memoOn, propose, remove, update, type Outcome, type Ranch } from '../core';
+import { getCurrentField } from '../fields/stays';
 import { groupOn } from './animal';
 import { animalsOf, checkEventDate, selectionProblem } from './checks';
 import { groupMembers } from './counts';
@@ -27,11 +28,6 @@ export function groupName(ranch: Ranch, groupId: Id | undefined): string | undef
   return ranch.get('groups', groupId)?.name;
 }
 
-export function grazedFieldName(ranch: Ranch, groupId: Id | undefined): string | undefined {
-  const lastMove = groupId ? inOrder(ranch.where('rotations', 'groupId', groupId)).at(-1) : undefined;
-  return ranch.get('fields', lastMove?.fieldId)?.name;
-}
-
 /** Creates, renames, retires or restores a group. Its record is the plan's first write. */
 export function saveGroup(ranch: Ranch, input: { id?: Id; name: string; retired?: boolean }): Outcome {
   const existing = ranch.get('groups', input.id);
@@ -40,7 +36,7 @@ export function saveGroup(ranch: Ranch, input: { id?: Id; name: string; retired?
   const namesake = isRenamed && ranch.all('groups').find((group) => fold(group.name) === fold(fields.name));
   const retiring = fields.retired && !existing?.retired ? existing : undefined;
   const head = retiring ? groupMembers(ranch, retiring.id).length : 0;
-  const isGrazing = retiring && grazedFieldName(ranch, retiring.id);
+  const isGrazing = retiring && getCurrentField(ranch, retiring.id);
   return propose(ranch, {
     label: `Group ${fields.name} ${retiring ? 'retired' : existing ? 'updated' : 'added'}`,
     writes: [

@@ -6,7 +6,7 @@ import { groupBy, inOrder, type Ranch } from '../core';
 import { groupOn, statusOn, type Animal } from './animal';
 
 /** A continuous period that one animal spent in one field. */
-export interface FieldStay {
+export interface AnimalStay {
   field: Saved<'fields'>;
   inDate: Day;
   /** Undefined while the animal is still there. */
@@ -14,7 +14,7 @@ export interface FieldStay {
 }
 
 /** Joins the animal's group and status history with its groups' rotations. Newest first. */
-export function getFieldStays(ranch: Ranch, animal: Animal): FieldStay[] {
+export function getAnimalStays(ranch: Ranch, animal: Animal): AnimalStay[] {
   const { enteredOn, groupShifts, statusShifts } = animal;
   const groupIds = new Set([animal.groupId, ...groupShifts.map(({ from }) => from)]);
   const rotations = [...groupIds].flatMap((id) =>
@@ -25,8 +25,8 @@ export function getFieldStays(ranch: Ranch, animal: Animal): FieldStay[] {
   if (enteredOn) changeDates.add(enteredOn);
 
   const fieldIdByGroup = new Map<Id | undefined, Id | undefined>();
-  const stays: FieldStay[] = [];
-  let openStay: FieldStay | undefined;
+  const stays: AnimalStay[] = [];
+  let openStay: AnimalStay | undefined;
   for (const date of [...changeDates].sort()) {
     for (const { groupId, fieldId } of rotationsByDate.get(date) ?? []) fieldIdByGroup.set(groupId, fieldId);
     const isActive = statusOn(animal, date) === 'active';

@@ -2,7 +2,7 @@ import { beforeEach, expect, test } from 'vitest';
 
 import { createDraft, type Draft } from '@/dev/sample/draft';
 
-import { getFieldStays } from './fieldStays';
+import { getAnimalStays } from './animalStays';
 import { moveAnimals } from './groups';
 import { changeStatus } from './status';
 
@@ -20,7 +20,7 @@ function rotateIntoNewField(name: string, date: string, rotatedGroupId = groupId
 }
 
 function summarizeStays(animalId: string) {
-  const stays = getFieldStays(draft.ranch, draft.animal(animalId));
+  const stays = getAnimalStays(draft.ranch, draft.animal(animalId));
   return stays.map(({ field, inDate, outDate }) => [field.name, inDate, outDate]);
 }
 
