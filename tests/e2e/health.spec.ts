@@ -41,7 +41,7 @@ function addVaccine(draft: Draft) {
   return draft.add('products', { name: '7-way', use: 'vaccination', ...VACCINE_LABEL }).id;
 }
 
-/** Three calves whose first dose, logged by the owner, makes a booster due today. */
+/** Three calves whose first dose makes a booster due today. */
 function addCalvesDueForBooster(draft: Draft) {
   draft.run(logEvent, {
     type: 'vaccination',
@@ -120,15 +120,23 @@ test('a follow-up is dismissed from the due list', async ({ openPhone }) => {
   await expect(phone.text('Nothing is due')).toBeVisible();
 });
 
-test('a batch is corrected for all its animals, and deleted for one', async ({ openPhone }) => {
-  const phone = await openPhone((await seed(addCalvesDueForBooster)).owner);
+test("the owner corrects a hand's batch for all its animals, then deletes it for one", async ({
+  openPhone,
+}) => {
+  const ranch = await seed((draft) => {
+    draft.role = 'hand';
+    addCalvesDueForBooster(draft);
+  });
+  const phone = await openPhone(ranch.owner);
   await tapButtons(phone, /^3 head in withdrawal/, /^601 .*Hold$/);
   await expect(phone.text(`In withdrawal. Clear to sell ${formatDayOffset(17)}.`)).toBeVisible();
   await tapButtons(phone, /^Vaccination /);
   await auditAndCapture(phone, 'event');
   await tapButtons(phone, 'Edit all 3');
   await phone.field('Meat withdrawal').fill('60');
-  await tapButtons(phone, 'Save for 3 head', 'Delete', 'Only 601');
+  await tapButtons(phone, 'Save for 3 head');
+  await expect(getResultLine(phone, 'Corrected by')).toContainText('Owner');
+  await tapButtons(phone, 'Delete', 'Only 601');
   await answerDialog(phone, 'Delete');
   await expect(phone.button('Event')).toBeVisible();
   await tapButtons(phone, 'Back');
