@@ -23,12 +23,14 @@ import { EntryChips } from './EntryChips';
 import { EntryToolbar } from './EntryToolbar';
 import { AnimalHeading, Figures } from './InTheChute';
 import { ReaderInput } from './ReaderInput';
+import { RepeatBanner } from './RepeatBanner';
 import { KeptForNext, nameOfEntry, StopPanel } from './StopPanel';
 import { WhoIsNext } from './WhoIsNext';
 import { WithWorking } from './WithWorking';
 
 /** Below this height the keys leave room for only three short rows. */
 const ROOMY_SCREEN = 760;
+const LARGE_FONT_SCALE = 1.3;
 
 export function ChuteScreen({ route }: ScreenProps<'Chute'>): ReactNode {
   return <WithWorking id={route.params.id}>{(chute) => <OpenChute {...chute} />}</WithWorking>;
@@ -37,7 +39,8 @@ export function ChuteScreen({ route }: ScreenProps<'Chute'>): ReactNode {
 function OpenChute({ ranch, working }: Chute): ReactNode {
   const store = useRanchStore();
   const devices = useDevices();
-  const compact = useWindowDimensions().height < ROOMY_SCREEN;
+  const { height, fontScale } = useWindowDimensions();
+  const compact = height < ROOMY_SCREEN || fontScale >= LARGE_FONT_SCALE;
   const [desk] = useState(() => createChuteDesk(store, devices.haptics, working.id));
   useEffect(() => void desk.recall(), [desk]);
   useEffect(() => devices.keepAwake(), [devices]);
@@ -106,6 +109,7 @@ function Stage({ ranch, working, desk, compact }: Chute & { desk: ChuteDesk; com
           {!isStopped && inChute && (
             <>
               <AnimalHeading {...inChute} />
+              <RepeatBanner {...inChute} />
               <Figures {...inChute} />
               <EntryChips {...inChute} />
               <EntryToolbar {...inChute} onOpen={setSheet} />

@@ -86,6 +86,7 @@ function RetagSheet({ ranch, animal, entry, onChange, onClose }: SheetProps): Re
         value={tag}
         error={problems.tag}
         onChange={setTag}
+        onSubmitEditing={finish}
       />
       <TextBox
         label="New EID"

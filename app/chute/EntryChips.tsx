@@ -13,8 +13,6 @@ import type { EntryProps } from './InTheChute';
 export function EntryChips({ ranch, working, animal, entry, compact, send }: EntryProps): ReactNode {
   const jobs = jobsFor(ranch, working, animal, entry.extras);
   const hasPregCheck = isPregChecked(ranch, working, animal);
-  if (jobs.length === 0 && !entry.isNew && !hasPregCheck) return null;
-
   const { weightKg } = visitOfEntry({ ranch, working }, entry);
   const editEntry = (changes: Partial<Entry>): void => send({ type: 'edit', changes });
   const isSelected = ({ key, done }: Job): boolean => !done && !entry.skipped.includes(key);
@@ -34,45 +32,51 @@ export function EntryChips({ ranch, working, animal, entry, compact, send }: Ent
   return (
     <>
       {warnings.length > 0 && <Notice message={warnings.join(' ')} />}
-      <ChipBar>
-        {entry.isNew &&
-          sexOptions(animal.species)
-            .filter(({ value }) => !entry.sex || value === entry.sex)
-            .map(({ value, label }) => (
+      {(entry.isNew || hasPregCheck) && (
+        <ChipBar>
+          {entry.isNew &&
+            sexOptions(animal.species)
+              .filter(({ value }) => !entry.sex || value === entry.sex)
+              .map(({ value, label }) => (
+                <Chip
+                  key={value}
+                  label={label}
+                  selected={!!entry.sex}
+                  onPress={() => editEntry({ sex: entry.sex ? undefined : value })}
+                />
+              ))}
+          {hasPregCheck && (
+            <>
               <Chip
-                key={value}
-                label={label}
-                selected={!!entry.sex}
-                onPress={() => editEntry({ sex: entry.sex ? undefined : value })}
+                label="Bred"
+                selected={entry.result === 'bred'}
+                onPress={() => editEntry({ result: 'bred', keying: 'daysBred' })}
               />
-            ))}
-        {hasPregCheck && (
-          <>
+              <Chip
+                label="Open"
+                selected={entry.result === 'open'}
+                onPress={() =>
+                  editEntry({ result: 'open', daysBred: '', keying: working.weigh ? 'weight' : entry.keying })
+                }
+              />
+            </>
+          )}
+        </ChipBar>
+      )}
+      {jobs.length > 0 && (
+        <ChipBar>
+          {jobs.map((job) => (
             <Chip
-              label="Bred"
-              selected={entry.result === 'bred'}
-              onPress={() => editEntry({ result: 'bred', keying: 'daysBred' })}
+              key={job.key}
+              label={formatJobLabel(job)}
+              icon={job.done || isSelected(job) ? checkIcon : 'close'}
+              selected={isSelected(job)}
+              disabled={!!job.done}
+              onPress={() => send({ type: 'toggle', key: job.key })}
             />
-            <Chip
-              label="Open"
-              selected={entry.result === 'open'}
-              onPress={() =>
-                editEntry({ result: 'open', daysBred: '', keying: working.weigh ? 'weight' : entry.keying })
-              }
-            />
-          </>
-        )}
-        {jobs.map((job) => (
-          <Chip
-            key={job.key}
-            label={formatJobLabel(job)}
-            icon={job.done || isSelected(job) ? checkIcon : 'close'}
-            selected={isSelected(job)}
-            disabled={!!job.done}
-            onPress={() => send({ type: 'toggle', key: job.key })}
-          />
-        ))}
-      </ChipBar>
+          ))}
+        </ChipBar>
+      )}
     </>
   );
 }

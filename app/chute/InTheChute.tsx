@@ -8,7 +8,6 @@ import { pregnancyOf } from '@/src/ranch/breeding/pregnancy';
 import { PREGNANCY_WORDS } from '@/src/ranch/breeding/words';
 import { takesWeight, visitOfEntry, type Chute, type Entry } from '@/src/ranch/chute/entry';
 import { isPregChecked } from '@/src/ranch/chute/jobs';
-import { workedAt } from '@/src/ranch/chute/roster';
 import { holdBadge, holdOn } from '@/src/ranch/health/withdrawal';
 import type { Animal } from '@/src/ranch/herd/animal';
 import { groupName } from '@/src/ranch/herd/groups';
@@ -19,7 +18,6 @@ import { dotted } from '@/src/records/text';
 
 import type { Send } from './chuteDesk';
 import { Readout } from './Readout';
-import { alreadyWorked } from './words';
 
 export interface EntryProps extends Chute {
   animal: Animal;
@@ -40,11 +38,9 @@ function weighedWhen(date: Day, today: Day): string {
 
 /** What the crew should know before the gate opens. */
 function remarks({ ranch, working, animal, entry }: EntryProps): string {
-  const at = workedAt(ranch, working, animal);
   const state = pregnancyOf(ranch, animal)?.state;
   const isStray = !!working.groupId && animal.groupId !== working.groupId;
   return dotted(
-    at !== undefined && alreadyWorked(at, ranch.today),
     animal.status !== 'active' && STATUS_WORDS[animal.status],
     animal.toCull && 'To cull',
     state && state !== 'exposed' && PREGNANCY_WORDS[state],

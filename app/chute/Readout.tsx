@@ -56,7 +56,7 @@ export function Readout({ label, value, unit, prompt, detail, active, compact, o
   const style = [styles.panel, compact && styles.compact];
   if (!onPress) {
     return (
-      <View role="group" aria-label={label} style={style}>
+      <View role="group" aria-label={label} style={[style, compact && styles.singleRow]}>
         {content}
       </View>
     );
@@ -82,6 +82,14 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.tile,
   },
   compact: { minHeight: 48, padding: 0 },
+  singleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: SPACE.md,
+    minHeight: 40,
+  },
   chosen: { borderColor: palette.ink },
   figure: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'center', gap: SPACE.xs },
   digits: { flexShrink: 1 },

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Chip, ChipBar, Notice, Text } from '@/components';
+import { ActionButton, Inline, Notice, Text } from '@/components';
 import type { Chute, Entry } from '@/src/ranch/chute/entry';
 import type { Flow, FlowInput } from '@/src/ranch/chute/flow';
 import { animalInChute } from '@/src/ranch/chute/visit';
@@ -71,11 +71,11 @@ export function StopPanel({ flow, send, ...chute }: Props): ReactNode {
   return (
     <>
       <Notice alert title={asking.title} message={asking.message} />
-      <ChipBar>
+      <Inline>
         {asking.answers.map(([label, input]) => (
-          <Chip key={label} label={label} onPress={() => send(input)} />
+          <ActionButton key={label} look="outline" label={label} onPress={() => send(input)} />
         ))}
-      </ChipBar>
+      </Inline>
     </>
   );
 }

@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Haptics } from '@/src/devices';
 import { visitOfEntry, type Chute, type Entry } from '@/src/ranch/chute/entry';
 import { advance, IDLE_FLOW, type Flow, type FlowInput } from '@/src/ranch/chute/flow';
+import { workedAt } from '@/src/ranch/chute/roster';
 import { saveVisit } from '@/src/ranch/chute/visit';
 import { WORKING_GONE, workingOf } from '@/src/ranch/chute/workings';
 import { dayOf } from '@/src/records/days';
@@ -48,6 +49,12 @@ function needsALook(before: Flow, after: Flow): boolean {
   );
 }
 
+function hasOpenedRepeat({ ranch, working }: Chute, before: Flow, after: Flow): boolean {
+  if (after.entry?.animalId === before.entry?.animalId) return false;
+  const animal = ranch.animal(after.entry?.animalId);
+  return !!animal && workedAt(ranch, working, animal) !== undefined;
+}
+
 /** Holds the chute's input outside React, so that each key acts on the last one and not on the last frame. */
 export function createChuteDesk(store: RanchStore, haptics: Haptics, workingId: Id): ChuteDesk {
   const state = createStore<DeskState>(() => ({ flow: IDLE_FLOW, stored: [] }));
@@ -71,7 +78,7 @@ export function createChuteDesk(store: RanchStore, haptics: Haptics, workingId: 
       clearTimeout(shieldTimer);
       if (shielded) shieldTimer = setTimeout(() => state.setState({ shielded: undefined }), SHIELD_MS);
     }
-    if (needsALook(before, flow)) haptics.warn();
+    if (needsALook(before, flow) || hasOpenedRepeat(chute, before, flow)) haptics.warn();
     void writeNext();
   }
 

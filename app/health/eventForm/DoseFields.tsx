@@ -66,7 +66,11 @@ export function DoseFields({ form, ranch }: FieldGroupProps): ReactNode {
       {showsAll ? (
         <OwnFields form={form} ranch={ranch} fields={doseFieldsOf(type)} />
       ) : (
-        <TextLink icon="chevron-down" label="Withdrawal, site and more" onPress={() => setShowsAll(true)} />
+        <TextLink
+          icon="chevron-down"
+          label={isLabelled ? 'Withdrawal, site and more' : 'Site, given by and more'}
+          onPress={() => setShowsAll(true)}
+        />
       )}
     </>
   );

@@ -67,7 +67,8 @@ function answersTo(animal: Animal, keyed: string): boolean {
 
 /**
  * Who the keyed tag could be. Those that answer to it come first, and the group being worked leads
- * both them and the rest. An animal that has left is offered only by its whole tag.
+ * both them and the rest. Among the group's partial matches, those not yet worked lead.
+ * An animal that has left is offered only by its whole tag.
  */
 export function candidatesFor(ranch: Ranch, working: Working, query: string, most: number): Animal[] {
   const keyed = query.trim().toLowerCase();
@@ -81,9 +82,14 @@ export function candidatesFor(ranch: Ranch, working: Working, query: string, mos
       isOutsider || (isLoose && !animal.keys.tag.includes(keyed) && matchOf(animal, keyed) !== 'exact');
     places[(isLoose ? 2 : 0) + (isWeak ? 1 : 0)]?.push(animal);
   }
-  const [named, namedElsewhere, ...rest] = places;
+  const [named, namedElsewhere, partial, partialElsewhere] = places;
+  const visits = visitsOf(ranch, working);
+  const unworked = partial.filter(({ id }) => !visits.has(id));
+  const worked = partial.filter(({ id }) => visits.has(id));
   const tagged = animalsTagged(ranch, keyed);
   const isWorn = tagged.some(({ status }) => status === 'active');
   const gone = tagged.filter(({ status }) => status === 'missing' || (!isWorn && status !== 'reference'));
-  return [named, namedElsewhere, gone, ...rest].flatMap((animals) => animals.slice(0, most)).slice(0, most);
+  return [named, namedElsewhere, gone, unworked, worked, partialElsewhere]
+    .flatMap((animals) => animals.slice(0, most))
+    .slice(0, most);
 }

@@ -189,6 +189,13 @@ describe('a keyed tag', () => {
     expect(offered(cows)).toEqual(['41', '41-27', '410', '411']);
   });
 
+  it('ranks partial matches that are not yet worked first', () => {
+    const { draft, chute, bull, work } = day();
+    work(bull, 562);
+    const candidates = candidatesFor(draft.ranch, chute().working, '60', 4);
+    expect(candidates.map(({ tag }) => tag)).toEqual(['602', '603', '604', '601']);
+  });
+
   it('offers one that was sold only while nobody else wears its tag', () => {
     const { draft, chute } = day();
     draft.addAnimal('77', { status: 'sold' });
