@@ -15,8 +15,9 @@ import { LAYOUT } from '@/constants/theme';
 import { useRanch } from '@/src/hooks/useRanch';
 import type { Ranch } from '@/src/ranch/core';
 import { findSchedules, searchMachines } from '@/src/ranch/equipment/status';
+import { RANGE_PRESETS } from '@/src/ranch/reports/ranges';
 import { sumKnown } from '@/src/ranch/reports/report';
-import { yearOf } from '@/src/records/days';
+import { isWithin } from '@/src/records/days';
 import { counted } from '@/src/records/text';
 
 import { useNavigator } from '../navigation/routes';
@@ -25,6 +26,7 @@ import { MachineLine } from './MachineLine';
 import { NoMachines } from './NoMachines';
 
 const MAX_COUNT_WITHOUT_SEARCH = 10;
+const COST_PERIOD = 'Last 12 months';
 
 export function EquipmentScreen(): ReactNode {
   const ranch = useRanch();
@@ -64,13 +66,19 @@ export function EquipmentScreen(): ReactNode {
 function EquipmentSummary({ ranch }: { ranch: Ranch }): ReactNode {
   const navigator = useNavigator();
   const dueCount = findSchedules(ranch, 'due').length;
+  const dueSoonCount = findSchedules(ranch, 'dueSoon').length;
+  const isOwner = ranch.role === 'owner';
   const activeCount = ranch.all('equipment').filter((machine) => !machine.retired).length;
   return (
     <View style={styles.summary}>
       <FigureStrip>
-        <FigureTile label="Due now" value={dueCount} alert={dueCount > 0} />
-        <FigureTile label="Due soon" value={findSchedules(ranch, 'dueSoon').length} />
-        {ranch.role === 'owner' && <YearCostTile ranch={ranch} />}
+        <FigureTile
+          label="Due now"
+          value={dueCount}
+          alert={dueCount > 0}
+          detail={isOwner ? `${dueSoonCount || 'None'} due soon` : undefined}
+        />
+        {isOwner ? <ServiceCostTile ranch={ranch} /> : <FigureTile label="Due soon" value={dueSoonCount} />}
       </FigureStrip>
       <ActionButton
         look="outline"
@@ -86,12 +94,11 @@ function EquipmentSummary({ ranch }: { ranch: Ranch }): ReactNode {
   );
 }
 
-function YearCostTile({ ranch }: { ranch: Ranch }): ReactNode {
-  const year = yearOf(ranch.today);
-  const yearStart = `${year}-01-01`;
-  const entries = ranch.all('maintenance').filter(({ date }) => date >= yearStart);
+function ServiceCostTile({ ranch }: { ranch: Ranch }): ReactNode {
+  const range = RANGE_PRESETS[COST_PERIOD](ranch.today);
+  const entries = ranch.all('maintenance').filter(({ date }) => isWithin(date, range));
   const total = sumKnown(entries.map(({ cost }) => cost));
-  return <FigureTile label={`Service in ${year}`} value={ranch.measures.money.format(total)} />;
+  return <FigureTile label="Service cost" value={ranch.measures.money.format(total)} detail={COST_PERIOD} />;
 }
 
 const styles = StyleSheet.create({
