@@ -4,8 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { ColumnChart, FigureStrip, FigureTile, ResultsBox, Section } from '@/components';
 import { LAYOUT, SPACE } from '@/constants/theme';
 import type { Report } from '@/src/ranch/reports/report';
+import { formatNumber, type NumberStyle } from '@/src/records/numbers';
 
-export function ReportSummary({ report: { figures, facts = [], chart } }: { report: Report }): ReactNode {
+interface Props {
+  report: Report;
+  numberStyle: NumberStyle;
+}
+
+export function ReportSummary({ report: { figures, facts = [], chart }, numberStyle }: Props): ReactNode {
   return (
     <View style={styles.summary}>
       <FigureStrip>
@@ -16,7 +22,12 @@ export function ReportSummary({ report: { figures, facts = [], chart } }: { repo
       <ResultsBox lines={facts} />
       {chart && (
         <Section title={chart.title}>
-          <ColumnChart label={chart.title} columns={chart.columns} height={112} />
+          <ColumnChart
+            label={chart.title}
+            columns={chart.columns}
+            format={(value) => formatNumber(value, numberStyle, 0)}
+            height={112}
+          />
         </Section>
       )}
     </View>

@@ -31,7 +31,7 @@ export function ReportTable({ ranch, report }: { ranch: Ranch; report: Report })
   const items = (['summary', 'heading'] as Item[]).concat(rows, 'totals');
 
   function renderItem({ item }: { item: Item }): ReactElement {
-    if (item === 'summary') return <ReportSummary report={report} />;
+    if (item === 'summary') return <ReportSummary report={report} numberStyle={style} />;
     if (item === 'heading') {
       return (
         <View style={styles.heading}>
@@ -40,7 +40,7 @@ export function ReportTable({ ranch, report }: { ranch: Ranch; report: Report })
               <Text variant="section" tone="muted" style={styles.pagerWords}>
                 {dotted(
                   `${number.figure(rows.length)} ${rows.length === 1 ? 'row' : 'rows'}`,
-                  `Columns ${pageNumber + 1} of ${pages.length}`,
+                  `Column set ${pageNumber + 1} of ${pages.length}`,
                 )}
               </Text>
               <IconAction

@@ -12,6 +12,7 @@ export const COLUMN_GAP = 14;
 // Poppins at 16 for cells and 14 for headings.
 const CELL_LETTER = 10;
 const HEADING_LETTER = 7.6;
+const CAPITAL_EXTRA_WIDTH = 10;
 const WRAP_BEYOND = 11;
 
 /**
@@ -29,7 +30,7 @@ export function columnPages(
     const text = longest[index] ?? '';
     const longestWord = Math.max(...text.split(' ').map(({ length }) => length));
     const letters = Math.max(Math.min(text.length, WRAP_BEYOND), longestWord);
-    const heading = (column.short ?? column.title).length * HEADING_LETTER;
+    const heading = (column.short ?? column.title).length * HEADING_LETTER + CAPITAL_EXTRA_WIDTH;
     const needed = Math.max(letters * CELL_LETTER, heading) * fontScale + COLUMN_GAP;
     return {
       column,

@@ -50,8 +50,9 @@ function entryCells(ranch: Ranch, animal: Animal, entry: Entry): string[] {
   return [
     birthAccuracy ? capitalized(bornWhen({ birthDate: entry.date, birthAccuracy }) ?? '') : entry.date,
     title,
-    dotted(detail, event?.lot && `Lot ${event.lot}`, clear, event?.notes),
+    dotted(detail, event?.lot && `Lot ${event.lot}`, clear),
     event?.givenBy ?? memberName(ranch, entry.record.createdBy),
+    event?.notes ?? '',
   ];
 }
 
@@ -64,7 +65,7 @@ export function animalRecord(ranch: Ranch, animal: Animal): Report {
     .filter(({ source }) => source !== 'expense' && source !== 'photo')
     .map((entry) => entryCells(ranch, animal, entry))
     .reverse();
-  if (notes) history.push(['', 'Notes', notes, '']);
+  if (notes) history.push(['', 'General', '', '', notes]);
   return {
     title: `Record of ${fullName(animal)}`,
     subtitle: dotted(classWord(animal), breed, color, `As of ${formatDay(ranch.today)}`),
@@ -74,7 +75,13 @@ export function animalRecord(ranch: Ranch, animal: Animal): Report {
       measured('Daily gain', gain, dailyGain(weights)?.kgPerDay),
     ],
     facts: factsOf(ranch, animal),
-    columns: [{ title: 'Date', isDay: true }, { title: 'Entry' }, { title: 'Details' }, { title: 'By' }],
+    columns: [
+      { title: 'Date', isDay: true },
+      { title: 'Entry' },
+      { title: 'Details' },
+      { title: 'By' },
+      { title: 'Notes', isLongText: true },
+    ],
     rows: history.map((cells) => ({ cells })),
   };
 }

@@ -81,7 +81,10 @@ export function inventoryReport(ranch: Ranch, { range, groupId, species }: Repor
     columns: [
       { title: 'Class' },
       { title: 'Group' },
-      ...TABLE_ORDER.map((line) => ({ ...countColumn(LINES[line]), leads: line === 'closing' })),
+      ...TABLE_ORDER.map((line) => ({
+        ...countColumn(LINES[line]),
+        leads: line === 'opening' || line === 'closing',
+      })),
     ],
     keyColumns: 2,
     rows: lines.map(({ className, group, count }) => ({

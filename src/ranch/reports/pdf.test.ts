@@ -7,6 +7,7 @@ import { saveTrade } from '../money/saveTrade';
 import { animalRecord } from './animalRecord';
 import { buildReport } from './catalog';
 import { printReport } from './pdf';
+import { wrapText } from './pdfLayout';
 
 const today = '2026-10-15';
 const date = '2026-03-01';
@@ -47,4 +48,24 @@ it('prints an animal’s whole record as text, with no money on it', async () =>
   expect(html).toContain('Lot C2291 · Clear on Mar 30, 2026');
   expect(html).toContain('&#60;img src=x&#62;');
   expect(html).not.toMatch(/<img|\$|4\.44|expense|Valley/);
+});
+
+it('continues a sale’s long list of tags on further pages', async () => {
+  const draft = createDraft({ today });
+  const tags = Array.from({ length: 500 }, (_, index) => `STOCKER-${index}`);
+  const animalIds = tags.map((tag) => draft.addAnimal(tag));
+  draft.run(saveTrade, { kind: 'sale', date: today, animalIds, priceBasis: 'head', price: 900_00 });
+  const report = buildReport(draft.ranch, 'sales', { range: { from: date, to: today } });
+  const { html } = await printReport(draft.ranch, report);
+  expect(html.match(/STOCKER-\d+/g)).toEqual(tags);
+  expect(html.split('<section>')[2]).toContain('STOCKER-');
+});
+
+it.each([
+  ['', ['']],
+  ['one two three', ['one two', 'three']],
+  ['one\n\n  two', ['one two']],
+  ['982000123456789', ['9820001', '2345678', '9']],
+])('wrapText wraps %j at 7 characters', (text, expected) => {
+  expect(wrapText(text, 7)).toEqual(expected);
 });

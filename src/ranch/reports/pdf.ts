@@ -1,14 +1,20 @@
 import { formatDay } from '@/src/records/days';
-import { sum } from '@/src/records/numbers';
+import { formatNumber, sum, type NumberStyle } from '@/src/records/numbers';
 
 import type { Ranch } from '../core';
 import { mapInSlices } from '../core/slices';
 import type { Cell } from './csv';
-import { linesOf, paginate, planSheet, type Paper } from './pdfLayout';
+import { paginate, planSheet, wrapText, type Paper, type SheetPlan } from './pdfLayout';
 import { HEIGHT, printStyle } from './pdfStyle';
 import { cellText, type Chart, type Figure, type Report } from './report';
 
 const FACTS_ACROSS = 3;
+
+interface TableRow {
+  html: string;
+  /** Estimated, in points. */
+  height: number;
+}
 
 function escaped(text: string): string {
   return text.replace(/[&<>"']/g, (mark) => `&#${mark.charCodeAt(0)};`);
@@ -22,26 +28,39 @@ function figureList(kind: 'figures' | 'facts', figures: readonly Figure[]): stri
   return items.length > 0 ? `<dl class="${kind}">${items.join('')}</dl>` : '';
 }
 
-function chartHtml({ title, columns }: Chart): string {
-  const most = Math.max(...columns.map(({ value }) => value));
+function chartHtml({ title, columns }: Chart, style: NumberStyle): string {
+  const most = Math.max(...columns.map(({ value }) => value)) || 1;
   const bars = columns.map(
     ({ label, value }) =>
-      `<div>${value}<i style="border-top-width:${(HEIGHT.bar * value) / most}pt"></i>${escaped(label)}</div>`,
+      `<div>${formatNumber(value, style, 0)}<i style="border-top-width:${(HEIGHT.bar * value) / most}pt"></i>${escaped(label)}</div>`,
   );
   return `<figure><figcaption>${escaped(title)}</figcaption><div class="bars">${bars.join('')}</div></figure>`;
 }
 
+/** One table row per wrapped line, so that text of any length can break across pages. */
+function renderLongText({ columns }: Report, cells: readonly Cell[], sheet: SheetPlan): TableRow[] {
+  return columns
+    .flatMap(({ title, isLongText }, index) =>
+      isLongText && cells[index] ? wrapText(`${title}: ${cells[index]}`, sum(sheet.letters)) : [],
+    )
+    .map((text) => ({
+      html: `<tr><td class="long-text" colspan="${sheet.letters.length}">${escaped(text)}</td></tr>`,
+      height: HEIGHT.line + HEIGHT.longTextPadding,
+    }));
+}
+
 /** One table for each page, because iOS does not repeat a table's heading when it breaks one itself. */
 export async function printReport(ranch: Ranch, report: Report): Promise<{ html: string; page: Paper }> {
-  const { title, subtitle, figures, facts = [], chart, columns, rows, totals, note = '' } = report;
+  const { title, subtitle, figures, facts = [], chart, rows, totals, note = '' } = report;
+  const columns = report.columns.filter(({ isLongText }) => !isLongText);
   const { style } = ranch.measures;
-  const sheet = planSheet(ranch, report);
+  const sheet = planSheet(ranch, { ...report, columns });
 
-  const line = (tag: 'td' | 'th', texts: readonly string[]): { html: string; height: number } => {
+  const line = (tag: 'td' | 'th', texts: readonly string[]): TableRow => {
     const cells = texts.map(
       (text, index) => `<${tag}${columns[index]?.decimals ? ' class="n"' : ''}>${escaped(text)}</${tag}>`,
     );
-    const lines = Math.max(...texts.map((text, index) => linesOf(text, sheet.letters[index] ?? 1)));
+    const lines = Math.max(...texts.map((text, index) => wrapText(text, sheet.letters[index] ?? 1).length));
     return { html: `<tr>${cells.join('')}</tr>`, height: lines * HEIGHT.line + HEIGHT.rowPadding };
   };
   // Thousands of rows share a few dates and products, so each is put into words once.
@@ -60,19 +79,20 @@ export async function printReport(ranch: Ranch, report: Report): Promise<{ html:
       'td',
       wordings.map((word, index) => word(totals[index] ?? '')),
     );
-  const body = await mapInSlices(rows, ({ cells }) =>
+  const body = await mapInSlices(rows, ({ cells }) => [
     line(
       'td',
       wordings.map((word, index) => word(cells[index])),
     ),
-  );
+    ...renderLongText(report, cells, sheet),
+  ]);
 
   const room = sheet.height - sum([HEIGHT.header, heading.height, footing?.height ?? 0, HEIGHT.footer]);
   const summary =
-    figureList('figures', figures) + figureList('facts', facts) + (chart ? chartHtml(chart) : '');
+    figureList('figures', figures) + figureList('facts', facts) + (chart ? chartHtml(chart, style) : '');
   const summaryHeight =
     HEIGHT.figures + Math.ceil(facts.length / FACTS_ACROSS) * HEIGHT.fact + (chart ? HEIGHT.chart : 0);
-  const pages = paginate(body, room - summaryHeight, room);
+  const pages = paginate(body.flat(), room - summaryHeight, room);
 
   const widths = sheet.widths.map((width) => `<col style="width:${width.toFixed(2)}%">`).join('');
   const sections = pages.map(

@@ -58,16 +58,11 @@ export function planSheet(ranch: Ranch, report: Report): SheetPlan {
   };
 }
 
-/** How many lines the text takes, wrapped at spaces. */
-export function linesOf(text: string, letters: number): number {
-  if (text.length <= letters) return 1;
-  let lines = 1;
-  let used = -1;
-  for (const { length } of text.split(/\s+/)) {
-    if (used >= 0 && used + 1 + length > letters) [lines, used] = [lines + 1, -1];
-    for (used += 1 + length; used > letters; used -= letters) lines++;
-  }
-  return lines;
+/** Wraps at whitespace, and splits any word longer than `maxLength`. Returns at least one line. */
+export function wrapText(text: string, maxLength: number): string[] {
+  if (text.length <= maxLength) return [text];
+  const linePattern = new RegExp(`\\S.{0,${maxLength - 1}}(?= |$)|\\S{${maxLength}}`, 'gu');
+  return text.replace(/\s+/g, ' ').match(linePattern) ?? [''];
 }
 
 /** There is always a first page, which has less room than the others. */

@@ -9,6 +9,7 @@ export const HEIGHT = {
   bar: 56,
   line: 11,
   rowPadding: 6,
+  longTextPadding: 2,
   footer: 48,
 };
 
@@ -35,11 +36,12 @@ figure { height: ${HEIGHT.chart}pt; }
 .bars div { flex: 1; max-width: 60pt; }
 .bars i { display: block; margin: 2pt 0; border-top: solid #0a0a0a; }
 table { width: 100%; border-collapse: collapse; table-layout: fixed; font-size: ${fontSize.toFixed(2)}pt; }
-th, td { padding: 2.5pt ${CELL_PADDING}pt; text-align: left; vertical-align: top; border-bottom: 0.75pt solid #e5e5e5; }
-th { vertical-align: bottom; border-color: #0a0a0a; }
+th, td { padding: 2.5pt ${CELL_PADDING}pt; text-align: left; vertical-align: top; }
+th { vertical-align: bottom; border-bottom: 0.75pt solid #0a0a0a; }
+td { border-top: 0.75pt solid #e5e5e5; }
+td.long-text { padding-top: 0; padding-bottom: ${HEIGHT.longTextPadding}pt; border: 0; color: #525252; }
 tr { page-break-inside: avoid; }
-tbody tr:last-child td { border-color: #0a0a0a; }
-tfoot td { font-weight: bold; border: 0; }
+tfoot td { font-weight: bold; border-color: #0a0a0a; }
 .n { text-align: right; }
 footer { display: flex; gap: 24pt; padding-top: 8pt; font-size: 7.5pt; line-height: 9pt; }
 footer p { flex: 1; }`;

@@ -19,6 +19,8 @@ export interface Column extends CsvColumn {
   short?: string;
   /** Comes first on a phone, which shows only a few columns at a time. */
   leads?: boolean;
+  /** Text of unbounded length. A PDF prints it under its row, so these columns must come last. */
+  isLongText?: boolean;
 }
 
 export interface ReportRow {

@@ -136,6 +136,26 @@ it('totals sales, averaging weight over only the loads that were weighed', () =>
   expect(report('purchases').rows).toEqual([]);
 });
 
+it('weights the average sale price by pay weight, before deductions', () => {
+  draft = createDraft({ today });
+  const { toStored } = draft.ranch.measures.weight;
+  const sale = {
+    kind: 'sale',
+    date: today,
+    animalIds: [],
+    head: 10,
+    priceBasis: 'cwt',
+    shrinkPercent: 3,
+  } as const;
+  draft.run(saveTrade, { ...sale, price: 200_00, totalWeightKg: toStored(4_000), deductions: 300_00 });
+  draft.run(saveTrade, { ...sale, price: 150_00, totalWeightKg: toStored(6_000) });
+  expect(report('sales').facts).toContainEqual({ label: 'Average price per cwt', value: '$170.00' });
+});
+
+it.each(reportsFor('owner'))('the %s report has a totals row', (name) => {
+  expect(report(name).totals).toBeDefined();
+});
+
 it('sums each amount once, under its source', () => {
   const trade = { animalIds: [], head: 1, priceBasis: 'total' } as const;
   const sources = {

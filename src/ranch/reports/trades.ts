@@ -1,11 +1,12 @@
 import { isWithin } from '@/src/records/days';
+import { LB_PER_KG } from '@/src/records/measures';
 import { sum } from '@/src/records/numbers';
 import { dotted } from '@/src/records/text';
 
 import { inOrder, type Ranch } from '../core';
 import { animalsOf } from '../herd/checks';
 import { nameList } from '../herd/words';
-import { averageWeightKg, settle } from '../money/price';
+import { averageWeightKg, payWeightKg, settle } from '../money/price';
 import type { Trade, TradeKind } from '../money/trades';
 import { BASIS_WORDS, TRADE_WORDS } from '../money/words';
 import { periodChart } from './charts';
@@ -16,9 +17,25 @@ import {
   shown,
   sumKnown,
   weightColumn,
+  type Figure,
   type ReportBody,
   type ReportScope,
 } from './report';
+
+/** Averages over the transactions that have a weight. The price is gross, per unit of pay weight. */
+function getAverageFacts({ measures, settings }: Ranch, trades: readonly Trade[]): Figure[] {
+  const weighed = trades.filter(({ totalWeightKg }) => totalWeightKg !== undefined);
+  if (weighed.length === 0) return [];
+  const sumBy = (getValue: (trade: Trade) => number | undefined): number =>
+    sum(weighed.map((trade) => getValue(trade) ?? 0));
+  const averageKg = sumBy((trade) => trade.totalWeightKg) / sumBy((trade) => trade.head);
+  const pricePerKg = sumBy((trade) => settle(trade)?.gross) / sumBy(payWeightKg);
+  const [unit, kgPerUnit] = settings.units === 'imperial' ? ['cwt', 100 / LB_PER_KG] : ['kg', 1];
+  return [
+    { label: 'Average weight', value: measures.weight.format(averageKg) },
+    { label: `Average price per ${unit}`, value: measures.money.format(pricePerKg * kgPerUnit) },
+  ];
+}
 
 export function tradesReport(ranch: Ranch, { range }: ReportScope, kind: TradeKind): ReportBody {
   const { money, weight, number } = ranch.measures;
@@ -36,6 +53,7 @@ export function tradesReport(ranch: Ranch, { range }: ReportScope, kind: TradeKi
 
   return {
     figures: [measured('Head', number, head), { label: 'Net', value: money.format(net) }],
+    facts: getAverageFacts(ranch, trades),
     chart: periodChart(
       'Head',
       trades.map(({ date, head: value }) => ({ date, value })),
@@ -53,8 +71,8 @@ export function tradesReport(ranch: Ranch, { range }: ReportScope, kind: TradeKi
       moneyColumn(ranch, 'Gross'),
       moneyColumn(ranch, TRADE_WORDS[kind].deductions),
       moneyColumn(ranch, 'Net per head'),
-      { title: 'Animals' },
-      { title: 'Notes' },
+      { title: 'Animals', isLongText: true },
+      { title: 'Notes', isLongText: true },
     ],
     rows: trades.map((trade) => ({
       tradeId: trade.id,
@@ -71,7 +89,7 @@ export function tradesReport(ranch: Ranch, { range }: ReportScope, kind: TradeKi
         shown(money, settle(trade)?.gross),
         shown(money, trade.deductions),
         money.toShown(trade.amount / trade.head),
-        nameList(animalsOf(ranch, trade.animalIds)),
+        nameList(animalsOf(ranch, trade.animalIds), Infinity),
         dotted(trade.notes, trade.holdReason && `Sold on hold: ${trade.holdReason}`),
       ],
     })),

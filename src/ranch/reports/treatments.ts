@@ -1,6 +1,6 @@
 import { isWithin } from '@/src/records/days';
 import type { Saved } from '@/src/records/documents';
-import { dotted } from '@/src/records/text';
+import { counted, dotted } from '@/src/records/text';
 
 import { memberName, type Ranch } from '../core';
 import { doseOfCourse } from '../health/describe';
@@ -47,7 +47,7 @@ export function treatmentsReport(ranch: Ranch, scope: ReportScope): ReportBody {
       { title: 'Date', isDay: true },
       { title: 'Product' },
       { title: 'Lot' },
-      countColumn('Withdrawal (days)', 'Days'),
+      countColumn('Withdrawal (days)', 'Hold days'),
       { title: 'Clear on', isDay: true },
       { title: 'Dose', decimals: [4] },
       { title: 'Unit' },
@@ -75,6 +75,7 @@ export function treatmentsReport(ranch: Ranch, scope: ReportScope): ReportBody {
         animal.externalId,
       ],
     })),
+    totals: ['Total', undefined, counted(doses.length, 'dose')],
     note: 'Each clear date is for that dose alone. An animal is clear on the latest of its dates.',
   };
 }
