@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { ResultsBox, useFormValues, type EntryForm } from '@/components';
 import { useRanch } from '@/src/hooks/useRanch';
 import { deleteRecords, refuse, type Outcome, type Ranch } from '@/src/ranch/core';
+import { getMachines } from '@/src/ranch/equipment/machines';
 import { groupMembers } from '@/src/ranch/herd/counts';
 import { saveExpense } from '@/src/ranch/money/expenses';
 import type { Id } from '@/src/records/ids';
 import type { ExpenseCategory } from '@/src/records/schemas/money';
-import { sortedByName } from '@/src/records/text';
 
 import type { Routes, ScreenProps } from '../navigation/routes';
 import { AnimalField } from '../shared/AnimalField';
@@ -87,7 +87,7 @@ export function ExpenseFormScreen({ route }: ScreenProps<'ExpenseForm'>): ReactN
 }
 
 function Target({ form, ranch }: { form: EntryForm<Values>; ranch: Ranch }): ReactNode {
-  const { target, groupId, date, amount } = useFormValues(form);
+  const { target, groupId, equipmentId, date, amount } = useFormValues(form);
   const { money } = ranch.measures;
   const head = groupId ? groupMembers(ranch, groupId, date).length : undefined;
   switch (target) {
@@ -100,10 +100,12 @@ function Target({ form, ranch }: { form: EntryForm<Values>; ranch: Ranch }): Rea
         </form.AppField>
       );
     case 'equipmentId': {
-      const options = sortedByName(ranch.all('equipment')).map(({ id, name }) => ({
-        value: id,
-        label: name,
-      }));
+      const options = getMachines(ranch)
+        .filter((machine) => !machine.retired || machine.id === equipmentId)
+        .map(({ id, name }) => ({
+          value: id,
+          label: name,
+        }));
       return <form.Select name="equipmentId" label="Machine" options={options} />;
     }
     case 'groupId':

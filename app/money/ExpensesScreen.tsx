@@ -48,6 +48,11 @@ export function ExpensesScreen({ route, navigation }: ScreenProps<'Expenses'>): 
     inRange.filter((each) => !value || each.category === value);
   const totalOf = (value: string): string => money.format(sum(inCategory(value).map(({ amount }) => amount)));
   const categories = [{ value: '' as const, label: 'All categories' }, ...CATEGORY_OPTIONS];
+  const filteredTarget = {
+    animalId: ranch.animal(targetId)?.id,
+    groupId: ranch.get('groups', targetId)?.id,
+    equipmentId: ranch.get('equipment', targetId)?.id,
+  };
   const hasAny = ranch.all('expenses').length > 0;
 
   return (
@@ -58,7 +63,7 @@ export function ExpensesScreen({ route, navigation }: ScreenProps<'Expenses'>): 
         <ActionButton
           icon="plus"
           label="Add expense"
-          onPress={() => navigation.navigate('ExpenseForm', {})}
+          onPress={() => navigation.navigate('ExpenseForm', filteredTarget)}
         />
       }
     >

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { useRanch } from '@/src/hooks/useRanch';
-import type { Outcome, Ranch } from '@/src/ranch/core';
+import { refuse, type Outcome, type Ranch } from '@/src/ranch/core';
 import { settle } from '@/src/ranch/money/price';
 import { saveTrade, voidTrade } from '@/src/ranch/money/saveTrade';
 import { recentParties } from '@/src/ranch/money/trades';
@@ -17,6 +17,14 @@ import { useRecordForm } from '../shared/useRecordForm';
 import { TradeAnimals } from './TradeAnimals';
 import { TradeTerms } from './TradeTerms';
 import { startingTrade, tradeInput, type TradeValues } from './tradeValues';
+
+function saveValues(ranch: Ranch, values: TradeValues): Outcome {
+  // `averageWeight` is not stored, so `saveTrade` cannot validate it.
+  if (Number.isNaN(ranch.measures.weight.parse(values.averageWeight))) {
+    return refuse({ averageWeight: 'Enter a number.' });
+  }
+  return saveTrade(ranch, tradeInput(ranch, values));
+}
 
 export function TradeFormScreen({ route }: ScreenProps<'TradeForm'>): ReactNode {
   const ranch = useRanch();
@@ -57,7 +65,7 @@ export function TradeFormScreen({ route }: ScreenProps<'TradeForm'>): ReactNode 
       form={form}
       title={id ? `Edit ${kind}` : words.one}
       saveLabel={saveLabel}
-      action={(current, values) => saveTrade(current, tradeInput(current, values))}
+      action={saveValues}
       deletion={id ? { label: `Void ${kind}`, action: (current) => voidIt(current, id) } : undefined}
     >
       <TradeAnimals form={form} ranch={ranch} />
