@@ -117,6 +117,13 @@ test.each([1, 2, 3])('schedule %i ends alike on three phones, with nothing lost 
     (phone) => ledger.commit(phone, entries.edits(phone.ranch)),
     (phone) => ledger.commit(phone, entries.edits(phone.ranch)),
     (phone) => ledger.commit(phone, entries.deletes(phone.ranch)),
+    async (phone) => {
+      const receipt = await ledger.commit(phone, random.pick([entries.edits, entries.deletes])(phone.ranch));
+      if (!receipt) return;
+      ledger.undoing(receipt);
+      // `undo` rejects if another phone has changed one of the records since.
+      await phone.store.undo(receipt).catch(() => {});
+    },
     (phone) => (random.chance(0.5) ? disableNetwork(phone.firestore) : phone.store.syncNow()),
     (phone) => (random.chance(0.5) ? phone.restart() : (phone.clockError = random.pick([-YEAR, YEAR]))),
   ];
