@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { MenuChip, RECORD_CLEARANCE, TextLink, type Option } from '@/components';
 import { SPACE } from '@/constants/theme';
 import type { Ranch } from '@/src/ranch/core';
-import type { Animal } from '@/src/ranch/herd/animal';
+import { isFinal, type Animal } from '@/src/ranch/herd/animal';
 import { animalsOf } from '@/src/ranch/herd/checks';
 import { ACTIVE_ANIMALS, EVERY_ANIMAL, type HerdOrder } from '@/src/ranch/herd/listing';
 
@@ -37,7 +37,10 @@ export function HerdList({ ranch, query: firstQuery, ...asked }: Props): ReactNo
   const { query, filter, order, matches, setQuery, setFilter, setOrder } = listing;
   const selection = useSelection();
   const [isSelecting, setSelecting] = useState(false);
-  const selected = animalsOf(ranch, [...selection.ids]);
+  // Excludes animals that a sale or death removed from the list, so that the next action skips them.
+  const selected = animalsOf(ranch, [...selection.ids]).filter(
+    ({ status }) => !isFinal(status) || !filter.status || filter.status === status,
+  );
 
   function choose(animal: Animal, isSelected: boolean): void {
     if (isSelecting) selection.set([animal], isSelected);
@@ -45,7 +48,7 @@ export function HerdList({ ranch, query: firstQuery, ...asked }: Props): ReactNo
   }
 
   function toggleSelecting(): void {
-    selection.set(selected, false);
+    selection.clear();
     setSelecting(!isSelecting);
   }
 

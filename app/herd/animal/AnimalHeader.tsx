@@ -12,12 +12,14 @@ import { dotted } from '@/src/records/text';
 
 import type { SectionProps } from './section';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 export function AnimalHeader({ ranch, animal }: SectionProps): ReactNode {
   const navigator = useNavigator();
   const { name, record, groupId, externalId } = animal;
   const isActive = animal.status === 'active';
   const kind = record.breed ? `${record.breed} ${classWord(animal).toLowerCase()}` : classWord(animal);
-  const what = dotted(kind, ageOrYear(animal, ranch.today));
+  const what = dotted(kind, ageOrYear(animal, ranch.today)?.replaceAll(' ', NO_BREAK_SPACE));
   const where = isActive && dotted(groupName(ranch, groupId), getCurrentField(ranch, groupId)?.name);
   const idLine = externalId && `ID ${formatExternalId(externalId)}`;
   const dam = ranch.animal(record.damId);

@@ -11,6 +11,7 @@ import { fullName } from '@/src/ranch/herd/words';
 import type { Id } from '@/src/records/ids';
 import { capitalized, dotted } from '@/src/records/text';
 
+import { ProgenyAverages } from './ProgenyAverages';
 import type { SectionProps } from './section';
 
 const FIRST_OFFSPRING = 4;
@@ -51,6 +52,7 @@ export function Family({ ranch, animal }: SectionProps): ReactNode {
           ))}
         </Section>
       )}
+      <ProgenyAverages ranch={ranch} offspring={offspring} />
       {isListing && (
         <AnimalPicker
           ranch={ranch}

@@ -117,7 +117,7 @@ export function StatusForm({ route: { params }, navigation }: ScreenProps<'Statu
         <form.Text name="reason" label="Cause" suggestions={usualReasons(ranch, 'dead')} />
       )}
       {(status === 'culled' || status === 'toCull') && (
-        <form.Text name="reason" label="Reason" suggestions={usualReasons(ranch, 'culled')} />
+        <form.Text name="reason" label="Culling for" suggestions={usualReasons(ranch, 'culled')} />
       )}
       {!id && orphans.length > 0 && <Notice icon="cow" title="Not weaned yet:" message={nameList(orphans)} />}
       <form.Text name="notes" label="Notes" multiline />

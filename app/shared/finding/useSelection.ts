@@ -7,6 +7,7 @@ import type { Id } from '@/src/records/ids';
 export interface Selection {
   ids: ReadonlySet<Id>;
   set(animals: readonly Animal[], isSelected: boolean): void;
+  clear(): void;
 }
 
 export function useSelection(first: readonly Id[] = []): Selection {
@@ -17,7 +18,7 @@ export function useSelection(first: readonly Id[] = []): Selection {
       for (const { id } of animals) after[isSelected ? 'add' : 'delete'](id);
       return after;
     });
-  return { ids, set };
+  return { ids, set, clear: () => setIds(new Set()) };
 }
 
 /** "Select all", which turns into its opposite once they all are. */
