@@ -117,7 +117,8 @@ function CalfLine({ ranch, animal: calf, note }: Props & { note: string }): Reac
       weighed('Born', birthWeightOf(ranch, calf)?.weightKg),
       weighed('Weaned', weaningWeightOf(ranch, calf)?.weightKg),
     ),
-    dotted(weighed('205-day', adjustedWeaningWeight(ranch, calf)?.weightKg), note),
+    weighed('205-day', adjustedWeaningWeight(ranch, calf)?.weightKg),
+    note,
   ];
   return (
     <AnimalLine

@@ -116,7 +116,10 @@ function Stage({ ranch, working, desk, compact }: Chute & { desk: ChuteDesk; com
             </>
           )}
           {!isStopped && !entry && (
-            <WhoIsNext {...{ ranch, working, query, newEid, compact, send }}>
+            <WhoIsNext
+              {...{ ranch, working, query, newEid, compact, send }}
+              onTouchAnimal={desk.setTouchedAnimal}
+            >
               <ChuteLinks {...{ ranch, working }} />
             </WhoIsNext>
           )}

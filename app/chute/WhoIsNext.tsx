@@ -5,6 +5,7 @@ import { Icon, ListLine, Notice } from '@/components';
 import type { Chute } from '@/src/ranch/chute/entry';
 import { candidatesFor, workedAt } from '@/src/ranch/chute/roster';
 import { tagHolder } from '@/src/ranch/herd/identity';
+import type { Id } from '@/src/records/ids';
 
 import { AnimalLine } from '../shared/AnimalLine';
 import type { Send } from './chuteDesk';
@@ -16,6 +17,8 @@ interface Props extends Chute {
   newEid: string | undefined;
   compact: boolean;
   send: Send;
+  /** Called with `undefined` when the touch ends. */
+  onTouchAnimal(animalId: Id | undefined): void;
   /** Shown until a tag is keyed. */
   children: ReactNode;
 }
@@ -23,7 +26,16 @@ interface Props extends Chute {
 /** Few enough to draw within a keystroke, so the line that is tapped is always of the tag that shows. */
 const MOST_CANDIDATES = 4;
 
-export function WhoIsNext({ ranch, working, query, newEid, compact, send, children }: Props): ReactNode {
+export function WhoIsNext({
+  ranch,
+  working,
+  query,
+  newEid,
+  compact,
+  send,
+  onTouchAnimal,
+  children,
+}: Props): ReactNode {
   const tag = query.trim();
   return (
     <>
@@ -46,13 +58,19 @@ export function WhoIsNext({ ranch, working, query, newEid, compact, send, childr
         {candidatesFor(ranch, working, query, MOST_CANDIDATES).map((animal) => {
           const at = workedAt(ranch, working, animal);
           return (
-            <AnimalLine
+            <View
               key={animal.id}
-              {...{ ranch, animal, query }}
-              detail={at === undefined ? undefined : alreadyWorked(at, ranch.today)}
-              trailing={at === undefined ? undefined : <Icon name="check" />}
-              onPress={() => send({ type: 'pick', animalId: animal.id })}
-            />
+              onTouchStart={() => onTouchAnimal(animal.id)}
+              onTouchEnd={() => onTouchAnimal(undefined)}
+              onTouchCancel={() => onTouchAnimal(undefined)}
+            >
+              <AnimalLine
+                {...{ ranch, animal, query }}
+                detail={at === undefined ? undefined : alreadyWorked(at, ranch.today)}
+                trailing={at === undefined ? undefined : <Icon name="check" />}
+                onPress={() => send({ type: 'pick', animalId: animal.id })}
+              />
+            </View>
           );
         })}
         {tag !== '' && !tagHolder(ranch, tag) && (

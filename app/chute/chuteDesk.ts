@@ -28,6 +28,11 @@ export type Send = (input: FlowInput) => void;
 export interface ChuteDesk {
   state: StoreApi<DeskState>;
   send: Send;
+  /**
+   * Tracks the candidate under a finger. A row acts on release and a key on touch, so a digit that
+   * arrives before the release picks that animal first and starts its weight.
+   */
+  setTouchedAnimal(animalId: Id | undefined): void;
   /** Takes back the last animal, and puts it in the chute again as it was entered. */
   undo(): Promise<void>;
   /** Lets Undo reach the last animal from before the app was closed. */
@@ -59,6 +64,7 @@ function hasOpenedRepeat({ ranch, working }: Chute, before: Flow, after: Flow): 
 export function createChuteDesk(store: RanchStore, haptics: Haptics, workingId: Id): ChuteDesk {
   const state = createStore<DeskState>(() => ({ flow: IDLE_FLOW, stored: [] }));
   let isWriting = false;
+  let touchedAnimalId: Id | undefined;
   let shieldTimer: ReturnType<typeof setTimeout> | undefined;
 
   function currentChute(): Chute | undefined {
@@ -67,7 +73,16 @@ export function createChuteDesk(store: RanchStore, haptics: Haptics, workingId: 
     return working && { ranch, working };
   }
 
+  function setTouchedAnimal(animalId: Id | undefined): void {
+    touchedAnimalId = animalId;
+  }
+
   function send(input: FlowInput): void {
+    const animalId = touchedAnimalId;
+    // Any user input can unmount the touched row, which then reports no release.
+    if (input.type !== 'settled') setTouchedAnimal(undefined);
+    if (animalId && input.type === 'key') send({ type: 'pick', animalId });
+
     const chute = currentChute();
     if (!chute) return;
     const { flow: before, shielded: wasShielded } = state.getState();
@@ -131,5 +146,5 @@ export function createChuteDesk(store: RanchStore, haptics: Haptics, workingId: 
     if (isOfToday && state.getState().stored.length === 0) state.setState({ stored: [last] });
   }
 
-  return { state, send, undo, recall };
+  return { state, send, setTouchedAnimal, undo, recall };
 }

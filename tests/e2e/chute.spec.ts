@@ -35,6 +35,23 @@ function pressKeys(phone: Phone, ...inputs: (number | string)[]) {
   }, labels);
 }
 
+/** Types with two thumbs: each button is touched before the previous one is released. */
+async function touchOverlapping(phone: Phone, ...names: (string | RegExp)[]) {
+  const session = await phone.page.context().newCDPSession(phone.page);
+  let heldPoints: { id: number; x: number; y: number }[] = [];
+  for (const [id, name] of names.entries()) {
+    const { x, y, width, height } = (await phone.button(name).boundingBox())!;
+    const point = { id, x: x + width / 2, y: y + height / 2 };
+    await session.send('Input.dispatchTouchEvent', {
+      type: 'touchStart',
+      touchPoints: [...heldPoints, point],
+    });
+    if (id > 0) await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: heldPoints });
+    heldPoints = [point];
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
 function scanEid(phone: Phone, eid: string) {
   return phone.page.keyboard.type(`${eid.slice(0, 3)} ${eid.slice(3)}\n`);
 }
@@ -201,6 +218,15 @@ test('50 head are worked offline, and a second phone receives exactly their reco
     const actual = await fetchWorkingRecords(ranch);
     expect(actual.sort()).toEqual([...expected, `626 ${UNKNOWN_EID}`].sort());
   });
+});
+
+test('overlapping touches give each digit to the correct animal', async ({ openPhone }) => {
+  const ranch = await seed((draft) => startWorking(draft, penCalves(draft, 2)));
+  const phone = await openPhone(ranch.hand, { hasTouch: true });
+  await tapButtons(phone, /^Resume Fall working/);
+  await touchOverlapping(phone, ...'601', /^601 /, ...'487', 'Save and next', ...'602');
+  await expect(phone.button('Undo 601 · 487 lb')).toBeVisible();
+  await expect(phone.page.getByRole('group', { name: 'Tag' })).toHaveText(/EID602$/);
 });
 
 test('a storage failure at the chute keeps the entry for a retry', async ({ openPhone }) => {
