@@ -86,7 +86,7 @@ function Overview({ ranch }: { ranch: Ranch }): ReactNode {
           previewHeight={Math.round(height * MAP_HEIGHT_FRACTION)}
           onPress={(id) => (id ? navigator.navigate('Field', { id }) : openMap())}
         />
-        <Inline minWidth={164}>
+        <Inline minWidth={160}>
           <ActionButton
             look="outline"
             icon="vector-polygon"

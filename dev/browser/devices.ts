@@ -5,10 +5,10 @@ import type { Devices } from '@/src/devices';
 import { dayDialog } from '@/src/devices/dayDialog';
 import { camera } from '@/src/devices/expo/camera';
 import { foreground } from '@/src/devices/expo/foreground';
-import { location } from '@/src/devices/expo/location';
 import { appVersion, numberStyle, region } from '@/src/devices/expo/settings';
 import { failIfAsked } from './controls';
 import { DateInput } from './DateInput';
+import { location } from './location';
 import { share } from './share';
 import { keyValueStore, photoBlobs, spareFiles } from './storage';
 

@@ -33,6 +33,8 @@ export interface MapMarker {
   content: ReactElement;
   /** Makes the marker draggable. */
   onDragEnd?(point: Point): void;
+  /** Called during a drag on the SVG plan only. A native map moves its marker itself. */
+  onDrag?(point: Point): void;
 }
 
 export interface MapScene {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CORNER, PALETTES } from '@/constants/theme';
@@ -10,15 +10,9 @@ import type { Point } from '@/src/records/schemas/land';
 import { buildFieldScene, type MappedField } from '../map/fieldScene';
 import { MapCanvas } from '../map/MapCanvas';
 import { SATELLITE_THEME, type MapTheme } from '../map/mapTheme';
-import {
-  getBoundsAround,
-  isInViewport,
-  measureDistance,
-  projectPoint,
-  type Pixel,
-  type Viewport,
-} from '../map/viewport';
+import type { Viewport } from '../map/viewport';
 import { VERTEX_HIT_RADIUS, type Drawing, type DrawingAction } from './drawing';
+import { selectHandles } from './handles';
 
 interface Props {
   drawing: Drawing;
@@ -29,22 +23,6 @@ interface Props {
   onAction(action: DrawingAction): void;
 }
 
-/** Returns the on-screen vertices that get a handle. Overlapping handles are omitted until zoomed in. */
-function selectHandles(
-  { points, selectedIndex }: Drawing,
-  viewport: Viewport,
-): [index: number, point: Point][] {
-  let previousPixel: Pixel | undefined;
-  return [...points.entries()].filter(([index, point]) => {
-    if (!isInViewport(viewport, getBoundsAround(point, 0))) return false;
-    const pixel = projectPoint(viewport, point);
-    const isOverlapping = previousPixel && measureDistance(pixel, previousPixel) < VERTEX_HIT_RADIUS;
-    if (isOverlapping) return index === selectedIndex || index === points.length - 1;
-    previousPixel = pixel;
-    return true;
-  });
-}
-
 export function BoundaryMap({
   drawing,
   isInvalid,
@@ -53,23 +31,32 @@ export function BoundaryMap({
   units,
   onAction,
 }: Props): ReactNode {
-  const { points, selectedIndex } = drawing;
+  const { selectedIndex } = drawing;
+  const [drag, setDrag] = useState<{ index: number; point: Point }>();
+  const points = drawing.points.map((point, index) => (index === drag?.index ? drag.point : point));
   const neighbors = neighborFields.map(({ polygon }) => polygon);
 
   function buildScene(viewport: Viewport, theme: MapTheme): MapScene {
     const { shapes, markers: labels } = buildFieldScene(neighborFields, viewport, theme);
     const boundary = { key: 'boundary', points, style: isInvalid ? theme.invalidBoundary : theme.boundary };
-    const handles = selectHandles(drawing, viewport).map(([index, point]): MapMarker => {
-      const variant = index === selectedIndex ? 'selected' : index === points.length - 1 ? 'last' : 'normal';
-      return {
-        key: `vertex:${index}:${variant}`,
-        point,
-        width: 2 * VERTEX_HIT_RADIUS,
-        height: 2 * VERTEX_HIT_RADIUS,
-        content: <VertexHandle variant={variant} />,
-        onDragEnd: (target) => onAction({ type: 'drag', index, point: target, viewport, neighbors }),
-      };
-    });
+    const handles = selectHandles(points, viewport, drag?.index ?? selectedIndex).map(
+      ({ index, point }): MapMarker => {
+        const variant =
+          index === selectedIndex ? 'selected' : index === points.length - 1 ? 'last' : 'normal';
+        return {
+          key: `vertex:${index}:${variant}`,
+          point,
+          width: 2 * VERTEX_HIT_RADIUS,
+          height: 2 * VERTEX_HIT_RADIUS,
+          content: <VertexHandle variant={variant} />,
+          onDrag: (target) => setDrag({ index, point: target }),
+          onDragEnd: (target) => {
+            setDrag(undefined);
+            onAction({ type: 'drag', index, point: target, viewport, neighbors });
+          },
+        };
+      },
+    );
     return {
       shapes: points.length >= 2 ? [...shapes, boundary] : shapes,
       // A native marker intercepts taps, so no point could be placed under a label on the tile map.

@@ -30,7 +30,7 @@ function getHint({ points, selectedIndex }: Drawing, isAwaitingFocus: boolean): 
   if (isSketch(points))
     return 'With no location, this is a sketch. Go by the scale bar to get the size right.';
   if (points.length < 3) return 'Tap each corner in order, or ride the fence and drop a point at each one.';
-  return 'Tap a point to move it, or a line to add a point there.';
+  return 'Tap a point to move it, or a line to add one.';
 }
 
 export function BoundaryScreen({ route, navigation }: ScreenProps<'FieldBoundary'>): ReactNode {

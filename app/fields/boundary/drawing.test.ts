@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 
 import { fitBounds, getBoundsAround, unprojectPixel } from '../map/viewport';
 import { reduceDrawing, type DrawingAction } from './drawing';
+import { selectHandles } from './handles';
 
 const viewport = fitBounds(getBoundsAround({ lat: 45, lng: -108 }, 500), { width: 400, height: 400 });
 const getPoint = (x: number, y: number) => unprojectPixel(viewport, { x, y });
@@ -55,4 +56,9 @@ test('undo reverts one edit at a time', () => {
 
 test('undo with an empty stack keeps the initial points', () => {
   expect(applyActions({ type: 'undo' })).toEqual([A, B, C]);
+});
+
+test('selectHandles prefers a corner to an overlapping vertex on a straight edge', () => {
+  const handles = selectHandles([A, getPoint(290, 100), B, C], viewport, undefined);
+  expect(handles.map(({ point }) => point)).toEqual([A, B, C]);
 });

@@ -1,7 +1,14 @@
 import { getBounds, getEdges, type Polygon } from '@/src/ranch/fields/geometry';
 import type { Point } from '@/src/records/schemas/land';
 
-import { isInViewport, measureDistance, projectPoint, type Pixel, type Viewport } from '../map/viewport';
+import {
+  findNearestIndex,
+  isInViewport,
+  measureDistance,
+  projectPoint,
+  type Pixel,
+  type Viewport,
+} from '../map/viewport';
 
 export interface Drawing {
   points: Polygon;
@@ -28,12 +35,6 @@ export type DrawingAction =
 export const VERTEX_HIT_RADIUS = 24;
 const EDGE_HIT_RADIUS = 14;
 const SNAP_RADIUS = 12;
-
-/** Returns the index of the smallest of `distances`, or undefined if it exceeds `maxDistance`. */
-function findNearestIndex(distances: readonly number[], maxDistance: number): number | undefined {
-  const minDistance = distances.reduce((min, distance) => Math.min(min, distance), Infinity);
-  return minDistance <= maxDistance ? distances.indexOf(minDistance) : undefined;
-}
 
 function findNearestVertex(
   vertices: Polygon,

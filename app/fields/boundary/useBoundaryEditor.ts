@@ -3,6 +3,7 @@ import { useEffect, useReducer, useState } from 'react';
 import { useFeedback } from '@/components';
 import { useDevices } from '@/src/hooks/useDevices';
 import {
+  calculateDistanceMeters,
   getBounds,
   getCombinedBounds,
   isSketch,
@@ -32,6 +33,8 @@ interface BoundaryEditor {
 const SKETCH_BOUNDS = getBoundsAround(SKETCH_ORIGIN, POSITION_VIEW_RADIUS_METERS);
 const NORTH_AMERICA_BOUNDS: Bounds = { south: 25, north: 55, west: -125, east: -70 };
 const MAX_UNCONFIRMED_ERROR_METERS = 25;
+/** A closer position is GPS jitter, which could add a self-intersection too small to see. */
+const MIN_POINT_SPACING_METERS = 3;
 const MARGIN_FRACTION = 0.2;
 /** About 50 m. */
 const MIN_MARGIN_DEGREES = 0.0005;
@@ -48,7 +51,7 @@ export function useBoundaryEditor(
   units: UnitSystem,
 ): BoundaryEditor {
   const { location, haptics } = useDevices();
-  const { ask } = useFeedback();
+  const { ask, toast } = useFeedback();
   const { TileMap } = useBaseMap();
   const { isLocating, requestPosition } = usePosition();
   const [drawing, dispatch] = useReducer(reduceDrawing, { points: initialPoints, undoStack: [] });
@@ -93,6 +96,10 @@ export function useBoundaryEditor(
     const position = await requestPosition();
     if (!position || !(await confirmAccuracy(position))) return;
     const point = { lat: position.lat, lng: position.lng };
+    if (drawing.points.some((vertex) => calculateDistanceMeters(vertex, point) < MIN_POINT_SPACING_METERS)) {
+      toast({ message: 'There is already a point here.' });
+      return;
+    }
     dispatch({ type: 'place', point });
     setFixedFocus(addMargin(getBounds([...drawing.points, point])));
     haptics.tick();

@@ -16,6 +16,7 @@ import {
 } from '@/components';
 import { useRanch } from '@/src/hooks/useRanch';
 import { mayEdit } from '@/src/ranch/core';
+import { getFieldCenter } from '@/src/ranch/fields/fields';
 import { isSketch } from '@/src/ranch/fields/geometry';
 import { getGrazingStatus } from '@/src/ranch/fields/grazing';
 import { formatOpenStay } from '@/src/ranch/fields/labels';
@@ -134,6 +135,14 @@ export function FieldScreen({ route, navigation }: ScreenProps<'Field'>): ReactN
       )}
       <RotationHistory ranch={ranch} fieldId={id} />
       <ActivityHistory ranch={ranch} fieldId={id} />
+      {getFieldCenter(field) && (
+        <ListLine
+          chevron
+          icon="weather-pouring"
+          title="Weather history"
+          onPress={() => navigation.navigate('WeatherHistory', { fieldId: id })}
+        />
+      )}
     </StackPage>
   );
 }

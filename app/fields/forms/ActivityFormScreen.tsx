@@ -123,6 +123,7 @@ export function ActivityFormScreen({ route }: ScreenProps<'FieldActivityForm'>):
         name="type"
         label="Kind of work"
         hideLabel
+        scroll
         options={TYPE_OPTIONS}
         onChange={handleTypeChange}
       />

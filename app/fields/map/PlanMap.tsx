@@ -3,11 +3,14 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Path } from 'react-native-svg';
 
+import { SIZE } from '@/constants/theme';
 import type { MapMarker, MapScene } from '@/src/devices';
 import type { Point } from '@/src/records/schemas/land';
 
 import { buildPlanPaths } from './planPaths';
 import {
+  findNearestIndex,
+  measureDistance,
   panViewport,
   projectPoint,
   unprojectPixel,
@@ -25,10 +28,8 @@ interface Props extends MapScene {
 }
 
 const PAN_MIN_DISTANCE = 12;
-/** Less than `PAN_MIN_DISTANCE`, so that a marker's drag activates before the map's pan. */
-const DRAG_MIN_DISTANCE = 8;
 const TAP_MAX_DURATION_MS = 1_500;
-const NO_OFFSET: Pixel = { x: 0, y: 0 };
+const DRAG_HIT_RADIUS = SIZE.touch / 2;
 
 /** Draws a scene as SVG, without tiles. */
 export function PlanMap({
@@ -42,6 +43,8 @@ export function PlanMap({
   const { width, height } = viewport;
   const { pixelsPerUnit, paths } = buildPlanPaths(shapes, viewport);
 
+  const [touchedMarker, setTouchedMarker] = useState<MapMarker>();
+
   const tap = Gesture.Tap()
     .withTestId('plan-tap')
     .runOnJS(true)
@@ -50,14 +53,22 @@ export function PlanMap({
     .onEnd(({ x, y }, isSuccessful) => {
       if (isSuccessful) onPress(unprojectPixel(viewport, { x, y }));
     });
+  // One recognizer both pans and drags, so that the outcome depends only on where the touch began.
   const pan = Gesture.Pan()
     .runOnJS(true)
     .enabled(isInteractive)
     .minDistance(PAN_MIN_DISTANCE)
     .averageTouches(true)
-    .onChange(({ changeX, changeY }) => {
-      onViewportChange((current) => panViewport(current, { x: changeX, y: changeY }));
-    });
+    .onBegin(({ x, y }) => setTouchedMarker(findDraggableMarker(markers, viewport, { x, y })))
+    .onStart(({ numberOfPointers }) => {
+      // A pinch can begin with one finger on a marker.
+      if (numberOfPointers > 1) setTouchedMarker(undefined);
+    })
+    .onChange(({ x, y, numberOfPointers, changeX, changeY }) => {
+      if (touchedMarker && numberOfPointers === 1) touchedMarker.onDrag?.(unprojectPixel(viewport, { x, y }));
+      else onViewportChange((current) => panViewport(current, { x: changeX, y: changeY }));
+    })
+    .onEnd(({ x, y }) => touchedMarker?.onDragEnd?.(unprojectPixel(viewport, { x, y })));
   const pinch = Gesture.Pinch()
     .withTestId('plan-pinch')
     .runOnJS(true)
@@ -97,48 +108,32 @@ export function PlanMap({
             ))}
           </Svg>
         </View>
-        {markers.map((marker) =>
-          marker.onDragEnd ? (
-            <DraggableMarker key={marker.key} marker={marker} viewport={viewport} />
-          ) : (
-            <View
-              key={marker.key}
-              aria-hidden
-              style={[styles.passive, getMarkerFrame(marker, projectPoint(viewport, marker.point))]}
-            >
-              {marker.content}
-            </View>
-          ),
-        )}
+        {markers.map((marker) => (
+          <View key={marker.key} aria-hidden style={[styles.passive, getMarkerFrame(marker, viewport)]}>
+            {marker.content}
+          </View>
+        ))}
       </View>
     </GestureDetector>
   );
 }
 
-function getMarkerFrame({ width, height }: MapMarker, center: Pixel): ViewStyle {
-  return { position: 'absolute', left: center.x - width / 2, top: center.y - height / 2, width, height };
+function getMarkerFrame({ point, width, height }: MapMarker, viewport: Viewport): ViewStyle {
+  const { x, y } = projectPoint(viewport, point);
+  return { position: 'absolute', left: x - width / 2, top: y - height / 2, width, height };
 }
 
-function DraggableMarker({ marker, viewport }: { marker: MapMarker; viewport: Viewport }): ReactNode {
-  const [offset, setOffset] = useState(NO_OFFSET);
-  const { x, y } = projectPoint(viewport, marker.point);
-  const drag = Gesture.Pan()
-    .runOnJS(true)
-    .minDistance(DRAG_MIN_DISTANCE)
-    .maxPointers(1)
-    .onUpdate(({ translationX, translationY }) => setOffset({ x: translationX, y: translationY }))
-    .onEnd(({ translationX, translationY }, isSuccessful) => {
-      if (!isSuccessful) return;
-      marker.onDragEnd?.(unprojectPixel(viewport, { x: x + translationX, y: y + translationY }));
-    })
-    .onFinalize(() => setOffset(NO_OFFSET));
-  return (
-    <GestureDetector gesture={drag}>
-      <View collapsable={false} style={getMarkerFrame(marker, { x: x + offset.x, y: y + offset.y })}>
-        {marker.content}
-      </View>
-    </GestureDetector>
+function findDraggableMarker(
+  markers: readonly MapMarker[],
+  viewport: Viewport,
+  pixel: Pixel,
+): MapMarker | undefined {
+  const draggableMarkers = markers.filter((marker) => marker.onDragEnd);
+  const distances = draggableMarkers.map(({ point }) =>
+    measureDistance(pixel, projectPoint(viewport, point)),
   );
+  const index = findNearestIndex(distances, DRAG_HIT_RADIUS);
+  return index === undefined ? undefined : draggableMarkers[index];
 }
 
 const styles = StyleSheet.create({ passive: { pointerEvents: 'none' } });

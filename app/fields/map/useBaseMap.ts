@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { create } from 'zustand';
 
 import type { TileMap } from '@/src/devices';
@@ -18,10 +19,19 @@ function togglePreference(): void {
   usePreference.setState(({ prefersPlan }) => ({ prefersPlan: !prefersPlan }));
 }
 
+/** Keeps its last value while reconnecting, so that the map does not switch back and forth. */
+function useIsOnline(): boolean {
+  const connection = useSync((status) => status.connection);
+  const [wasOnline, setWasOnline] = useState(connection === 'online');
+  const isOnline = connection === 'connecting' ? wasOnline : connection === 'online';
+  if (isOnline !== wasOnline) setWasOnline(isOnline);
+  return isOnline;
+}
+
 /** Selects the tile map if the device has one and is online, unless the user has switched to the plan. */
 export function useBaseMap(): BaseMap {
   const { TileMap } = useDevices();
-  const isOnline = useSync((status) => status.connection === 'online');
+  const isOnline = useIsOnline();
   const { prefersPlan } = usePreference();
   const hasTiles = TileMap !== undefined && isOnline;
   return {

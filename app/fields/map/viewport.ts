@@ -62,6 +62,12 @@ export function measureDistance(a: Pixel, b: Pixel): number {
   return Math.hypot(a.x - b.x, a.y - b.y);
 }
 
+/** Returns the index of the smallest of `distances`, or undefined if it exceeds `maxDistance`. */
+export function findNearestIndex(distances: readonly number[], maxDistance: number): number | undefined {
+  const minDistance = distances.reduce((min, distance) => Math.min(min, distance), Infinity);
+  return minDistance <= maxDistance ? distances.indexOf(minDistance) : undefined;
+}
+
 export function getMetersPerPixel({ centerY, degreesPerPixel }: Viewport): number {
   return degreesPerPixel * METERS_PER_DEGREE * Math.cos(unprojectLatitude(centerY) * RADIANS_PER_DEGREE);
 }

@@ -5,7 +5,7 @@ import { memoOn } from '../core';
 /** An implicitly closed ring: the last vertex connects to the first. */
 export type Polygon = readonly Point[];
 
-/** Across the antimeridian, `west` or `east` lies outside ±180, so that `west <= east` always holds. */
+/** Across the antimeridian, `east` exceeds 180, so that `west <= east` always holds. */
 export interface Bounds {
   south: number;
   north: number;
@@ -40,18 +40,31 @@ export function calculateAreaHa(polygon: Polygon): number {
   return (Math.abs(excess) * EARTH_RADIUS_METERS ** 2) / SQUARE_METERS_PER_HA;
 }
 
+/** A planar approximation, accurate over the size of a ranch. */
+export function calculateDistanceMeters(a: Point, b: Point): number {
+  const eastDegrees = wrapLongitude(b.lng - a.lng) * Math.cos(a.lat * RADIANS_PER_DEGREE);
+  return Math.hypot(b.lat - a.lat, eastDegrees) * METERS_PER_DEGREE;
+}
+
+function findExtremes(points: readonly Point[]): Bounds {
+  let [south, north, west, east] = [Infinity, -Infinity, Infinity, -Infinity];
+  // An indexed loop avoids an iterator: this visits every vertex of the ranch before the tab's first paint.
+  for (let index = 0; index < points.length; index++) {
+    const { lat, lng } = points[index] as Point;
+    if (lat < south) south = lat;
+    if (lat > north) north = lat;
+    if (lng < west) west = lng;
+    if (lng > east) east = lng;
+  }
+  return { south, north, west, east };
+}
+
 /** `points` must not be empty. */
 export const getBounds = memoOn((points: readonly Point[]): Bounds => {
-  const originLng = points[0]?.lng ?? 0;
-  const bounds = { south: Infinity, north: -Infinity, west: Infinity, east: -Infinity };
-  for (const point of points) {
-    const lng = originLng + wrapLongitude(point.lng - originLng);
-    if (point.lat < bounds.south) bounds.south = point.lat;
-    if (point.lat > bounds.north) bounds.north = point.lat;
-    if (lng < bounds.west) bounds.west = lng;
-    if (lng > bounds.east) bounds.east = lng;
-  }
-  return bounds;
+  const bounds = findExtremes(points);
+  const crossesAntimeridian = bounds.east - bounds.west > 180;
+  if (!crossesAntimeridian) return bounds;
+  return findExtremes(points.map(({ lat, lng }) => ({ lat, lng: lng < 0 ? lng + 360 : lng })));
 });
 
 /** Returns the bounds that enclose all `polygons`, or undefined if there are none. */
