@@ -77,6 +77,7 @@ test.each<[string, FileContent]>([
   ['title lines', `Dry Creek, herd list\nName:,Fall inventory\n\n${CLEAN_CSV}`],
   ['empty rows', CLEAN_CSV.replaceAll('\n', '\n\n,,,,,,,\n')],
   ['an empty first column', CLEAN_CSV.replace(/^(?=.)/gm, ',')],
+  ['rows of punctuation', `${CLEAN_CSV.replace('\n', '\n---,,-\n')}\`\`\``],
   ['a totals row', `${CLEAN_CSV}Total,,,,,,,76.5`],
   ['a repeated header row', CLEAN_CSV.replace('007', `${CLEAN_ROWS[0]}\n007`)],
   ['a units row', replaceHeader('Tag,Name,EID,Sex,Birth date,Dam,Status,Birth weight\n,,,,,,,(kg)')],
@@ -148,6 +149,7 @@ describe('weights', () => {
     ['a unit in the cell', 'Tag,Date,Weight\n1,2026-05-01,1240 lb'],
     ['a unit column', 'Tag,Date,Weight,Unit\n1,2026-05-01,1240,lb'],
     ['a thousands separator', 'Tag,Date,Weight lb\n1,2026-05-01,"1,240"'],
+    ['an exponent', 'Tag,Date,Weight lb\n1,2026-05-01,1.24E+03'],
     ['a date in the header', 'Tag,Wt 2026-05-01 (lb)\n1,1240'],
   ])('parses a weight with %s', async (_, csv) => {
     expect((await summarize(csv)).rows).toMatchObject([
@@ -163,6 +165,7 @@ describe('row problems', () => {
     ['an impossible date', '2,,,2026-02-30', 'is not a date'],
     ['a future birth date', '2,,,2027-06-01', 'today or an earlier day'],
     ['an EID in scientific notation', '2,,9.82E+14,', 'digits are lost'],
+    ['a tag converted to a date', '26-Jan,,,', 'spreadsheet turned this tag'],
     ['no identifier', ',,,2026-02-01', 'no tag, name or ID'],
     ['a duplicate tag', 'a1 ,,,', 'Duplicate tag'],
     ['an overlong tag', `${'X'.repeat(21)},,,`, 'at most 20 characters'],

@@ -35,6 +35,11 @@ describe('columns and values', () => {
     expect((await previewContent(draft, 'Tag,Status\n1,Unknown')).plan).toBeUndefined();
   });
 
+  test('keeps a name that resembles a placeholder', async () => {
+    await importContent(draft, 'Tag,Name\n1,Nan\n2,NaN');
+    expect(draft.ranch.animals().map(({ name }) => name)).toEqual(['Nan', undefined]);
+  });
+
   test('infers the species from class words', async () => {
     await importContent(draft, 'Tag,Sex\n1,Doe\n2,Wether\n3,F');
     expect(draft.ranch.animals().map(({ species }) => species)).toEqual(['goat', 'goat', 'goat']);
@@ -99,6 +104,12 @@ describe('herd sheets', () => {
     await importContent(draft, `Tag,Sex,Dam\n${lines}`);
     const { damId, notes } = getAnimal('641').record;
     expect({ damId, notes }).toEqual({ notes: expectedNotes });
+  });
+
+  test('stops the ancestry search after 100 generations', async () => {
+    const ancestors = Array.from({ length: 120 }, (_, index) => `A${index + 1},A${index}`);
+    const { rows } = await previewContent(draft, ['Tag,Dam', ...ancestors, '641,41', '41,A120'].join('\n'));
+    expect(rows.at(-1)?.warnings).toEqual([expect.stringContaining('over 100 generations')]);
   });
 
   test('chooses between dams that shared a tag by date', async () => {

@@ -41,6 +41,9 @@ const HERD_SHEET_FIELDS: readonly Field[] = [
 const MIN_HISTORY_ROWS_PER_ANIMAL = 1.5;
 const MAX_HEIFER_AGE_MONTHS = 36;
 const EID_LENGTH = 15;
+const MONTH = '(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)';
+/** What a spreadsheet makes of a tag such as 1-26. */
+const DATE_LIKE_TAG = new RegExp(`^(\\d\\d?-${MONTH}|${MONTH}-\\d\\d|(19|20)\\d\\d-[01]\\d-[0-3]\\d)$`);
 /** Text such as "Heifers", "Page 1 of 2" or "Printed: Monday". */
 const CAPTION = /^(cows|heifers|bulls|steers|calves|ewes|rams|lambs)$|\s\S+\s|:/i;
 
@@ -91,8 +94,8 @@ function readIdentity(reader: CellReader, row: ImportRow): void {
   if (row.key && !ID_PATTERN.test(row.key))
     reader.reportProblem('Its Headgate key has been changed. Clear that cell.');
   if (!tag || reader.isExported) return;
-  if (ruinedIdProblem(tag)) {
-    reader.reportProblem(`A spreadsheet turned this tag into the number ${tag}. Type it again as text.`);
+  if (ruinedIdProblem(tag) || DATE_LIKE_TAG.test(tag)) {
+    reader.reportProblem(`A spreadsheet turned this tag into ${tag}. Type it again as text.`);
   }
   if (reader.table.columns.length > 1 && CAPTION.test(tag) && row.source.cells.filter(Boolean).length === 1) {
     reader.reportProblem('This looks like a heading or a note, not an animal.');

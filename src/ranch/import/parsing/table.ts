@@ -23,7 +23,7 @@ export interface Table extends Sheet {
 
 const SUMMARY_LABEL =
   /^((grand |sub-? ?)?totals?|average|avg|mean|sum)( head| animals| weight)?([\s:.][\d\s:.,]*(head)?)?$/i;
-const HORIZONTAL_RULE = /^[-=_:+ ]{3,}$/;
+const PUNCTUATION_ONLY = /^[-–—=_:+*`~|. ]*$/;
 
 /** Returns -1 when the sheet has no header row. */
 function findHeaderIndex(rows: readonly SheetRow[], questions: QuestionCollector): number {
@@ -74,7 +74,7 @@ function isDataRow(
   const identityColumn = identityColumns.find(({ index }) => cells[index]);
   if (identityColumn?.field === 'key') return true;
   const label = (identityColumn?.field === 'tag' ? cells[identityColumn.index] : cells.find(Boolean)) ?? '';
-  return !SUMMARY_LABEL.test(label) && !cells.every((cell) => !cell || HORIZONTAL_RULE.test(cell));
+  return !SUMMARY_LABEL.test(label) && !cells.every((cell) => PUNCTUATION_ONLY.test(cell));
 }
 
 /** An unquoted delimiter in a cell shifts every later cell into the wrong column. */

@@ -19,11 +19,12 @@ export function normalizeWord(text: string): string {
 }
 
 const PLACEHOLDER =
-  /^([-–—?.]+|#?n\/a|na|nan|null|none|unk|unknown|not known|no tag|#(ref|value|div\/0)!|#name\?)$/i;
+  /^([-–—?.]+|#?n\/a|na|null|none|unk|unknown|not known|no tag|#(ref|value|div\/0)!|#name\?)$/i;
 
 /** Whether `text` is a conventional marker for a missing value. */
 export function isPlaceholder(text: string): boolean {
-  return PLACEHOLDER.test(text);
+  // Case-sensitive for NaN, because Nan is a name.
+  return PLACEHOLDER.test(text) || text === 'NaN' || text === 'nan';
 }
 
 /** `aliases` are comma-separated. `unspecifiedLabel` adds a choice that leaves the field unset. */

@@ -37,6 +37,7 @@ export function inferDecimalMark(numeral: string): DecimalMark | undefined {
 
 /** Returns NaN when `numeral` is not a number. */
 export function parseNumeral(numeral: string, defaultMark: DecimalMark): number {
+  if (/^\d([.,]\d+)?e[-+]\d+$/i.test(numeral)) return Number(numeral.replace(',', '.'));
   // `parseNumber` ignores spaces, and would join two numbers such as "55 60".
   if (/\d\s+(?!\d{3}\b)\d/.test(numeral)) return NaN;
   return parseNumber(numeral, NUMBER_STYLES[inferDecimalMark(numeral) ?? defaultMark]) ?? NaN;

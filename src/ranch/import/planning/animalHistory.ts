@@ -41,8 +41,9 @@ export function planHistory(
   record: Saved<'animals'>,
   batchId: Id,
 ): { animal: Animal; writes: Write[]; problem?: string } {
-  const sources = { record, ids: [record.id], calves: NONE };
-  const animal = deriveAnimal({ ...sources, identityEvents: NONE });
+  const applyEvents = (identityEvents: readonly Saved<'events'>[]): Animal =>
+    deriveAnimal({ record, ids: [record.id], identityEvents, calves: NONE });
+  const animal = applyEvents(NONE);
   const writes: Write[] = [];
   const events: Saved<'events'>[] = [];
   for (const [field, content] of listEvents(row, ranch.today)) {
@@ -56,5 +57,5 @@ export function planHistory(
     events.push(createPlannedRecord<'events'>(write));
   }
   if (events.length === 0) return { animal, writes };
-  return { animal: deriveAnimal({ ...sources, identityEvents: events.sort(compareDated) }), writes };
+  return { animal: applyEvents(events.sort(compareDated)), writes };
 }

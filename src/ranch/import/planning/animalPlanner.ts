@@ -51,7 +51,8 @@ export class AnimalPlanner {
     const id = row.key ?? ranch.newId();
     const groupWrite = this.createGroupIfNew(row.group);
     const groupId = groupWrite?.id ?? this.groupIdsByName.get(fold(row.group ?? ''));
-    const write = create('animals', id, this.buildFields(row, groupId));
+    const fields = this.buildFields(row, groupId);
+    const write = create('animals', id, fields);
     const fieldProblem =
       this.validateIdentity(row) ??
       formatFirstProblem(checkWrite(ranch, write)) ??
@@ -65,7 +66,7 @@ export class AnimalPlanner {
 
     // Validated with its final status, because an animal that has left reserves no tag.
     const status = animal.status === 'active' ? undefined : animal.status;
-    const draft = this.draftAnimal({ ...write.fields, status }, { id });
+    const draft = this.draftAnimal({ ...fields, status }, { id });
     const herdProblem = formatFirstProblem(draft.problems);
     if (herdProblem) return { problem: herdProblem };
 

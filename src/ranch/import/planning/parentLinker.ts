@@ -1,6 +1,7 @@
 import { GESTATION_DAYS } from '@/src/ranch/breeding/gestation';
 import type { Ranch } from '@/src/ranch/core';
 import { sexOn, statusOn, type Animal } from '@/src/ranch/herd/animal';
+import { animalsOf } from '@/src/ranch/herd/checks';
 import { parentProblems } from '@/src/ranch/herd/family';
 import { addDays } from '@/src/records/days';
 import { LIMITS } from '@/src/records/limits';
@@ -14,6 +15,20 @@ const PARENT_ROLES = [
   { label: 'Sire', idField: 'sireId', nameField: 'sire', keyField: 'sireKey', sex: 'male' },
 ] as const;
 type ParentRole = (typeof PARENT_ROLES)[number];
+
+/** Bounds the search for cycles, which would be quadratic on a column of running numbers. */
+const MAX_GENERATIONS = 100;
+
+function hasTooManyGenerations(ranch: Ranch, animal: Animal): boolean {
+  let generation = [animal];
+  for (let depth = 0; depth < MAX_GENERATIONS && generation.length > 0; depth++) {
+    generation = animalsOf(
+      ranch,
+      generation.flatMap(({ record }) => [record.damId, record.sireId]),
+    );
+  }
+  return generation.length > 0;
+}
 
 /** Among animals that shared a tag, prefers those that were mature and present when `child` was conceived. */
 function narrowByDates(candidates: readonly Animal[], child: Animal, role: ParentRole): readonly Animal[] {
@@ -96,6 +111,9 @@ export class ParentLinker {
     const fields = { species, birthDate, birthAccuracy, [role.idField]: candidate.id };
     // The ancestry search is needed only for an animal that already has offspring.
     const childId = this.linkedParents.has(child) ? child.id : undefined;
+    if (childId && hasTooManyGenerations(this.lookup.ranch, candidate)) {
+      return `Its pedigree has over ${MAX_GENERATIONS} generations. Check what the column is read as.`;
+    }
     return parentProblems(this.assumeSex(candidate, role), fields, childId)[role.idField];
   }
 

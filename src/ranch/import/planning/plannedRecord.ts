@@ -11,5 +11,5 @@ export function createPlannedRecord<K extends Kind>({
   id: Id;
   fields: Fields<K>;
 }): Saved<K> {
-  return { ...fields, id, createdBy: '', createdAt: 0, updatedAt: 0, deleted: false } as Saved<K>;
+  return { id, createdBy: '', createdAt: 0, updatedAt: 0, deleted: false, ...fields } as Saved<K>;
 }
