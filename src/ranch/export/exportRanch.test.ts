@@ -3,6 +3,7 @@ import { strFromU8, unzipSync } from 'fflate';
 import Papa from 'papaparse';
 import { describe, expect, test } from 'vitest';
 
+import { demoRanch } from '@/dev/sample/demo';
 import { createDraft, type Draft } from '@/dev/sample/draft';
 import { exportToBytes, openContent, savePreview } from '@/dev/transfer/importing';
 import { addDays } from '@/src/records/days';
@@ -227,6 +228,13 @@ describe('round trip', () => {
       expect(target.documents()).toEqual(expected);
     });
     await fc.assert(property, { seed: 9, numRuns: 20 });
+  });
+
+  test('the demo ranch imports into a new ranch unchanged', async () => {
+    const source = demoRanch({ today, animals: 150 }).ranch;
+    const target = createDraft({ today, seed: 2 });
+    await transferHerd(source, target);
+    expect(describeHerd(target.ranch)).toEqual(describeHerd(source));
   });
 
   test('state that derives from events is preserved', async () => {

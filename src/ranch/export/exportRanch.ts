@@ -109,7 +109,8 @@ async function createGenericTables(
     if (kind === 'photos')
       columns.unshift({ title: 'File', getCell: ({ id }) => photoPaths.get(id) ?? 'Not on this phone' });
     if (kind === 'equipment') {
-      columns.push({
+      const meterIndex = columns.findIndex(({ title }) => title === 'Meter unit');
+      columns.splice(meterIndex, 0, {
         title: 'Current meter',
         getCell: (machine) => getMachineStatus(ranch, machine as Saved<'equipment'>).meter,
       });

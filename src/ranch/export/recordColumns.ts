@@ -26,6 +26,8 @@ const ENUM_FIELDS = ['use', 'result', 'calfSex', 'status', 'kind', 'category'];
 /** Overrides the title derived from the field name, by `kind.field` or by `field`. */
 const TITLES: Record<string, string> = {
   animalIds: 'Animals',
+  tag: 'New tag',
+  externalId: 'New ID',
   heldIds: 'Sold while on hold',
   intoId: 'Merged into',
   dueDate: 'Follow-up date',
