@@ -32,7 +32,8 @@ test('imports the Kenward weights offline, once, and undoes the import', async (
   await phone.cut();
 
   await test.step('the first import adds 60 animals, 2 groups and 660 weights', async () => {
-    await openFromMore(phone, /^Import/);
+    await phone.page.getByRole('tab', { name: 'Herd' }).click();
+    await phone.button(/^Import/).click();
     await phone.pickFile(phone.button('Choose a file'), KENWARD_PATH);
     await expect(phone.button('Import 60 animals and 660 weights')).toBeEnabled();
     await inspectScreen(phone, 'import-preview');
