@@ -13,6 +13,7 @@ import type { DayRange } from '@/src/records/days';
 import { PhotoStrip } from '../photos/PhotoStrip';
 import { AnimalHeader } from './AnimalHeader';
 import { AnimalMenu } from './AnimalMenu';
+import { DeferredContent } from './DeferredContent';
 import { Details } from './Details';
 import { Family } from './Family';
 import { FieldStays } from './FieldStays';
@@ -72,11 +73,13 @@ export function AnimalScreen({ route, navigation }: ScreenProps<'Animal'>): Reac
           <FollowUps ranch={ranch} animal={animal} />
           <BreedingSection ranch={ranch} animal={animal} />
           <History ranch={ranch} animal={animal} />
-          <GrowthSection ranch={ranch} animal={animal} />
-          <Family ranch={ranch} animal={animal} />
-          <FieldStays ranch={ranch} animal={animal} />
-          <CostSection ranch={ranch} animal={animal} />
-          <Details ranch={ranch} animal={animal} />
+          <DeferredContent>
+            <GrowthSection ranch={ranch} animal={animal} />
+            <Family ranch={ranch} animal={animal} />
+            <FieldStays ranch={ranch} animal={animal} />
+            <CostSection ranch={ranch} animal={animal} />
+            <Details ranch={ranch} animal={animal} />
+          </DeferredContent>
         </>
       )}
     </StackPage>
