@@ -47,6 +47,8 @@ export function connectFirebase(setup: {
     // The app keeps its own copy, and every query slows with what the SDK's cache still holds.
     firestore: initializeFirestore(app, {
       localCache: memoryLocalCache({ garbageCollector: memoryEagerGarbageCollector() }),
+      // The schemas accept an undefined optional field in a nested object, which the SDK would reject.
+      ignoreUndefinedProperties: true,
     }),
     functions: getFunctions(app),
   };
