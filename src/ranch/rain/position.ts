@@ -5,8 +5,8 @@ export const POSITION_FORMAT_ERROR = 'Enter latitude, then longitude, as in 45.8
 
 const DEGREES = String.raw`([-+]?\d+(?:[.,]\d+)?)°?\s*`;
 const POSITION_PATTERN = new RegExp(String.raw`^\(?${DEGREES}([NS])?[\s,;]+${DEGREES}([EW])?\)?$`);
-/** In "45,8,108" either comma could be the decimal mark. */
-const AMBIGUOUS_COMMAS = /,\d+,\d/;
+/** In "45,8" and "45,8,108", a comma could be the separator or a decimal mark. */
+const AMBIGUOUS_COMMAS = /^[-+]?\d+,\d+$|,\d+,\d/;
 /** About 1 m. */
 const DECIMALS = 5;
 
