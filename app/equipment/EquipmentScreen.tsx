@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
@@ -32,6 +32,8 @@ export function EquipmentScreen(): ReactNode {
   const ranch = useRanch();
   const navigator = useNavigator();
   const [query, setQuery] = useState('');
+  // Null in the first render, so that the summary paints before the rows are laid out.
+  const deferredQuery = useDeferredValue<string | null>(query, null);
   const machineCount = ranch.all('equipment').length;
 
   if (machineCount === 0) {
@@ -47,12 +49,14 @@ export function EquipmentScreen(): ReactNode {
         <SearchBox label="Name, make or serial" value={query} onChange={setQuery} />
       )}
       <FlashList
-        data={searchMachines(ranch, query)}
+        data={deferredQuery === null ? [] : searchMachines(ranch, deferredQuery)}
         keyExtractor={({ machine }) => machine.id}
         renderItem={({ item }) => <MachineLine ranch={ranch} status={item} />}
-        ListHeaderComponent={query ? null : <EquipmentSummary ranch={ranch} />}
+        ListHeaderComponent={deferredQuery ? null : <EquipmentSummary ranch={ranch} />}
         ListEmptyComponent={
-          <EmptyState icon="magnify" title="No machine matches" message="Try fewer letters." />
+          deferredQuery ? (
+            <EmptyState icon="magnify" title="No machine matches" message="Try fewer letters." />
+          ) : null
         }
         contentContainerStyle={styles.list}
         drawDistance={100}

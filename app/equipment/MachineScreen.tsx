@@ -55,13 +55,13 @@ export function MachineScreen({ route, navigation }: ScreenProps<'Machine'>): Re
         <Inline>
           <ActionButton
             icon="wrench-outline"
-            label="Log service"
+            label="Service"
             onPress={() => navigation.navigate('MaintenanceForm', { equipmentId: id })}
           />
           <ActionButton
             look="outline"
             icon="speedometer"
-            label="Set meter"
+            label="Meter"
             onPress={() => navigation.navigate('MeterReadingForm', { equipmentId: id })}
           />
         </Inline>

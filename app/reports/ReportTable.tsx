@@ -40,7 +40,7 @@ export function ReportTable({ ranch, report }: { ranch: Ranch; report: Report })
               <Text variant="section" tone="muted" style={styles.pagerWords}>
                 {dotted(
                   `${number.figure(rows.length)} ${rows.length === 1 ? 'row' : 'rows'}`,
-                  `Column set ${pageNumber + 1} of ${pages.length}`,
+                  `Columns ${pageNumber + 1} of ${pages.length}`,
                 )}
               </Text>
               <IconAction

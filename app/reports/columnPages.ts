@@ -12,8 +12,19 @@ export const COLUMN_GAP = 14;
 // Poppins at 16 for cells and 14 for headings.
 const CELL_LETTER = 10;
 const HEADING_LETTER = 7.6;
-const CAPITAL_EXTRA_WIDTH = 10;
+/** Wider than `HEADING_LETTER`, whose average includes spaces. Too low a value breaks a word in two. */
+const HEADING_WORD_LETTER = 8.8;
+const MIN_HEADING_WIDTH = 40;
 const WRAP_BEYOND = 11;
+
+function getLongestWordLength(text: string): number {
+  return Math.max(...text.split(' ').map(({ length }) => length));
+}
+
+function estimateHeadingWidth(heading: string): number {
+  const wordWidth = getLongestWordLength(heading) * HEADING_WORD_LETTER;
+  return Math.max(heading.length * HEADING_LETTER, wordWidth, MIN_HEADING_WIDTH);
+}
 
 /**
  * Splits a wide table into pages that each fit the screen, every one led by the columns that name a row.
@@ -28,9 +39,8 @@ export function columnPages(
   const { columns, keyColumns = 1 } = report;
   const placed = columns.map((column, index) => {
     const text = longest[index] ?? '';
-    const longestWord = Math.max(...text.split(' ').map(({ length }) => length));
-    const letters = Math.max(Math.min(text.length, WRAP_BEYOND), longestWord);
-    const heading = (column.short ?? column.title).length * HEADING_LETTER + CAPITAL_EXTRA_WIDTH;
+    const letters = Math.max(Math.min(text.length, WRAP_BEYOND), getLongestWordLength(text));
+    const heading = estimateHeadingWidth(column.short ?? column.title);
     const needed = Math.max(letters * CELL_LETTER, heading) * fontScale + COLUMN_GAP;
     return {
       column,
@@ -49,5 +59,5 @@ export function columnPages(
     if (page && widthOf(page) + next.width <= room + COLUMN_GAP) page.push(next);
     else pages.push([...placed.slice(0, keyColumns), next]);
   }
-  return pages;
+  return pages.map((page) => page.sort((a, b) => a.index - b.index));
 }

@@ -9,7 +9,7 @@ async function openTab(phone: Phone, name: string) {
 }
 
 async function setMeter(phone: Phone, value: string) {
-  await phone.button('Set meter').click();
+  await phone.button('Meter').click();
   await phone.field('Meter').fill(value);
   await phone.button('Save reading').click();
 }

@@ -59,7 +59,7 @@ export function financialReport(ranch: Ranch, { range }: ReportScope): ReportBod
       `Costs (${money.unit})`,
       costs.map(({ date, amount }) => ({ date, value: money.toShown(amount) })),
     ),
-    columns: [{ title: 'Source' }, countColumn('Records'), moneyColumn(ranch, 'Amount')],
+    columns: [{ title: 'Source' }, countColumn('Records'), { ...moneyColumn(ranch, 'Amount'), leads: true }],
     rows: lines.map(({ label, count, amount }) => ({ cells: [label, count, money.toShown(amount)] })),
     totals: ['Net', sales.length + costs.length, money.toShown(net)],
     note: 'Each amount counts once, on its date, under the kind of record that holds it. Sales and purchases include their deductions. The value of animals on hand is not counted.',

@@ -83,7 +83,7 @@ export function inventoryReport(ranch: Ranch, { range, groupId, species }: Repor
       { title: 'Group' },
       ...TABLE_ORDER.map((line) => ({
         ...countColumn(LINES[line]),
-        leads: line === 'opening' || line === 'closing',
+        leads: line === 'closing',
       })),
     ],
     keyColumns: 2,

@@ -17,7 +17,7 @@ export interface ReportScope {
 export interface Column extends CsvColumn {
   /** The heading on a phone, where the title is too wide. */
   short?: string;
-  /** Comes first on a phone, which shows only a few columns at a time. */
+  /** Always on the first page of columns on a phone. */
   leads?: boolean;
   /** Text of unbounded length. A PDF prints it under its row, so these columns must come last. */
   isLongText?: boolean;

@@ -61,7 +61,7 @@ export function tradesReport(ranch: Ranch, { range }: ReportScope, kind: TradeKi
     columns: [
       { title: 'Date', isDay: true },
       countColumn('Head'),
-      moneyColumn(ranch, 'Net'),
+      { ...moneyColumn(ranch, 'Net'), leads: true },
       { title: TRADE_WORDS[kind].party },
       weightColumn(ranch, 'Total weight', 'Total'),
       weightColumn(ranch, 'Average weight', 'Average'),

@@ -46,7 +46,7 @@ export function weightGainReport(ranch: Ranch, scope: ReportScope): ReportBody {
       weightColumn(ranch, 'First weight', 'First'),
       weightColumn(ranch, 'Last weight', 'Last'),
       countColumn('Days'),
-      rateColumn,
+      { ...rateColumn, leads: true },
       weightColumn(ranch, 'Gain'),
       { title: 'First weighed', short: 'From', isDay: true },
       { title: 'Last weighed', short: 'To', isDay: true },
