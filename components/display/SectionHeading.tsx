@@ -33,7 +33,7 @@ export function Section({ children, ...heading }: Props & { children: ReactNode 
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.md },
   alone: { paddingTop: SPACE.sm },
   title: { flexGrow: 1, flexShrink: 1 },
   lines: { paddingTop: SPACE.xs },
