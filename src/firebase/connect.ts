@@ -25,7 +25,7 @@ import type { Account, Backend } from '@/src/auth/backend';
 import { PATHS, type Invite } from '@/src/records/accounts';
 import type { RanchDocument } from '@/src/records/ranch';
 
-import { firestoreRanchServer } from './ranchServer';
+import { firestoreRanchServer, reconnectFirestore } from './ranchServer';
 import { throwInPlainWords } from './refusals';
 import { callWeatherHistory } from './weather';
 
@@ -59,12 +59,15 @@ function accountOf({ user }: { user: User }): Account {
 }
 
 export function firebaseBackend({ auth, firestore, functions }: FirebaseServices): Backend {
+  let isListenerOffline = false;
+
   function watch<Data>(path: string, listener: (data: Data | undefined) => void): Unsubscribe {
     return onSnapshot(
       doc(firestore, path),
       { includeMetadataChanges: true },
       (snapshot) => {
-        if (!snapshot.metadata.fromCache) listener(snapshot.data() as Data | undefined);
+        isListenerOffline = snapshot.metadata.fromCache;
+        if (!isListenerOffline) listener(snapshot.data() as Data | undefined);
       },
       // Access ends with a sign-in, a membership or the ranch, and each of those has a watch of its own.
       () => {},
@@ -84,6 +87,8 @@ export function firebaseBackend({ auth, firestore, functions }: FirebaseServices
     signOut: () => signOut(auth),
     call: async (name, input) => {
       await httpsCallable(functions, name, { timeout: CALL_TIMEOUT })(input).catch(throwInPlainWords);
+      // The network is available again, but the listeners may be in a retry backoff of up to a minute.
+      if (isListenerOffline) await reconnectFirestore(firestore);
     },
     getWeatherHistory: (query) => callWeatherHistory(functions, query, CALL_TIMEOUT),
     ranchServer: (member) => firestoreRanchServer(firestore, member),
