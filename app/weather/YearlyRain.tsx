@@ -29,7 +29,7 @@ export function YearlyRain({ ranch, gauges }: { ranch: Ranch; gauges: readonly G
         format={(amountMm) => formatRainTotal(ranch, amountMm)}
       />
       <Text variant="caption" tone="muted" align="center">
-        Each year counts only the months that were read.
+        Only months with a reading count.
       </Text>
     </Section>
   );

@@ -46,6 +46,10 @@ export function ColumnChart({
   const plotHeight = height - 2 * TEXT_HEIGHT;
   const heightOf = (value?: number | null): number => Math.max(DASH, ((value ?? 0) / highest) * plotHeight);
   const figures = columns.map(({ value }) => (value === null ? '' : format(value)));
+  // A comparison shows its figure only where there is no value's figure to show.
+  const comparisonFigures = columns.map(({ value, comparison }) =>
+    value === null && typeof comparison === 'number' ? format(comparison) : '',
+  );
   const peak = columns.reduce((best, column) => ((column.value ?? 0) > (best.value ?? 0) ? column : best));
   const readings = columns.map((column, index) => {
     const against = typeof column.comparison === 'number' ? ` against ${format(column.comparison)}` : '';
@@ -58,7 +62,11 @@ export function ColumnChart({
     const slotsFor = (texts: string[]): number =>
       Math.ceil((Math.max(1, ...texts.map((text) => text.length)) * CHARACTER_WIDTH) / pitch);
     const labelStride = slotsFor(columns.map((column) => `${column.label} `));
-    const figuresFit = slotsFor(figures) === 1;
+    const figuresFit = slotsFor([...figures, ...comparisonFigures]) === 1;
+    // Labels are centred in whole strides. One at the chart's edge would be pushed into its neighbour.
+    const isLabelled = (index: number): boolean =>
+      index % labelStride === Math.floor(labelStride / 2) &&
+      index + Math.floor(labelStride / 2) < columns.length;
     const bar = (value: number | null | undefined, color: string, spacing: number): barDataItem => ({
       value: heightOf(value),
       frontColor: typeof value === 'number' ? color : palette.border,
@@ -100,6 +108,11 @@ export function ColumnChart({
             disablePress
           />
         </View>
+        {figuresFit &&
+          comparisonFigures.map(
+            (figure, index) =>
+              figure !== '' && caption(figure, index, TEXT_HEIGHT + heightOf(columns[index]?.comparison) + 2),
+          )}
         {columns.map(
           (column, index) =>
             (figuresFit || column === peak) &&
@@ -110,10 +123,7 @@ export function ColumnChart({
               paired ? 'ink' : 'muted',
             ),
         )}
-        {columns.map(
-          (column, index) =>
-            index % labelStride === Math.floor((labelStride - 1) / 2) && caption(column.label, index, 0),
-        )}
+        {columns.map((column, index) => isLabelled(index) && caption(column.label, index, 0))}
       </>
     );
   };
