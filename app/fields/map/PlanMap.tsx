@@ -68,7 +68,8 @@ export function PlanMap({
       if (touchedMarker && numberOfPointers === 1) touchedMarker.onDrag?.(unprojectPixel(viewport, { x, y }));
       else onViewportChange((current) => panViewport(current, { x: changeX, y: changeY }));
     })
-    .onEnd(({ x, y }) => touchedMarker?.onDragEnd?.(unprojectPixel(viewport, { x, y })));
+    .onEnd(({ x, y }) => touchedMarker?.onDragEnd?.(unprojectPixel(viewport, { x, y })))
+    .onFinalize(() => setTouchedMarker(undefined));
   const pinch = Gesture.Pinch()
     .withTestId('plan-pinch')
     .runOnJS(true)

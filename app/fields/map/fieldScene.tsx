@@ -30,7 +30,7 @@ export interface MappedField {
 
 /** Mean glyph widths of Poppins, as fractions of the font size. */
 const NAME_GLYPH_WIDTH = 0.66;
-const DETAIL_GLYPH_WIDTH = 0.54;
+const DETAIL_GLYPH_WIDTH = 0.57;
 const MIN_LABEL_SIZE = 32;
 const MAX_LABEL_WIDTH = 160;
 /** Fits a two-line name and the detail. */
