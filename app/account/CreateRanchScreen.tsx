@@ -12,7 +12,7 @@ import { useSubmit } from '../shared/useRequest';
 import { currencyOptions, NAME_INPUT, UNIT_OPTIONS } from './inputs';
 
 export function CreateRanchScreen(): ReactNode {
-  const { backend } = useSession();
+  const session = useSession();
   const { region } = useDevices();
   const blank: CallInput<'createRanch'> = {
     name: '',
@@ -21,7 +21,9 @@ export function CreateRanchScreen(): ReactNode {
     currency: CURRENCY_CODES.find((code) => code === region.currency) ?? 'USD',
   };
   const form = useRecordForm(() => blank);
-  const request = useSubmit(form, CALL_INPUTS.createRanch, (input) => backend.call('createRanch', input));
+  const request = useSubmit(form, CALL_INPUTS.createRanch, (input) =>
+    session.enterRanch('createRanch', input),
+  );
   return (
     <StackPage title="Create a ranch" footer={<SubmitButton label="Create ranch" request={request} />}>
       <form.Text name="name" label="Ranch name" autoCapitalize="words" />

@@ -14,7 +14,7 @@ export function JoinRanchScreen({ navigation }: AccountScreenProps<'JoinRanch'>)
   const session = useSession();
   const form = useRecordForm(() => ({ code: '', displayName: '' }));
   const request = useSubmit(form, CALL_INPUTS.joinRanch, async (input) => {
-    await session.backend.call('joinRanch', input);
+    await session.enterRanch('joinRanch', input);
     // With another ranch's code, the last ranch's unsent entries are still to be dealt with.
     if (session.stage.getState().name === 'offCrew') navigation.popTo('Start');
   });

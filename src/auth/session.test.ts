@@ -119,6 +119,14 @@ test('a new user waits for the server before being offered a ranch to create', a
   expect(phone.stage.name).toBe('noRanch');
 });
 
+test('joining a ranch discards the cached pointer and waits for the new one', async () => {
+  const phone = await new TestPhone().restart();
+  await phone.session.admit(HAND);
+  await phone.hear('pointer hand', undefined);
+  await phone.session.enterRanch('joinRanch', { code: 'ACDEFH', displayName: 'Hand' });
+  expect(phone.stage.name).toBe('findingRanch');
+});
+
 test('a restart opens the ranch with no word from Auth or the server, and their word reopens nothing', async () => {
   const phone = await (await phoneInRanch()).restart();
   const opened = phone.stage;

@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Unsubscribe } from '@/src/devices';
 import { createTurns } from '@/src/offline/clock';
 import type { Disks } from '@/src/offline/shelf';
-import type { Ending, Pointer } from '@/src/records/accounts';
+import type { CallInput, Ending, Pointer } from '@/src/records/accounts';
 import type { Id } from '@/src/records/ids';
 import type { RanchSettings } from '@/src/records/ranch';
 import type { RanchStore } from '@/src/store/types';
@@ -85,6 +85,15 @@ export class Session {
   /** Takes in someone whom the backend has just signed in or up. */
   admit(account: Account): Promise<void> {
     return this.step(() => this.setAccount(account));
+  }
+
+  /** A listener that was interrupted can miss the new pointer, so it restarts after the call. */
+  async enterRanch<Name extends 'createRanch' | 'joinRanch'>(
+    name: Name,
+    input: CallInput<Name>,
+  ): Promise<void> {
+    await this.backend.call(name, input);
+    await this.refreshPointer();
   }
 
   /** The copy and whatever is unsent stay, for this user's return. */
