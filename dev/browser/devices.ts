@@ -1,5 +1,4 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { Portal } from 'react-native-paper';
 import { localMediaStore } from '@/dev/localMediaStore';
 import type { Devices } from '@/src/devices';
 import { dayDialog } from '@/src/devices/dayDialog';
@@ -8,6 +7,7 @@ import { foreground } from '@/src/devices/expo/foreground';
 import { appVersion, numberStyle, region } from '@/src/devices/expo/settings';
 import { failIfAsked } from './controls';
 import { DateInput } from './DateInput';
+import { DialogOverlay } from './DialogOverlay';
 import { location } from './location';
 import { share } from './share';
 import { keyValueStore, photoBlobs, spareFiles } from './storage';
@@ -17,7 +17,7 @@ const media = localMediaStore(photoBlobs('media'));
 
 /** The phone's own adapters where their libraries run in a browser, and stand-ins for the rest. */
 export const browserDevices: Devices = {
-  ...dayDialog(DateInput, Portal),
+  ...dayDialog(DateInput, DialogOverlay),
   storage: keyValueStore(),
   spares: spareFiles(),
   network: {
