@@ -61,14 +61,7 @@ test('acceptance 4: a vaccination of 10 head at 5.00 is on each timeline and in 
   });
   const phone = await openPhone(ranch.owner);
   await openTab(phone, 'Herd');
-  await tapButtons(
-    phone,
-    'Select animals',
-    'Select all',
-    'Actions for 10 head',
-    'Log an event',
-    'Vaccination',
-  );
+  await tapButtons(phone, 'Select', 'Select all', 'Actions for 10 head', 'Log an event', 'Vaccination');
   await phone.field('Cost per head').fill('5.00');
   await expect(getResultLine(phone, 'Total cost')).toContainText('$50.00');
   await tapButtons(phone, 'Save for 10 head');
