@@ -49,10 +49,15 @@ function buildGauge(key: string, readings: readonly RainReading[]): Gauge {
   };
 }
 
-// Runs after every saved reading, so it makes linear passes and never sorts the readings.
+// Runs after every saved reading, so it never sorts the readings and folds each spelling only once.
 const buildGauges = memoOn((readings: readonly RainReading[]): readonly Gauge[] => {
-  const readingsByKey = groupBy(readings, ({ location }) => fold(location));
-  return sortedByName(Array.from(readingsByKey, ([key, gaugeReadings]) => buildGauge(key, gaugeReadings)));
+  const readingsBySpelling = groupBy(readings, ({ location }) => location);
+  const spellingsByKey = groupBy(readingsBySpelling.keys(), fold);
+  const gauges = Array.from(spellingsByKey, ([key, spellings]) => {
+    const gaugeReadings = spellings.flatMap((spelling) => readingsBySpelling.get(spelling) ?? []);
+    return buildGauge(key, gaugeReadings);
+  });
+  return sortedByName(gauges);
 });
 
 /** Sorted by name. */
