@@ -109,6 +109,37 @@ it('lists stillborn calves among the births', async () => {
   expect(report('birthing').figures.map(({ value }) => value)).toEqual(['1', '1', '36']);
 });
 
+describe('the birthing report of a sheep flock', () => {
+  let lambIds: string[];
+
+  beforeEach(() => {
+    const [twinDamId, singleDamId] = ['1', '2'].map((tag) => draft.addAnimal(tag, { species: 'sheep' }));
+    lambIds = [twinDamId, twinDamId, singleDamId].map((damId, index) =>
+      draft.addAnimal(`L${index}`, {
+        species: 'sheep',
+        sex: 'male',
+        origin: 'born',
+        birthDate: '2026-03-15',
+        damId,
+      }),
+    );
+  });
+
+  it('omits the 205-day weight', () => {
+    expect(JSON.stringify(report('birthing'))).not.toContain('205-day');
+  });
+
+  it('divides live births by dams', () => {
+    expect(report('birthing').facts).toContainEqual({ label: 'Born alive per dam', value: '1.50' });
+  });
+
+  it('counts only the deaths that precede weaning', () => {
+    draft.add('events', { animalId: lambIds[0]!, type: 'weaning', date: '2026-06-01' });
+    draft.run(changeStatus, { animalIds: lambIds, status: 'dead', date: '2026-06-10' });
+    expect(report('birthing').facts?.at(-1)).toMatchObject({ label: 'Died before weaning', value: '2' });
+  });
+});
+
 it('gives each dose its lot and clear date, and never calls a blank withdrawal clear', () => {
   const dose = { animalId: draft.addAnimal('1'), type: 'treatment', date: '2026-03-01', lot: 'C22' } as const;
   for (const withdrawalDays of [28, 0, undefined]) draft.add('events', { ...dose, withdrawalDays });
