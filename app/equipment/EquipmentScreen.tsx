@@ -16,8 +16,8 @@ import { useRanch } from '@/src/hooks/useRanch';
 import type { Ranch } from '@/src/ranch/core';
 import { findSchedules, searchMachines } from '@/src/ranch/equipment/status';
 import { RANGE_PRESETS } from '@/src/ranch/reports/ranges';
-import { sumKnown } from '@/src/ranch/reports/report';
 import { isWithin } from '@/src/records/days';
+import { sumKnown } from '@/src/records/numbers';
 import { counted } from '@/src/records/text';
 
 import { useNavigator } from '../navigation/routes';

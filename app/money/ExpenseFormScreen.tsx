@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 
-import { ResultsBox, useFormValues, type EntryForm } from '@/components';
+import { Notice, ResultsBox, useFormValues, type EntryForm } from '@/components';
 import { useRanch } from '@/src/hooks/useRanch';
 import { deleteRecords, refuse, type Outcome, type Ranch } from '@/src/ranch/core';
 import { getMachines } from '@/src/ranch/equipment/machines';
 import { groupMembers } from '@/src/ranch/herd/counts';
 import { saveExpense } from '@/src/ranch/money/expenses';
+import { findLastOccupiedDay } from '@/src/ranch/money/shares';
+import { formatDay } from '@/src/records/days';
 import type { Id } from '@/src/records/ids';
 import type { ExpenseCategory } from '@/src/records/schemas/money';
 
@@ -90,6 +92,7 @@ function Target({ form, ranch }: { form: EntryForm<Values>; ranch: Ranch }): Rea
   const { target, groupId, equipmentId, date, amount } = useFormValues(form);
   const { money } = ranch.measures;
   const head = groupId ? groupMembers(ranch, groupId, date).length : undefined;
+  const lastOccupiedDay = head === 0 ? findLastOccupiedDay(ranch, groupId, date) : undefined;
   switch (target) {
     case 'ranch':
       return null;
@@ -118,6 +121,15 @@ function Target({ form, ranch }: { form: EntryForm<Values>; ranch: Ranch }): Rea
               !!head && { label: 'Per head', value: money.format((money.parse(amount) ?? NaN) / head) },
             ]}
           />
+          {lastOccupiedDay && (
+            <Notice
+              message="To charge it to the animals that left, date it on their last full day."
+              action={{
+                label: `Use ${formatDay(lastOccupiedDay, ranch.today)}`,
+                onPress: () => form.setFieldValue('date', lastOccupiedDay),
+              }}
+            />
+          )}
         </>
       );
   }

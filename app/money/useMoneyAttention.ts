@@ -1,6 +1,11 @@
 import type { Ranch } from '@/src/ranch/core';
 import { headLabel, nameList } from '@/src/ranch/herd/words';
-import { doubleSales, salesInWithdrawal, unpricedLots } from '@/src/ranch/money/looseEnds';
+import {
+  doubleSales,
+  findSalesOfDeadAnimals,
+  salesInWithdrawal,
+  unpricedLots,
+} from '@/src/ranch/money/looseEnds';
 import type { Trade } from '@/src/ranch/money/trades';
 import { formatDay } from '@/src/records/days';
 import { LIMITS } from '@/src/records/limits';
@@ -22,6 +27,14 @@ export function useMoneyAttention(ranch: Ranch): AttentionItem[] {
       icon: 'cash-remove',
       title: `${headLabel(animals)} sold twice`,
       detail: `Edit or void the second sale, of ${formatDay(sale.date, ranch.today)}`,
+      alert: true,
+      onPress: () => open(sale),
+    })),
+    ...findSalesOfDeadAnimals(ranch).map(({ sale, animals }): AttentionItem => ({
+      key: `sold-dead-${sale.id}`,
+      icon: 'cash-remove',
+      title: `${headLabel(animals)} died before the sale`,
+      detail: `Take ${nameList(animals, 3)} off the sale of ${formatDay(sale.date, ranch.today)}, or delete the death`,
       alert: true,
       onPress: () => open(sale),
     })),

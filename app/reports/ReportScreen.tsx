@@ -30,7 +30,7 @@ function Preview({
   name,
   groupId: firstGroupId = '',
 }: Routes['Report'] & { ranch: Ranch }): ReactNode {
-  const dates = useRange(ranch.today);
+  const dates = useRange(ranch.today, firstGroupId ? 'All time' : undefined);
   const [groupId, setGroupId] = useState(firstGroupId);
   const [species, setSpecies] = useState<Species | ''>('');
   const csv = useReportSharing(ranch, 'csv');
@@ -45,9 +45,9 @@ function Preview({
       }),
     [ranch, name, from, to, groupId, species],
   );
-  const { isFinancial, needs } = REPORTS[name];
-  const groups = isFinancial ? [] : allGroups(ranch).map(({ id, name: label }) => ({ value: id, label }));
-  const kept = isFinancial ? [] : speciesAmong(ranch.animals());
+  const { isRanchWide, needs } = REPORTS[name];
+  const groups = isRanchWide ? [] : allGroups(ranch).map(({ id, name: label }) => ({ value: id, label }));
+  const kept = isRanchWide ? [] : speciesAmong(ranch.animals());
   const hasRows = report.rows.length > 0;
 
   return (

@@ -8,5 +8,6 @@ export const REPORT_ICONS: Record<ReportName, IconName> = {
   treatments: 'needle',
   sales: 'cash-plus',
   purchases: 'cash-minus',
+  closeout: 'scale-balance',
   financial: 'bank-outline',
 };

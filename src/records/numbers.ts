@@ -54,3 +54,9 @@ export function sum(values: Iterable<number>): number {
 export function mean(values: readonly number[]): number | undefined {
   return values.length ? sum(values) / values.length : undefined;
 }
+
+/** Undefined when none of them is known. */
+export function sumKnown(values: readonly (number | undefined)[]): number | undefined {
+  const known = values.filter((value) => value !== undefined);
+  return known.length > 0 ? sum(known) : undefined;
+}

@@ -102,6 +102,11 @@ export function GroupsScreen({ navigation }: ScreenProps<'Groups'>): ReactNode {
                 icon: 'receipt-text-outline',
                 onPress: () => navigation.navigate('ExpenseForm', { groupId }),
               },
+            ranch.role === 'owner' && {
+              label: 'Cost and margin',
+              icon: 'scale-balance',
+              onPress: () => navigation.navigate('Report', { name: 'closeout', groupId }),
+            },
             mayEdit(ranch, opened) && {
               label: opened.retired ? 'Rename or restore' : 'Rename or retire',
               icon: 'pencil-outline',

@@ -1,10 +1,10 @@
 import type { Id } from '@/src/records/ids';
 import type { Fields } from '@/src/records/kinds';
+import { sumKnown } from '@/src/records/numbers';
 import { MAINTENANCE_TYPES, type MaintenanceType } from '@/src/records/schemas/equipment';
 import { fold } from '@/src/records/text';
 
 import { create, propose, refuse, update, type Outcome, type Ranch } from '../core';
-import { sumKnown } from '../reports/report';
 import { getMaintenanceTitle, MAINTENANCE_LABELS } from './labels';
 import { checkReadingOrder, getMeterReadings } from './meter';
 import { inferMaintenanceType } from './schedules';

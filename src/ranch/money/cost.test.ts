@@ -5,10 +5,10 @@ import { createDraft } from '@/dev/sample/draft';
 import { addDays } from '@/src/records/days';
 import { sum } from '@/src/records/numbers';
 
-import { costOf } from './cost';
+import { calculateCosts, costOf } from './cost';
 import { saveExpense } from './expenses';
 import { saveTrade } from './saveTrade';
-import { shareOf } from './shares';
+import { findLastOccupiedDay, shareOf } from './shares';
 
 const today = '2026-10-15';
 const sharesOf = (amount: number, length: number) =>
@@ -109,6 +109,12 @@ it('splits a group expense over those active in the group on its date, whatever 
       }
       const costs = herd.map(({ animalId }) => costOf(draft.ranch, draft.animal(animalId)).total ?? 0);
       expect(costs).toEqual(herd.map(({ owed }) => owed));
+      const subset = herd.filter(({ lived }) => lived % 3 > 0);
+      const batch = calculateCosts(
+        draft.ranch,
+        subset.map(({ animalId }) => draft.animal(animalId)),
+      );
+      expect(batch.map(({ cost }) => cost.total ?? 0)).toEqual(subset.map(({ owed }) => owed));
     }),
     { seed: 1, numRuns: 300 },
   );
@@ -124,4 +130,12 @@ it('asks before an expense for an empty group, and refuses one for two things at
   } as const;
   expect(draft.run(saveExpense, expense).questions).toMatchObject([{ title: 'Bulls was empty on Oct 15' }]);
   expect(saveExpense(draft.ranch, { ...expense, animalId: draft.addAnimal('1') }).ok).toBe(false);
+});
+
+it('finds the day before shipping as the last occupied day of a sold group', () => {
+  const draft = createDraft({ today });
+  const groupId = draft.add('groups', { name: 'Stockers' }).id;
+  const animalIds = [draft.addAnimal('1', { groupId })];
+  draft.run(saveTrade, { kind: 'sale', date: '2026-09-30', animalIds, priceBasis: 'head', price: 1_00 });
+  expect(findLastOccupiedDay(draft.ranch, groupId, today)).toBe('2026-09-29');
 });

@@ -4,6 +4,7 @@ import { groupBy, inOrder, memoOn, memoOnInputs, type Ranch } from '../core';
 import { holdStop, type HoldStop } from '../health/withdrawal';
 import type { Animal } from '../herd/animal';
 import { animalsOf } from '../herd/checks';
+import { animalsWith } from '../herd/counts';
 import { tradesOf, type Trade } from './trades';
 
 /** The owner's own entries stop asking after this long, since an old herd's prices may never be entered. */
@@ -59,3 +60,12 @@ export function salesInWithdrawal(ranch: Ranch): { sale: Trade; stop: HoldStop }
     return stop ? { sale, stop } : [];
   });
 }
+
+/** Sales that list an animal whose earlier death synced, or was entered, after the sale was saved. */
+export const findSalesOfDeadAnimals = memoOnInputs(
+  (ranch: Ranch) => [ranch.animals(), ranch.all('transactions')],
+  (ranch): { sale: Trade; animals: Animal[] }[] => {
+    const deadBySale = groupBy(animalsWith(ranch, 'dead'), (animal) => tradesOf(ranch, animal, 'sale')[0]);
+    return [...deadBySale].flatMap(([sale, animals]) => (sale ? { sale, animals } : []));
+  },
+);

@@ -6,7 +6,7 @@ import type { Outcome } from '../core';
 import { leftOn } from '../herd/animal';
 import { dailyGain } from '../herd/gain';
 import { changeStatus } from '../herd/status';
-import { doubleSales, salesInWithdrawal, unpricedLots } from './looseEnds';
+import { doubleSales, findSalesOfDeadAnimals, salesInWithdrawal, unpricedLots } from './looseEnds';
 import { saveTrade, voidTrade } from './saveTrade';
 import type { TradeInput } from './trades';
 import { suitsAverageWeight } from './tradeWrites';
@@ -138,6 +138,24 @@ it('shows a sale made twice on phones that were apart, until one is voided', () 
   expect(statuses()).toEqual(['sold', 'sold']);
 });
 
+describe('a death that syncs after a later sale of the same animal', () => {
+  let id: string;
+
+  beforeEach(() => {
+    id = record({ animalIds: [a, b] });
+    draft.add('events', { animalId: a, type: 'statusChange', status: 'dead', date: '2026-09-28' });
+  });
+
+  it('is reported', () => {
+    expect(findSalesOfDeadAnimals(draft.ranch)).toMatchObject([{ sale: { id }, animals: [{ id: a }] }]);
+  });
+
+  it('is resolved by removing the animal from the sale', () => {
+    record({ id, animalIds: [b] });
+    expect(findSalesOfDeadAnimals(draft.ranch)).toEqual([]);
+  });
+});
+
 describe('a load’s average weight', () => {
   const load = () => ({ animalIds: [a, b], recordsWeights: true });
 
@@ -147,6 +165,22 @@ describe('a load’s average weight', () => {
     record({ ...load(), totalWeightKg: 700 });
     expect([a, b].map((id) => dailyGain(draft.ranch.weights(draft.animal(id)))?.kgPerDay)).toEqual([1, 1.5]);
   });
+
+  it.each([
+    { headCount: 40, weighedCount: 1, expected: true },
+    { headCount: 40, weighedCount: 30, expected: false },
+    { headCount: 1, weighedCount: 1, expected: true },
+  ])(
+    'defaults to $expected when $weighedCount of $headCount head have a scale weight',
+    ({ headCount, weighedCount, expected }) => {
+      const animalIds = Array.from({ length: headCount }, (_, index) => draft.addAnimal(`S${index}`));
+      for (const animalId of animalIds.slice(0, weighedCount)) {
+        draft.add('weights', { animalId, date: '2026-06-01', weightKg: 320, method: 'scale' });
+      }
+      const animals = animalIds.map((id) => draft.animal(id));
+      expect(suitsAverageWeight(draft.ranch, animals)).toBe(expected);
+    },
+  );
 
   it('does not suit a cow and her calf', () => {
     const calf = draft.addAnimal('C', { damId: a });

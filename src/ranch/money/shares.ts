@@ -1,10 +1,11 @@
-import type { Day } from '@/src/records/days';
+import { addDays, type Day } from '@/src/records/days';
 import type { Id } from '@/src/records/ids';
 import { sum } from '@/src/records/numbers';
+import type { ExpenseCategory } from '@/src/records/schemas/money';
+import { compareText } from '@/src/records/text';
 
 import { inOrder, memoOn, type Ranch } from '../core';
 import { groupOn, statusOn, type Animal } from '../herd/animal';
-import type { Expense } from './expenses';
 import type { Trade } from './trades';
 
 /** One of `count` even shares. The first places take the odd cents, so that the shares add up. */
@@ -45,55 +46,92 @@ function wasEverIn(animal: Animal, groupId: Id): boolean {
   return animal.groupId === groupId || animal.groupShifts.some(({ from }) => from === groupId);
 }
 
-/** The index of the first expense on or after that day. */
-function firstFrom(expenses: readonly Expense[], day: Day): number {
+/** The last day before `day` that ended with an active animal in the group. */
+export function findLastOccupiedDay(ranch: Ranch, groupId: Id, day: Day): Day | undefined {
+  const lastExitDay = ranch
+    .animals()
+    .filter((animal) => wasEverIn(animal, groupId))
+    .flatMap(staysOf)
+    .filter((stay) => stay.groupId === groupId && stay.from < stay.until && stay.until <= day)
+    .map(({ until }) => until)
+    .sort()
+    .at(-1);
+  return lastExitDay && addDays(lastExitDay, -1);
+}
+
+/** Binary search for the length of the prefix of `items` that satisfies `predicate`. */
+function countPrefix<Item>(items: readonly Item[], predicate: (item: Item) => boolean): number {
   let low = 0;
-  for (let high = expenses.length; low < high;) {
+  for (let high = items.length; low < high;) {
     const middle = (low + high) >> 1;
-    if ((expenses[middle] as Expense).date < day) low = middle + 1;
+    if (predicate(items[middle] as Item)) low = middle + 1;
     else high = middle;
   }
   return low;
 }
 
-interface GroupShare {
-  expense: Expense;
-  amount: number;
+/** A half-open range of indexes into a group's expenses, which are sorted by date. */
+interface ExpenseSpan {
+  start: number;
+  end: number;
 }
 
-/** One pass over the herd serves every expense: a count for each would take seconds on an old cow. */
-function sharesIn(ranch: Ranch, animal: Animal, groupId: Id): GroupShare[] {
-  const expenses = inOrder(ranch.where('expenses', 'groupId', groupId)).filter(
-    ({ date }) => statusOn(animal, date) === 'active' && groupOn(animal, date) === groupId,
-  );
-  if (expenses.length === 0) return [];
-  // By how many the group, and those placed ahead of this animal, changed since the expense before.
-  const steps = expenses.map((expense) => ({ expense, head: 0, ahead: 0 }));
-  const count = (day: Day, change: number, isAhead: boolean): void => {
-    const step = steps[firstFrom(expenses, day)];
-    if (!step) return;
-    step.head += change;
-    if (isAhead) step.ahead += change;
-  };
-  for (const other of ranch.animals()) {
-    if (!wasEverIn(other, groupId)) continue;
-    for (const stay of staysOf(other)) {
-      if (stay.groupId !== groupId) continue;
-      count(stay.from, 1, other.id < animal.id);
-      count(stay.until, -1, other.id < animal.id);
+/** Adds 1 over `span` to a difference array. */
+function addSpan(differences: Int32Array, { start, end }: ExpenseSpan): void {
+  differences[start] = (differences[start] ?? 0) + 1;
+  differences[end] = (differences[end] ?? 0) - 1;
+}
+
+/** Amounts in minor units. A category with no expense is absent. */
+export type CategoryAmounts = Partial<Record<ExpenseCategory, number>>;
+
+/** Adds one group's expenses to `shares` in one pass over the herd. Odd cents go to the lowest ids. */
+function addGroupShares(ranch: Ranch, groupId: Id, shares: Map<Animal, CategoryAmounts>): void {
+  const expenses = inOrder(ranch.where('expenses', 'groupId', groupId));
+  if (expenses.length === 0) return;
+  const getSpans = (animal: Animal): ExpenseSpan[] =>
+    staysOf(animal)
+      .filter((stay) => stay.groupId === groupId)
+      .map(({ from, until }) => ({
+        start: countPrefix(expenses, ({ date }) => date < from),
+        end: countPrefix(expenses, ({ date }) => date < until),
+      }));
+  // `precedingSpans` holds the spans of the members from the previous target's id up to this one's.
+  const targets = [...shares]
+    .filter(([animal]) => wasEverIn(animal, groupId))
+    .map(([animal, amounts]) => ({ animal, amounts, precedingSpans: [] as ExpenseSpan[] }))
+    .sort((a, b) => compareText(a.animal.id, b.animal.id));
+
+  const headCountDifferences = new Int32Array(expenses.length + 1);
+  for (const member of ranch.animals()) {
+    if (!wasEverIn(member, groupId)) continue;
+    const nextTarget = targets[countPrefix(targets, ({ animal }) => animal.id <= member.id)];
+    for (const span of getSpans(member)) {
+      addSpan(headCountDifferences, span);
+      nextTarget?.precedingSpans.push(span);
     }
   }
-  let head = 0;
-  let place = 0;
-  return steps.map((step) => {
-    head += step.head;
-    place += step.ahead;
-    return { expense: step.expense, amount: shareOf(step.expense.amount, head, place) };
-  });
+
+  const shareIndexDifferences = new Int32Array(expenses.length + 1);
+  for (const { animal, amounts, precedingSpans } of targets) {
+    for (const span of precedingSpans) addSpan(shareIndexDifferences, span);
+    const spans = getSpans(animal);
+    let headCount = 0;
+    let shareIndex = 0;
+    expenses.forEach(({ category, amount }, index) => {
+      headCount += headCountDifferences[index] ?? 0;
+      shareIndex += shareIndexDifferences[index] ?? 0;
+      if (spans.some(({ start, end }) => start <= index && index < end)) {
+        amounts[category] = (amounts[category] ?? 0) + shareOf(amount, headCount, shareIndex);
+      }
+    });
+  }
 }
 
-/** The animal's part of each expense for a group that it was active in on the expense's date. */
-export function groupShares(ranch: Ranch, animal: Animal): GroupShare[] {
-  const groupIds = new Set(staysOf(animal).map((stay) => stay.groupId));
-  return [...groupIds].flatMap((groupId) => sharesIn(ranch, animal, groupId));
+/** Each animal's share of the expenses of the groups that it was active in on the expense's date. */
+export function calculateGroupShares(ranch: Ranch, animals: readonly Animal[]): Map<Animal, CategoryAmounts> {
+  const shares = new Map<Animal, CategoryAmounts>(animals.map((animal) => [animal, {}]));
+  const groupIds = new Set(animals.flatMap(staysOf).map((stay) => stay.groupId));
+  for (const groupId of groupIds) addGroupShares(ranch, groupId, shares);
+  return shares;
 }

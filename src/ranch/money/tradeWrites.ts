@@ -53,14 +53,18 @@ export function estimateWrites(ranch: Ranch, animals: readonly Animal[], terms: 
   return alignRecords(ranch, 'weights', unweighed, { date, weightKg, method: 'estimate', transactionId });
 }
 
-/** An average suits a load of like animals that never crossed a scale: not cows with their calves. */
+/**
+ * Whether to record a load's average weight by default. False for dams with their offspring, and for a load
+ * whose animals mostly have scale weights, where the average would distort each one's gain.
+ */
 export function suitsAverageWeight(ranch: Ranch, animals: readonly Animal[]): boolean {
+  if (animals.length <= 1) return true;
   const load = new Set<Animal | undefined>(animals);
-  return !animals.some(
-    (animal) =>
-      load.has(ranch.animal(animal.record.damId)) ||
-      ranch.weights(animal).some(({ method, occasion }) => method === 'scale' && occasion !== 'birth'),
-  );
+  if (animals.some(({ record }) => load.has(ranch.animal(record.damId)))) return false;
+  const weighedCount = animals.filter((animal) =>
+    ranch.weights(animal).some(({ method, occasion }) => method === 'scale' && occasion !== 'birth'),
+  ).length;
+  return weighedCount < animals.length / 2;
 }
 
 export function arrivingOtherDays(animals: readonly Animal[], date: Day): Animal[] {

@@ -7,6 +7,7 @@ import type { Animal } from '../herd/animal';
 import { groupName } from '../herd/groups';
 import { SPECIES_WORDS } from '../herd/words';
 import { birthingReport } from './birthing';
+import { buildCloseoutReport } from './closeout';
 import { financialReport } from './financial';
 import { inventoryReport } from './inventory';
 import { formatRange } from './ranges';
@@ -20,8 +21,10 @@ interface ReportKind {
   about: string;
   /** What would give it rows. */
   needs: string;
-  /** The owner's alone. Money is not kept by group or species, so these take neither filter. */
+  /** Owner only. */
   isFinancial?: boolean;
+  /** Takes no group or species filter. */
+  isRanchWide?: boolean;
   build(ranch: Ranch, scope: ReportScope): ReportBody;
 }
 
@@ -55,6 +58,7 @@ const KINDS = {
     about: 'Buyers, weights and prices',
     needs: 'No sales were recorded',
     isFinancial: true,
+    isRanchWide: true,
     build: (ranch, scope) => tradesReport(ranch, scope, 'sale'),
   },
   purchases: {
@@ -62,13 +66,22 @@ const KINDS = {
     about: 'Sellers, weights and prices',
     needs: 'No purchases were recorded',
     isFinancial: true,
+    isRanchWide: true,
     build: (ranch, scope) => tradesReport(ranch, scope, 'purchase'),
+  },
+  closeout: {
+    title: 'Cost and margin',
+    about: 'Each animal, or a group’s closeout',
+    needs: 'No animal had a cost or a sale',
+    isFinancial: true,
+    build: buildCloseoutReport,
   },
   financial: {
     title: 'Financial summary',
     about: 'Money in and out, by source',
     needs: 'No sales or costs were recorded',
     isFinancial: true,
+    isRanchWide: true,
     build: financialReport,
   },
 } satisfies Record<string, ReportKind>;

@@ -1,7 +1,7 @@
 import { formatDay, type Day, type DayRange } from '@/src/records/days';
 import type { Id } from '@/src/records/ids';
 import type { Measure } from '@/src/records/measures';
-import { formatNumber, sum, UNKNOWN, type NumberStyle } from '@/src/records/numbers';
+import { formatNumber, UNKNOWN, type NumberStyle } from '@/src/records/numbers';
 import type { Species } from '@/src/records/schemas/herd';
 
 import type { Ranch } from '../core';
@@ -82,12 +82,6 @@ export function shown(measure: Measure, stored: number | undefined): number | un
 
 export function measured(label: string, measure: Measure, stored: number | undefined): Figure {
   return { label, value: measure.figure(stored), unit: stored === undefined ? undefined : measure.unit };
-}
-
-/** Undefined when none of them is known. */
-export function sumKnown(values: readonly (number | undefined)[]): number | undefined {
-  const known = values.filter((value) => value !== undefined);
-  return known.length > 0 ? sum(known) : undefined;
 }
 
 /** A cell as people read it. Given today, days of this year drop their year. */

@@ -1,6 +1,6 @@
 import { isWithin } from '@/src/records/days';
 import { LB_PER_KG } from '@/src/records/measures';
-import { sum } from '@/src/records/numbers';
+import { sum, sumKnown } from '@/src/records/numbers';
 import { dotted } from '@/src/records/text';
 
 import { inOrder, type Ranch } from '../core';
@@ -15,7 +15,6 @@ import {
   measured,
   moneyColumn,
   shown,
-  sumKnown,
   weightColumn,
   type Figure,
   type ReportBody,
