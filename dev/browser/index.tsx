@@ -5,8 +5,10 @@ import { emulatedBackend } from '@/dev/emulators/backend';
 import { DEV_PORTS, LOOPBACK } from '@/dev/emulators/project';
 import { preserveCoveredScreenLayout } from './coveredScreens';
 import { browserDevices } from './devices';
+import { emulateFontScale } from './fontScale';
 
 const backend = emulatedBackend(LOOPBACK, window.emulatorPorts ?? DEV_PORTS, browserLocalPersistence);
 
 preserveCoveredScreenLayout();
+if (window.fontScale) emulateFontScale(window.fontScale);
 registerRootComponent(() => <App devices={browserDevices} backend={backend} />);
