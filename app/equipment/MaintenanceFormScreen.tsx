@@ -83,7 +83,7 @@ function MaintenanceFields({ form, ranch }: FieldsProps): ReactNode {
   return (
     <>
       <form.Choice name="task" label="What was done" options={getTaskOptions(ranch, values)} />
-      <form.Day name="date" label="When" showLabel />
+      <form.Day name="date" label="Date" showLabel />
       <Inline>
         <form.Number
           name="meterReading"

@@ -47,7 +47,7 @@ export function EventScreen({ route, navigation }: ScreenProps<'Event'>): ReactN
   };
   const footer = (
     <Inline>
-      <ActionButton label={head > 1 ? `Edit for ${callName(animal)}` : 'Edit'} onPress={() => edit(false)} />
+      <ActionButton label={head > 1 ? 'Edit this one' : 'Edit'} onPress={() => edit(false)} />
       {head > 1 && <ActionButton look="outline" label={`Edit all ${head}`} onPress={() => edit(true)} />}
     </Inline>
   );

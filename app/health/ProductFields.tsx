@@ -52,7 +52,7 @@ export function ProductFields({ form, ranch }: { form: EntryForm<ProductValues>;
         unit={weight.unit}
         hint="Leave blank when every head gets the same dose."
       />
-      <form.Choice name="route" label="Route" options={ROUTE_OPTIONS} hideLabel clearable scroll />
+      <form.Choice name="route" label="Route" options={ROUTE_OPTIONS} hideLabel clearable />
       <form.Number
         name="withdrawalDays"
         label="Meat withdrawal"

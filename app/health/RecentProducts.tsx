@@ -19,7 +19,7 @@ export function RecentProducts({ ranch, type, onSelect }: Props): ReactNode {
   const products = productsByLastUse(ranch).filter(({ use }) => use === type);
   if (products.length === 0) return null;
   return (
-    <ChipBar scroll>
+    <ChipBar>
       {products.slice(0, MAX_PRODUCT_COUNT).map(({ id, name }) => (
         <Chip key={id} label={name} onPress={() => onSelect(id)} />
       ))}

@@ -16,6 +16,7 @@ import { dotted } from '@/src/records/text';
 import type { ScreenProps } from '../navigation/routes';
 import { StackPage } from '../shared/StackPage';
 import { useSave } from '../shared/useSave';
+import { useToastDismissal } from '../shared/useToastDismissal';
 
 /** Each one that is filled in makes room for the next. */
 const AT_A_TIME = 10;
@@ -24,6 +25,7 @@ const AT_A_TIME = 10;
 export function WithdrawalFormScreen({ route, navigation }: ScreenProps<'WithdrawalForm'>): ReactNode {
   const { animalIds } = route.params;
   const ranch = useRanch();
+  useToastDismissal();
   const blanks = blankWithdrawals(
     ranch,
     animalIds ? animalsOf(ranch, animalIds) : animalsWith(ranch, 'active'),

@@ -21,7 +21,7 @@ export function Ledger<Entry extends { id: Id; amount: number }>(props: Props<En
   const { money, filters, figures, entries, describe, empty } = props;
   return (
     <>
-      <ChipBar scroll>{filters}</ChipBar>
+      <ChipBar>{filters}</ChipBar>
       <FlashList
         data={entries}
         keyExtractor={({ id }) => id}

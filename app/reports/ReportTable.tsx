@@ -122,7 +122,7 @@ function Cells({ page, look, textOf }: CellsProps): ReactNode {
           tone={look === 'heading' ? 'muted' : 'ink'}
           align={placed.column.decimals ? 'right' : undefined}
           numberOfLines={3}
-          style={{ width: placed.width - COLUMN_GAP, flexGrow: 1, flexShrink: 1 }}
+          style={{ width: placed.width - COLUMN_GAP, paddingLeft: placed.indent, flexGrow: 1, flexShrink: 1 }}
         >
           {textOf(placed)}
         </Text>

@@ -4,10 +4,14 @@ import { sum } from '@/src/records/numbers';
 export interface PlacedColumn {
   column: Column;
   index: number;
+  /** Includes `indent` and `COLUMN_GAP`. */
   width: number;
+  indent: number;
 }
 
 export const COLUMN_GAP = 14;
+/** Separates left-aligned text from a right-aligned number before it. */
+const TEXT_INDENT = 16;
 
 // Poppins at 16 for cells and 14 for headings.
 const CELL_LETTER = 10;
@@ -41,10 +45,13 @@ export function columnPages(
     const text = longest[index] ?? '';
     const letters = Math.max(Math.min(text.length, WRAP_BEYOND), getLongestWordLength(text));
     const heading = estimateHeadingWidth(column.short ?? column.title);
-    const needed = Math.max(letters * CELL_LETTER, heading) * fontScale + COLUMN_GAP;
+    const followsNumber = columns.slice(0, index).some(({ decimals }) => decimals);
+    const indent = followsNumber && !column.decimals ? TEXT_INDENT : 0;
+    const needed = Math.max(letters * CELL_LETTER, heading) * fontScale + COLUMN_GAP + indent;
     return {
       column,
       index,
+      indent,
       width: index < keyColumns ? Math.min(needed, room / (keyColumns + 1.5)) : needed,
     };
   });

@@ -8,6 +8,7 @@ import { useNavigator } from '../navigation/routes';
 import { StackPage } from './StackPage';
 import { useLeaveGuard } from './useLeaveGuard';
 import { useSave } from './useSave';
+import { useToastDismissal } from './useToastDismissal';
 
 interface Props<Values> {
   form: EntryForm<Values>;
@@ -39,6 +40,7 @@ export function FormPage<Values extends object>(props: Props<Values>): ReactNode
   const release = useLeaveGuard(hasChanged);
   const isLeaving = useRef(false);
   const clearedAt = useRef(0);
+  useToastDismissal();
 
   async function submit(): Promise<[Plan, Values] | undefined> {
     const { values } = form.state;

@@ -67,7 +67,7 @@ function Overview({ ranch }: { ranch: Ranch }): ReactNode {
         </View>
         <Text tone="muted">{advice}</Text>
         <Text variant="detail" tone="muted">
-          Last sync: <Strong tone="ink">{lastSync || 'Not yet'}</Strong>
+          Last synced: <Strong tone="ink">{lastSync || 'Not yet'}</Strong>
         </Text>
       </View>
       <DownloadProgress />

@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { LAYOUT, SIZE, SPACE } from '@/constants/theme';
 import { Icon, type IconName } from '../display/Icon';
 import { Text } from '../display/Text';
 import { themedStyles } from '../theme/palette';
+import { IconAction } from './IconAction';
 import { Touchable, type Action } from './Touchable';
 
 interface Props extends Action {
@@ -48,20 +49,32 @@ export function Chip({
   );
 }
 
-/** A row of chips that wraps, or with `scroll` runs sideways to the edges of the page. */
+/** A row of chips that wraps. With `scroll` it starts as one scrolling line, which a button expands. */
 export function ChipBar({ scroll = false, children }: { scroll?: boolean; children: ReactNode }): ReactNode {
   const styles = useStyles();
+  const [isExpanded, setExpanded] = useState(false);
   if (!scroll) return <View style={styles.wrapping}>{children}</View>;
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-      contentContainerStyle={styles.scrolled}
-    >
-      {children}
-    </ScrollView>
+    <View style={styles.expandable}>
+      {isExpanded ? (
+        <View style={[styles.wrapping, styles.expanded]}>{children}</View>
+      ) : (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          style={styles.scroller}
+          contentContainerStyle={styles.scrolled}
+        >
+          {children}
+        </ScrollView>
+      )}
+      <IconAction
+        icon={isExpanded ? 'chevron-up' : 'tune-variant'}
+        label={isExpanded ? 'Fewer filters' : 'All filters'}
+        onPress={() => setExpanded(!isExpanded)}
+      />
+    </View>
   );
 }
 
@@ -73,6 +86,7 @@ const useStyles = themedStyles((palette) => ({
     gap: SPACE.xs,
     maxWidth: '100%',
     paddingHorizontal: 15,
+    paddingVertical: SPACE.xs,
     borderRadius: SIZE.touch / 2,
     borderWidth: 1,
     borderColor: palette.border,
@@ -80,6 +94,8 @@ const useStyles = themedStyles((palette) => ({
   selected: { borderColor: palette.ink, backgroundColor: palette.ink },
   label: { flexShrink: 1 },
   wrapping: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
-  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -LAYOUT.gutter },
+  expandable: { flexDirection: 'row', alignItems: 'flex-start', marginRight: -SPACE.md },
+  expanded: { flex: 1 },
+  scroller: { marginLeft: -LAYOUT.gutter, borderRightWidth: 1, borderRightColor: palette.border },
   scrolled: { gap: SPACE.sm, paddingHorizontal: LAYOUT.gutter },
 }));

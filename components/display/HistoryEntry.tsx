@@ -16,25 +16,26 @@ interface Props {
 }
 
 const DOT = 11;
+/** `when` wraps below a title that it would leave narrower than this, at the default text size. */
+const MIN_TITLE_WIDTH = 120;
 
 /** One entry of a dotted timeline. Each draws its own piece of the thread, so a list can recycle it. */
 export function HistoryEntry({ title, detail, when, alert, last, onPress }: Props): ReactNode {
   const styles = useStyles();
+  const fontScale = PixelRatio.getFontScale();
   const content = (
     <>
       <View style={styles.rail}>
-        <View
-          style={[styles.thread, { height: (TYPE.item.lineHeight * PixelRatio.getFontScale() - DOT) / 2 }]}
-        />
+        <View style={[styles.thread, { height: (TYPE.item.lineHeight * fontScale - DOT) / 2 }]} />
         <View style={[styles.dot, alert && styles.alertDot]} />
         {!last && <View style={[styles.thread, styles.onward]} />}
       </View>
       <View style={styles.words}>
         <View style={styles.top}>
-          <Text variant="item" style={styles.title}>
+          <Text variant="item" style={[styles.title, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
             {title}
           </Text>
-          <Text variant="detail" tone="muted" align="right" style={styles.when}>
+          <Text variant="detail" tone="muted">
             {when}
           </Text>
         </View>
@@ -63,7 +64,6 @@ const useStyles = themedStyles((palette) => ({
   dot: { width: DOT, height: DOT, borderRadius: DOT / 2, backgroundColor: palette.ink },
   alertDot: { backgroundColor: palette.alert },
   words: { flex: 1, paddingBottom: 10 },
-  top: { flexDirection: 'row', alignItems: 'baseline', gap: SPACE.sm },
-  title: { flex: 1 },
-  when: { maxWidth: '40%' },
+  top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACE.sm },
+  title: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { PixelRatio, View } from 'react-native';
 import { SIZE, SPACE } from '@/constants/theme';
 import { Touchable } from '../controls/Touchable';
 import { themedStyles } from '../theme/palette';
@@ -25,6 +25,9 @@ interface Props {
   action?: ReactNode;
 }
 
+/** `trailing` wraps below text that it would leave narrower than this, at the default text size. */
+const MIN_TEXT_WIDTH = 112;
+
 /** One line of a list, over a hairline. */
 export function ListLine({
   title,
@@ -47,7 +50,7 @@ export function ListLine({
     <>
       {icon ? <Icon name={icon} tone={alert ? 'alert' : 'ink'} /> : leading}
       <View style={styles.content}>
-        <View style={styles.words}>
+        <View style={[styles.words, { flexBasis: MIN_TEXT_WIDTH * PixelRatio.getFontScale() }]}>
           <Text variant="item">{title}</Text>
           {detail ? (
             <Text variant="detail" tone={alert && !icon ? 'alert' : 'muted'}>
@@ -109,5 +112,5 @@ const useStyles = themedStyles((palette) => ({
   pair: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   beside: { flex: 1 },
   content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 112 },
+  words: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { PixelRatio, View } from 'react-native';
 import { CORNER, SPACE } from '@/constants/theme';
 import { TextLink } from '../controls/TextLink';
 import type { Action } from '../controls/Touchable';
@@ -16,6 +16,9 @@ interface Props {
   action?: Action;
 }
 
+/** `action` wraps below text that it would leave narrower than this, at the default text size. */
+const MIN_TEXT_WIDTH = 160;
+
 /** A bordered banner: red for a hold or an error, grey for something worth knowing. */
 export function Notice({ title, message, icon, alert = false, action }: Props): ReactNode {
   const styles = useStyles();
@@ -24,7 +27,11 @@ export function Notice({ title, message, icon, alert = false, action }: Props): 
     <View role={alert ? 'alert' : undefined} style={[styles.notice, alert && styles.alert]}>
       <Icon name={icon ?? (alert ? 'alert-circle-outline' : 'information-outline')} tone={tone} />
       <View style={styles.content}>
-        <Text variant="detail" tone={tone} style={styles.words}>
+        <Text
+          variant="detail"
+          tone={tone}
+          style={[styles.words, { flexBasis: MIN_TEXT_WIDTH * PixelRatio.getFontScale() }]}
+        >
           {title ? <Strong>{title} </Strong> : null}
           {message}
         </Text>
@@ -46,5 +53,5 @@ const useStyles = themedStyles((palette) => ({
   },
   alert: { borderColor: palette.alert },
   content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.md },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 160, paddingVertical: 11 },
+  words: { flexGrow: 1, flexShrink: 1, paddingVertical: 11 },
 }));

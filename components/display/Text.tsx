@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { Text as NativeText, PixelRatio, StyleSheet, type TextProps } from 'react-native';
 import { TYPE, TYPEFACE } from '@/constants/theme';
 import { themedStyles, toneColor, type Tone } from '../theme/palette';
 
@@ -17,6 +17,11 @@ const GROWTH_LIMIT: Partial<Record<keyof typeof TYPE, number>> = {
   heading: 1.6,
   axis: 1.2,
 };
+
+/** The size at which `variant` renders under the system's text size. */
+export function getScaledFontSize(variant: keyof typeof TYPE): number {
+  return TYPE[variant].fontSize * Math.min(PixelRatio.getFontScale(), GROWTH_LIMIT[variant] ?? Infinity);
+}
 
 /** Text in one of the theme's sizes and tones. */
 export function Text({ variant = 'body', tone = 'ink', align, style, ...rest }: Props): ReactNode {

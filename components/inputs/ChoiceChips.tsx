@@ -12,7 +12,6 @@ export interface ChoiceChipsProps<Value extends string> extends FieldWords {
   onClear?: () => void;
   /** For chips that explain themselves. The label is still spoken. */
   hideLabel?: boolean;
-  scroll?: boolean;
 }
 
 /** One choice from a short list, as chips. */
@@ -25,12 +24,11 @@ export function ChoiceChips<Value extends string>({
   onChange,
   onClear,
   hideLabel,
-  scroll,
 }: ChoiceChipsProps<Value>): ReactNode {
   return (
     <FieldFrame label={hideLabel ? undefined : label} hint={hint} error={error}>
       <View role="radiogroup" aria-label={label}>
-        <ChipBar scroll={scroll}>
+        <ChipBar>
           {options.map((option) => (
             <Chip
               key={option.value}

@@ -24,7 +24,7 @@ export const useBoxStyles = themedStyles((palette) => ({
   wrong: { borderColor: palette.alert },
   icon: { marginLeft: LAYOUT.inset, marginRight: -SPACE.xs },
   middle: { flex: 1 },
-  label: { paddingTop: SPACE.sm, paddingLeft: LAYOUT.inset },
+  label: { paddingTop: SPACE.sm, paddingLeft: LAYOUT.inset, paddingRight: SPACE.xs },
   // The input reaches up under its label, so that a tap anywhere in the box lands on it.
   entry: { flexDirection: 'row', alignItems: 'center' },
   entryUnderLabel: { marginTop: -LABEL_HEIGHT },

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { PixelRatio, StyleSheet, View } from 'react-native';
-import { SIZE, SPACE, TYPE } from '@/constants/theme';
+import { StyleSheet, View } from 'react-native';
+import { SIZE, SPACE } from '@/constants/theme';
 import { IconAction } from '../controls/IconAction';
-import { Text } from '../display/Text';
+import { getScaledFontSize, Text } from '../display/Text';
 import { frame } from './frame';
 
 export interface HeaderProps {
@@ -16,16 +16,15 @@ export interface HeaderProps {
 
 const LETTER_WIDTH = 0.62;
 const MOST_TITLE_ROOM = 200;
+/** A longer title, such as a ranch's name, would be truncated at the large size. */
+const MAX_LARGE_TITLE_LENGTH = 16;
 
 /** The title bar of a page or sheet. */
 export function Header({ title, large, onBack, onClose, actions }: HeaderProps): ReactNode {
-  const variant = large ? 'title' : 'heading';
+  const variant = large && (title ?? '').length <= MAX_LARGE_TITLE_LENGTH ? 'title' : 'heading';
   // The actions drop to a line of their own before a word of the title would have to break.
   const longestWord = Math.max(...(title ?? '').split(' ').map((word) => word.length));
-  const flexBasis = Math.min(
-    MOST_TITLE_ROOM,
-    longestWord * LETTER_WIDTH * TYPE[variant].fontSize * PixelRatio.getFontScale(),
-  );
+  const flexBasis = Math.min(MOST_TITLE_ROOM, longestWord * LETTER_WIDTH * getScaledFontSize(variant));
   return (
     <View style={[frame.column, styles.header]}>
       {onBack && <IconAction icon="arrow-left" label="Back" onPress={onBack} />}

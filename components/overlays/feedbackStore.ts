@@ -20,6 +20,7 @@ export interface Toast {
 export interface Feedback {
   ask: (question: Question) => Promise<boolean>;
   toast: (toast: Toast) => void;
+  dismissToast: () => void;
 }
 
 interface FeedbackState {
@@ -62,6 +63,12 @@ export function createFeedbackStore(): FeedbackStore {
       });
     }
 
-    return { feedback: { ask, toast }, question: null, toast: null, sheets: [], floors: [] };
+    return {
+      feedback: { ask, toast, dismissToast: dismiss },
+      question: null,
+      toast: null,
+      sheets: [],
+      floors: [],
+    };
   });
 }

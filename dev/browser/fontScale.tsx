@@ -33,7 +33,9 @@ export function emulateFontScale(fontScale: number): void {
       const maxScale = props.allowFontScaling === false ? 1 : props.maxFontSizeMultiplier || inheritedScale;
       const scale = Math.min(fontScale, maxScale);
       return (
-        <ScaleContext value={scale}>{render({ ...props, style: scaleStyle(props.style, scale) }, ref)}</ScaleContext>
+        <ScaleContext value={scale}>
+          {render({ ...props, style: scaleStyle(props.style, scale) }, ref)}
+        </ScaleContext>
       );
     };
   }

@@ -123,7 +123,6 @@ export function ActivityFormScreen({ route }: ScreenProps<'FieldActivityForm'>):
         name="type"
         label="Kind of work"
         hideLabel
-        scroll
         options={TYPE_OPTIONS}
         onChange={handleTypeChange}
       />
@@ -145,7 +144,6 @@ export function ActivityFormScreen({ route }: ScreenProps<'FieldActivityForm'>):
         name="rateUnit"
         label="Rate unit"
         hideLabel
-        scroll
         options={rateUnits.map((value) => ({ value, label: value }))}
         onChange={updateAmount}
       />

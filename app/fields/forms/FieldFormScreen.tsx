@@ -39,7 +39,7 @@ export function FieldFormScreen({ route, navigation }: ScreenProps<'FieldForm'>)
   return (
     <FormPage
       form={form}
-      title={id ? 'Edit field' : 'Add a field'}
+      title={id ? 'Edit field' : 'Add field'}
       saveLabel="Save field"
       action={(current, values) => submitField(current, id, values)}
       deletion={

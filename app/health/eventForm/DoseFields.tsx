@@ -56,7 +56,7 @@ export function DoseFields({ form, ranch }: FieldGroupProps): ReactNode {
         </Inline>
       )}
       {dosePerKg !== '' && type !== 'weaning' && <DosingWeights form={form} ranch={ranch} />}
-      <form.Choice name="route" label="Route" options={ROUTE_OPTIONS} hideLabel clearable scroll />
+      <form.Choice name="route" label="Route" options={ROUTE_OPTIONS} hideLabel clearable />
       {(showsAll || (type === 'treatment' && product)) && (
         <Inline>
           <form.Number name="doseCount" label="Doses in all" whole />

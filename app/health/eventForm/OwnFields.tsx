@@ -14,7 +14,7 @@ import { birthsDue, usePreview } from './usePreview';
 import type { FieldGroupProps } from './values';
 
 const RESULTS = (['bred', 'open'] as const).map((value) => ({ value, label: PREGNANCY_WORDS[value] }));
-const MOST_ANSWERS = 8;
+const MOST_ANSWERS = 6;
 
 /** Draws the fields that the table of event types names. */
 export function OwnFields({
@@ -85,7 +85,7 @@ function DaysBred({ form, ranch, label }: FieldGroupProps & { label: string }): 
 
 type WordedProps = FieldGroupProps & Extract<OwnField, { name: WordedField }>;
 
-/** Its answers run sideways in one row, so that several such fields still fit on a screen. */
+/** A text field that offers earlier answers as chips. */
 function Worded({ form, ranch, name, label, usual }: WordedProps): ReactNode {
   const type = useSelector(form.store, ({ values }) => values.type);
   const typed = useSelector(form.store, ({ values }) => values[name]);
@@ -97,7 +97,7 @@ function Worded({ form, ranch, name, label, usual }: WordedProps): ReactNode {
     <>
       <form.Text name={name} label={label} />
       {answers.length > 0 && (
-        <ChipBar scroll>
+        <ChipBar>
           {answers.map((answer) => (
             <Chip key={answer} label={answer} onPress={() => form.setFieldValue(name, answer)} />
           ))}

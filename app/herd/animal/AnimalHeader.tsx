@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 
 import { useNavigator } from '@/app/navigation/routes';
 import { EarTag, Text, TextLink } from '@/components';
@@ -13,6 +13,8 @@ import { dotted } from '@/src/records/text';
 import type { SectionProps } from './section';
 
 const NO_BREAK_SPACE = '\u00A0';
+/** The text wraps below a tag that leaves it less than this width, at the default text size. */
+const MIN_TEXT_WIDTH = 170;
 
 export function AnimalHeader({ ranch, animal }: SectionProps): ReactNode {
   const navigator = useNavigator();
@@ -26,7 +28,7 @@ export function AnimalHeader({ ranch, animal }: SectionProps): ReactNode {
   return (
     <View style={styles.header}>
       <EarTag tag={animal.tag} size="large" filled={isActive} />
-      <View style={styles.words}>
+      <View style={[styles.words, { flexBasis: MIN_TEXT_WIDTH * PixelRatio.getFontScale() }]}>
         <Text role="heading" aria-level={1} variant="heading">
           {name ?? what}
         </Text>
@@ -50,8 +52,7 @@ export function AnimalHeader({ ranch, animal }: SectionProps): ReactNode {
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: LAYOUT.inset },
-  // The text wraps below a tag that leaves it less than this width.
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 170 },
+  words: { flexGrow: 1, flexShrink: 1 },
   // The link keeps its full touch area, and takes up one line.
   dam: {
     flexDirection: 'row',

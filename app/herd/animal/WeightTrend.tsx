@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 
 import { DayPicker, Inline, MenuChip, Strong, Text, TrendChart } from '@/components';
 import { SPACE } from '@/constants/theme';
@@ -17,6 +17,7 @@ interface Props extends SectionProps {
 
 const ALL = 'All weights';
 const PICKED = 'Pick dates';
+const MIN_GAIN_WIDTH = 110;
 
 /** The weight chart, and the gain over a range of the reader's choosing. */
 export function WeightTrend({ ranch, animal, range, onRange }: Props): ReactNode {
@@ -51,7 +52,11 @@ export function WeightTrend({ ranch, animal, range, onRange }: Props): ReactNode
         format={(shown) => measures.weight.figure(measures.weight.toStored(shown))}
       />
       <View style={styles.line}>
-        <Text variant="detail" tone="muted" style={styles.gain}>
+        <Text
+          variant="detail"
+          tone="muted"
+          style={[styles.gain, { flexBasis: MIN_GAIN_WIDTH * PixelRatio.getFontScale() }]}
+        >
           {gain && <Strong tone="ink">{measures.gain.format(gain.kgPerDay)}</Strong>}
           {gain ? ` over ${counted(gain.days, 'day')}` : 'A gain needs two weights in this range.'}
         </Text>
@@ -86,5 +91,5 @@ export function WeightTrend({ ranch, animal, range, onRange }: Props): ReactNode
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.sm },
-  gain: { flexGrow: 1, flexBasis: 110 },
+  gain: { flexGrow: 1 },
 });
