@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ActionButton, ActionSheet, type MenuAction } from '@/components';
 import { SIZE, SPACE } from '@/constants/theme';
-import type { Ranch } from '@/src/ranch/core';
+import { mayEdit, type Ranch } from '@/src/ranch/core';
 import type { Animal } from '@/src/ranch/herd/animal';
 
 import { useNavigator } from '../navigation/routes';
@@ -19,13 +19,18 @@ export function SelectionBar({ ranch, animals }: { ranch: Ranch; animals: readon
     icon: 'needle',
     onPress: () => navigator.navigate('EventForm', { animalIds: animals.map(({ id }) => id) }),
   };
+  const edit: MenuAction | false = animals.every(({ record }) => mayEdit(ranch, record)) && {
+    label: 'Edit details',
+    icon: 'pencil-outline',
+    onPress: () => navigator.navigate('BulkEdit', { animalIds: animals.map(({ id }) => id) }),
+  };
   return (
     <View style={styles.besideRecordButton}>
       <ActionButton label={`Actions for ${animals.length} head`} onPress={() => setOpen(true)} />
       <ActionSheet
         visible={isOpen}
         title={`${animals.length} head`}
-        actions={[log, move, status, cullMark, note, sell, remove]}
+        actions={[log, move, status, cullMark, note, sell, edit, remove]}
         onClose={() => setOpen(false)}
       />
     </View>

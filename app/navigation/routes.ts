@@ -41,6 +41,7 @@ type CoreRoutes = {
   Animal: { id: Id };
   AnimalForm: { id?: Id; tag?: string; externalId?: string };
   BulkAdd: { origin: 'purchased' } | undefined;
+  BulkEdit: { animalIds: Id[] };
   WeightForm: { id?: Id; animalId?: Id };
   StatusForm: { id?: Id; animalIds?: Id[]; status?: HerdStatus | 'toCull' };
   RetagForm: { id?: Id; animalId?: Id };
@@ -61,6 +62,7 @@ type CoreRoutes = {
     type?: EventType;
     animalIds?: Id[];
     followUpIds?: Id[];
+    result?: 'open';
   };
   WithdrawalForm: { animalIds?: Id[] };
   Due: undefined;

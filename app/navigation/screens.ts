@@ -9,6 +9,7 @@ import { DuplicateScreen } from '../herd/duplicates/DuplicateScreen';
 import { DuplicatesScreen } from '../herd/duplicates/DuplicatesScreen';
 import { AnimalForm } from '../herd/forms/AnimalForm';
 import { BulkAdd } from '../herd/forms/BulkAdd';
+import { BulkEdit } from '../herd/forms/BulkEdit';
 import { MoveForm } from '../herd/forms/MoveForm';
 import { NoteForm } from '../herd/forms/NoteForm';
 import { RetagForm } from '../herd/forms/RetagForm';
@@ -63,6 +64,7 @@ export const SCREENS: Screens = {
   Duplicates: DuplicatesScreen,
   AnimalForm,
   BulkAdd,
+  BulkEdit,
   MoveForm,
   NoteForm,
   RetagForm,
