@@ -19,7 +19,14 @@ import { GroupField } from '../shared/GroupField';
 import { StackPage } from '../shared/StackPage';
 import { useRecordForm } from '../shared/useRecordForm';
 import { BirthCorrection } from './BirthCorrection';
-import { calvingInput, EASE_OPTIONS, startingCalving, withAnotherNewborn, withOffers } from './calvingValues';
+import {
+  calvingInput,
+  EASE_OPTIONS,
+  startingCalving,
+  withAnotherNewborn,
+  withOffers,
+  type CalvingValues,
+} from './calvingValues';
 import { NewbornFields } from './NewbornFields';
 
 /** With `id`, corrects that birth or loss. */
@@ -58,12 +65,18 @@ function CalvingForm({ ranch, damId }: { ranch: Ranch; damId: Id | undefined }):
     offeredFor.current = next;
   }
 
+  function resetForNextDam(saved: CalvingValues): CalvingValues {
+    offeredFor.current = { ...startingCalving(ranch), date: saved.date };
+    return offeredFor.current;
+  }
+
   return (
     <FormPage
       form={form}
       title={birthing}
       saveLabel={`Save ${isAbortion ? 'abortion' : birthing.toLowerCase()}`}
       action={(current, entered) => recordCalving(current, calvingInput(current, entered))}
+      again={damId ? undefined : { label: 'Save and add another', next: resetForNextDam }}
     >
       <form.AppField name="damId">
         {() => (

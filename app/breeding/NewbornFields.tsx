@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Inline, SectionHeading, type EntryForm, type Option } from '@/components';
 import type { Ranch } from '@/src/ranch/core';
 import { isFemale, type Animal } from '@/src/ranch/herd/animal';
+import { usualSpecies } from '@/src/ranch/herd/usual';
 import { SPECIES_WORDS } from '@/src/ranch/herd/words';
 
 import { AnimalField } from '../shared/AnimalField';
@@ -24,7 +25,7 @@ const FATES: Option<NewbornValues['fate']>[] = [
 ];
 
 export function NewbornFields({ ranch, form, calves, dam, index }: Props): ReactNode {
-  const species = dam?.species ?? 'cattle';
+  const species = dam?.species ?? usualSpecies(ranch);
   const fate = calves[index]?.fate;
   const isAlone = calves.length === 1;
   const title = isAlone ? SPECIES_WORDS[species].young : `${SPECIES_WORDS[species].young} ${index + 1}`;

@@ -1,8 +1,14 @@
 import { useState, type ReactNode } from 'react';
 
-import { IconAction, ListLine } from '@/components';
+import { ActionSheet, IconAction, ListLine } from '@/components';
 import type { Ranch } from '@/src/ranch/core';
-import { describeDue, dismissFollowUps, isOverdue, type DueItem } from '@/src/ranch/health/due';
+import {
+  describeDue,
+  dismissFollowUps,
+  isMissedBirth,
+  isOverdue,
+  type DueItem,
+} from '@/src/ranch/health/due';
 import { EVENT_KINDS } from '@/src/ranch/health/eventTypes';
 import { LIMITS } from '@/src/records/limits';
 
@@ -23,13 +29,15 @@ export function DueLine({ ranch, item, title, dismissable }: Props): ReactNode {
   const navigator = useNavigator();
   const save = useSave();
   const [isPicking, setPicking] = useState(false);
+  const [isChoosingOutcome, setChoosingOutcome] = useState(false);
   const { type, animals, followUpIds } = item;
   const words = describeDue(ranch, item);
   const mayDismiss = dismissable && type !== 'birth';
 
+  // Any beyond what one save takes stay due.
+  const animalIds = animals.slice(0, LIMITS.bulk).map(({ id }) => id);
+
   function open(): void {
-    // Any beyond what one save takes stay due.
-    const animalIds = animals.slice(0, LIMITS.bulk).map(({ id }) => id);
     if (type !== 'birth') navigator.navigate('EventForm', { type, animalIds, followUpIds });
     else if (animals.length > 1) setPicking(true);
     else navigator.navigate('CalvingForm', { damId: animalIds[0] });
@@ -44,7 +52,7 @@ export function DueLine({ ranch, item, title, dismissable }: Props): ReactNode {
         detail={words.detail}
         alert={isOverdue(item, ranch.today)}
         chevron={!mayDismiss}
-        onPress={open}
+        onPress={isMissedBirth(item, ranch.today) ? () => setChoosingOutcome(true) : open}
         action={
           mayDismiss && (
             <IconAction
@@ -56,6 +64,22 @@ export function DueLine({ ranch, item, title, dismissable }: Props): ReactNode {
           )
         }
       />
+      {isChoosingOutcome && (
+        <ActionSheet
+          visible
+          title={words.title}
+          onClose={() => setChoosingOutcome(false)}
+          actions={[
+            { label: `Record a ${item.name.toLowerCase()}`, icon: 'plus', onPress: open },
+            {
+              label: 'Not bred: mark open',
+              icon: 'stethoscope',
+              onPress: () =>
+                navigator.navigate('EventForm', { type: 'pregCheck', animalIds, result: 'open' }),
+            },
+          ]}
+        />
+      )}
       {dams && (
         <AnimalPicker
           ranch={ranch}

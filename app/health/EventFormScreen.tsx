@@ -6,7 +6,7 @@ import { useRanch } from '@/src/hooks/useRanch';
 import type { Ranch } from '@/src/ranch/core';
 import { animalsIn, eventsIn } from '@/src/ranch/health/corrections';
 import { sortOut } from '@/src/ranch/health/eventChecks';
-import { EVENT_KINDS } from '@/src/ranch/health/eventTypes';
+import { EVENT_KINDS, getEventName } from '@/src/ranch/health/eventTypes';
 import { expectsRepeat, followUpName } from '@/src/ranch/health/followUps';
 import { animalsOf } from '@/src/ranch/herd/checks';
 import { headLabel } from '@/src/ranch/herd/words';
@@ -22,6 +22,7 @@ import { fillFromProduct, ProductField } from './eventForm/ProductField';
 import { Results } from './eventForm/Results';
 import { startingValues } from './eventForm/startingValues';
 import { TypeChooser } from './eventForm/TypeChooser';
+import { useEventSpecies } from './eventForm/useEventSpecies';
 import { givesDose, saveEvent, type EventValues, type FieldGroupProps } from './eventForm/values';
 import { WeaningWeights } from './eventForm/WeightFields';
 import { WhoFields } from './eventForm/WhoFields';
@@ -42,7 +43,7 @@ function saveLabel(ranch: Ranch, { type, date, animalIds, scope, context }: Even
   const id = context.correcting?.id;
   const animals = id
     ? animalsIn(ranch, eventsIn(ranch, { id, wholeBatch: scope === 'batch' }))
-    : sortOut(animalsOf(ranch, animalIds), { type, date }).animals;
+    : sortOut(ranch, animalsOf(ranch, animalIds), { type, date }).animals;
   return animals.length > 0 ? `Save for ${headLabel(animals)}` : 'Save';
 }
 
@@ -50,8 +51,9 @@ function EventForm({ ranch, params }: { ranch: Ranch; params: Routes['EventForm'
   const form = useRecordForm(() => startingValues(ranch, params));
   const type = useSelector(form.store, ({ values }) => values.type);
   const hasDose = useSelector(form.store, ({ values }) => givesDose(values));
-  const { name, fields = [] } = EVENT_KINDS[type];
+  const { fields = [] } = EVENT_KINDS[type];
   const group = { form, ranch };
+  const name = getEventName(type, useEventSpecies(group));
   return (
     <FormPage
       form={form}

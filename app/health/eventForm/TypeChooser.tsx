@@ -5,8 +5,9 @@ import { StackPage } from '@/app/shared/StackPage';
 import { MenuTile, TileGrid } from '@/components';
 import { BIRTHING_WORDS } from '@/src/ranch/breeding/words';
 import type { Ranch } from '@/src/ranch/core';
-import { EVENT_KINDS, leftOutBecause, LOGGED_TYPES } from '@/src/ranch/health/eventTypes';
+import { EVENT_KINDS, getEventName, leftOutBecause, LOGGED_TYPES } from '@/src/ranch/health/eventTypes';
 import { isFemale, type Animal } from '@/src/ranch/herd/animal';
+import { usualSpecies } from '@/src/ranch/herd/usual';
 import { headLabel } from '@/src/ranch/herd/words';
 import type { EventType } from '@/src/records/schemas/health';
 
@@ -30,7 +31,7 @@ export function TypeChooser({ ranch, animals, onChoose }: Props): ReactNode {
           <MenuTile
             key={type}
             icon={EVENT_KINDS[type].icon}
-            label={EVENT_KINDS[type].name}
+            label={getEventName(type, animals[0]?.species ?? usualSpecies(ranch))}
             onPress={() => onChoose(type)}
           />
         ))}

@@ -4,24 +4,20 @@ import type { ReactNode } from 'react';
 import { AnimalsField } from '@/app/shared/AnimalsField';
 import { Notice, type Option } from '@/components';
 import { batchOf } from '@/src/ranch/health/corrections';
-import { leftOutBecause } from '@/src/ranch/health/eventTypes';
-import { callName } from '@/src/ranch/herd/words';
+import { getEventName, leftOutBecause } from '@/src/ranch/health/eventTypes';
+import { callName, SPECIES_WORDS } from '@/src/ranch/herd/words';
 import type { EventType } from '@/src/records/schemas/health';
 
 import { groupCoveredBy } from './startingValues';
+import { useEventSpecies } from './useEventSpecies';
 import { usePreview } from './usePreview';
 import type { FieldGroupProps } from './values';
-
-const BREEDING: Option<EventType>[] = [
-  { value: 'breeding', label: 'AI or served' },
-  { value: 'bullIn', label: 'Bull in' },
-  { value: 'bullOut', label: 'Bull out' },
-];
 
 /** The animals of a new event, or how far a correction reaches. */
 export function WhoFields({ form, ranch }: FieldGroupProps): ReactNode {
   const type = useSelector(form.store, ({ values }) => values.type);
   const correcting = useSelector(form.store, ({ values }) => values.context.correcting);
+  const species = useEventSpecies({ form, ranch });
   const event = ranch.get('events', correcting?.id);
   const animal = ranch.animal(event?.animalId);
   const head = event ? batchOf(ranch, event).length : 0;
@@ -45,14 +41,19 @@ export function WhoFields({ form, ranch }: FieldGroupProps): ReactNode {
     if (groupId) form.setFieldValue('groupId', groupId);
   }
 
+  const breedingOptions: Option<EventType>[] = [
+    { value: 'breeding', label: 'AI or served' },
+    { value: 'bullIn', label: getEventName('bullIn', species) },
+    { value: 'bullOut', label: getEventName('bullOut', species) },
+  ];
   const isForBulls = type === 'bullIn' || type === 'bullOut';
   return (
     <>
-      {!correcting && BREEDING.some(({ value }) => value === type) && (
+      {!correcting && breedingOptions.some(({ value }) => value === type) && (
         <form.Choice
           name="type"
           label="Kind of breeding"
-          options={BREEDING}
+          options={breedingOptions}
           hideLabel
           onChange={offerGroup}
         />
@@ -61,7 +62,7 @@ export function WhoFields({ form, ranch }: FieldGroupProps): ReactNode {
         {() => (
           <AnimalsField
             ranch={ranch}
-            label={isForBulls ? 'Bulls' : undefined}
+            label={isForBulls ? `${SPECIES_WORDS[species].male}s` : undefined}
             only={isForBulls ? (bull) => !leftOutBecause(type, bull, ranch.today) : undefined}
             disabled={!!correcting}
             onChange={offerGroup}

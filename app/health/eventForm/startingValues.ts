@@ -58,11 +58,11 @@ export function groupCoveredBy(ranch: Ranch, bullIds: readonly Id[]): Id | undef
 }
 
 export function startingValues(ranch: Ranch, params: Routes['EventForm']): EventValues {
-  const { id, wholeBatch, type = 'other', animalIds = [], followUpIds } = params;
+  const { id, wholeBatch, type = 'other', animalIds = [], followUpIds, result } = params;
   const event = ranch.get('events', id);
   if (event) return correctionValues(ranch, event, wholeBatch);
   return valuesOf(ranch, {
-    ...{ type, animalIds, followUpIds },
+    ...{ type, animalIds, followUpIds, result },
     date: ranch.today,
     groupId: type === 'bullOut' ? groupCoveredBy(ranch, animalIds) : undefined,
     ...followUpDetails(ranch, followUpIds ?? []),

@@ -27,7 +27,7 @@ function previewOf(ranch: Ranch, values: EventValues): Preview {
     const events = correctedEvents(ranch, correction).map(({ fields }) => fields);
     return { input, events, animals: animalsIn(ranch, events), leftOut: undefined, isCorrection: true };
   }
-  const { animals, leftOut } = sortOut(animalsOf(ranch, input.animalIds), input);
+  const { animals, leftOut } = sortOut(ranch, animalsOf(ranch, input.animalIds), input);
   const events = animals.length > LIMITS.bulk ? [] : eventsFor(ranch, animals, input);
   return { input, events, animals, leftOut, isCorrection: false };
 }

@@ -1,4 +1,4 @@
-import type { Day } from '@/src/records/days';
+import { addDays, type Day } from '@/src/records/days';
 import type { Saved } from '@/src/records/documents';
 import type { Id } from '@/src/records/ids';
 import type { Problems } from '@/src/records/problems';
@@ -8,7 +8,9 @@ import { buildEvent, type EventDetails } from '../health/buildEvent';
 import { isSameProduct, productDetails } from '../health/doses';
 import { detailProblems } from '../health/eventChecks';
 import { leftOutBecause } from '../health/eventTypes';
+import { isUndatedAdult, isUnweanedCalf } from '../health/maturity';
 import type { Animal } from '../herd/animal';
+import { expectedAt } from './roster';
 import { taskName, type Working } from './workings';
 
 /** A treatment for one animal alone. Without a `dose`, it gets the label's. */
@@ -35,6 +37,13 @@ export interface Job {
 /** The same on every phone, so that one day's doses of a product are one batch to correct or follow up. */
 function batchIdOf(ranch: Ranch, working: Working, key: string): Id {
   return [working.id.slice(-24), key.slice(-24), ranch.today].join('-');
+}
+
+function isAdultAmongCalves(ranch: Ranch, working: Working, animal: Animal): boolean {
+  return (
+    isUndatedAdult(ranch, animal) &&
+    expectedAt(ranch, working).some((other) => isUnweanedCalf(other, addDays(working.date, -1)))
+  );
 }
 
 /** What this animal gets: all of the working's jobs that can apply to it, then its own treatments. */
@@ -68,7 +77,10 @@ export function jobsFor(
     const done = earlier.findLast(
       (event) => event.type === type && (type !== 'other' || event.subject === subject),
     );
-    if (!done && leftOutBecause(type, animal, date)) return [];
+    const isExcluded =
+      !!leftOutBecause(type, animal, date) ||
+      (type === 'weaning' && isAdultAmongCalves(ranch, working, animal));
+    if (!done && isExcluded) return [];
     return [
       {
         key: type,

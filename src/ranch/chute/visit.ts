@@ -15,6 +15,7 @@ import { moveAnimals } from '../herd/groups';
 import { createAnimalDrafter } from '../herd/newAnimals';
 import { retagAnimal } from '../herd/retag';
 import { changeStatus, markToCull } from '../herd/status';
+import { usualSpecies } from '../herd/usual';
 import { saveWeight } from '../herd/weights';
 import { callName } from '../herd/words';
 import { isPregChecked, jobsFor, type Extra, type Job } from './jobs';
@@ -52,7 +53,7 @@ function strangerFields(
   working: Working,
   { tag, externalId, sex }: Visitor,
 ): Fields<'animals'> {
-  const { species = 'cattle', origin = 'purchased' } = expectedAt(ranch, working)[0]?.record ?? {};
+  const { species = usualSpecies(ranch), origin = 'purchased' } = expectedAt(ranch, working)[0]?.record ?? {};
   return {
     tag: tag || undefined,
     externalId: externalId || undefined,
@@ -148,7 +149,7 @@ function jobsPart({ ranch, working, animal, input: { weightKg }, jobs }: Scene):
       buildEvent(ranch, animal, { ...details, workingId: working.id }, weightKg),
     ),
     problems: { weightKg: unknown && `${unknown.name} goes by weight. Key a weight or a guess, or skip it.` },
-    questions: jobs.map(({ details }) => getCastrationQuestion([animal], details)),
+    questions: jobs.map(({ details }) => getCastrationQuestion(ranch, [animal], details)),
   });
 }
 

@@ -17,10 +17,11 @@ import {
 } from '../core';
 import type { Animal } from '../herd/animal';
 import { animalsOf, checkEventDate } from '../herd/checks';
+import { getWeightQuestions } from '../herd/weights';
 import { headLabel, nameList } from '../herd/words';
 import { dosed, followUpDay, type EventDetails } from './buildEvent';
 import { detailProblems, shippedTooSoon } from './eventChecks';
-import { kindOf } from './eventTypes';
+import { getEventName } from './eventTypes';
 import { placeInCourse, repeatDay } from './followUps';
 import { typedWeightOf, typedWeightProblem, weaningWeight, type TypedWeights } from './logEvent';
 import { clearDay } from './withdrawal';
@@ -135,6 +136,16 @@ function weightCorrection(ranch: Ranch, event: Event, changes: EventChanges): Wr
     : weaningWeight(ranch, { ...event, date }, weightKg, 'scale');
 }
 
+function getWeaningWeightQuestions(
+  ranch: Ranch,
+  event: Event,
+  { date = event.date, weightKg }: EventChanges,
+): Question[] {
+  const animal = ranch.animal(event.animalId);
+  if (!animal || event.type !== 'weaning' || !weightKg) return [];
+  return getWeightQuestions(ranch, animal, { date, weightKg, method: 'scale' }, weightWith(ranch, event)?.id);
+}
+
 /** The owner's edit settles a rival version, and so gives up any longer period that it had. */
 function rivalQuestion(ranch: Ranch, results: ReturnType<typeof correctedEvents>): Question | undefined {
   const shortened = results.filter(
@@ -167,7 +178,7 @@ export function correctEvent(ranch: Ranch, correction: Correction): Outcome {
   const results = correctedEvents(ranch, correction);
   const [dueDate] = results.flatMap(({ fields }) => fields.dueDate ?? []).sort();
   return propose(ranch, {
-    label: `${kindOf(opened.type).name} corrected, ${headLabel(animals)}`,
+    label: `${getEventName(opened.type, animals[0]?.species)} corrected, ${headLabel(animals)}`,
     writes: results.flatMap(({ event, fields }) => [
       update('events', event, fields),
       // One calf's weight is never the whole batch's.
@@ -179,6 +190,7 @@ export function correctEvent(ranch: Ranch, correction: Correction): Outcome {
     },
     questions: [
       ...(dated?.questions ?? []),
+      ...getWeaningWeightQuestions(ranch, opened, changes),
       rivalQuestion(ranch, results),
       (dated || 'withdrawalDays' in changes) && shippedTooSoon(animals, details),
     ],
@@ -189,7 +201,7 @@ export function deleteEvent(ranch: Ranch, scope: EventScope): Outcome {
   const events = eventsIn(ranch, scope);
   const [first] = events;
   if (!first) return refuse(GONE);
-  const { name } = kindOf(first.type);
+  const name = getEventName(first.type, ranch.animal(first.animalId)?.species);
   const whose = headLabel(animalsIn(ranch, events));
   const held = animalsIn(
     ranch,

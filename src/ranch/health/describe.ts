@@ -4,7 +4,7 @@ import { dotted } from '@/src/records/text';
 
 import type { Ranch } from '../core';
 import { doseText, ROUTE_WORDS } from './doses';
-import { kindOf } from './eventTypes';
+import { getEventName, kindOf } from './eventTypes';
 import { lacksWithdrawal } from './withdrawal';
 
 /** "2 of 3". */
@@ -17,7 +17,7 @@ export function describeEvent(ranch: Ranch, event: Saved<'events'>): { title: st
   const kind = kindOf(event.type);
   const course = doseOfCourse(event);
   return {
-    title: kind.title?.(event, ranch) || kind.name,
+    title: kind.title?.(event, ranch) || getEventName(event.type, ranch.animal(event.animalId)?.species),
     detail: dotted(
       ...(kind.details?.(event, ranch) ?? []),
       event.method,

@@ -10,6 +10,7 @@ import type { Animal } from '../herd/animal';
 import { groupName } from '../herd/groups';
 import { callName, classWord, headLabel } from '../herd/words';
 import { animalsIn } from './corrections';
+import { OVERDUE_DAYS } from './eventChecks';
 import {
   findFollowUps,
   followUpName,
@@ -46,7 +47,7 @@ const linesOf = memoOn((awaiting: readonly Awaiting[]): DueItem[] => {
       let item = items.get(key);
       if (!item) {
         const { dueDate, product } = due;
-        const words = { type: followUpType(due), name: followUpName(due), product };
+        const words = { type: followUpType(due), name: followUpName(due, animal.species), product };
         item = { key, ...words, due: { from: dueDate, to: dueDate }, animals: [], followUpIds: [] };
         items.set(key, item);
       }
@@ -91,6 +92,11 @@ export const herdDue = memoOn((ranch: Ranch): readonly DueItem[] =>
 
 export function isOverdue({ due }: DueItem, today: Day): boolean {
   return due.to < today;
+}
+
+/** True for a birth too late to still be coming: it was not logged, or the dam was not pregnant. */
+export function isMissedBirth({ type, due }: DueItem, today: Day): boolean {
+  return type === 'birth' && daysBetween(due.to, today) > OVERDUE_DAYS;
 }
 
 export function isSoon({ due }: DueItem, today: Day): boolean {
@@ -150,14 +156,14 @@ export function dismissFollowUps(ranch: Ranch, { followUpIds }: { followUpIds: r
   if (!first) return refuse({ form: 'This is no longer due.' });
   const batchId = open.length > 1 ? ranch.newId() : undefined;
   return propose(ranch, {
-    label: `${followUpName(first)} dismissed, ${headLabel(animalsIn(ranch, open))}`,
+    label: `${followUpName(first, animals[0]?.species)} dismissed, ${headLabel(animalsIn(ranch, open))}`,
     writes: open.map((due) =>
       create('events', ranch.newId(), {
         type: 'dismissal',
         animalId: due.animalId,
         date: ranch.today,
         completes: due.id,
-        subject: dotted(followUpName(due), due.product).slice(0, LIMITS.labelLength),
+        subject: dotted(followUpName(due, animals[0]?.species), due.product).slice(0, LIMITS.labelLength),
         batchId,
       }),
     ),

@@ -12,14 +12,14 @@ import type { EventDetails } from './buildEvent';
 import { isExpired, isSameProduct } from './doses';
 import { EVENT_KINDS, leftOutBecause } from './eventTypes';
 import { expectsRepeat } from './followUps';
-import { isAdult } from './maturity';
+import { isAdult, isUndatedAdult } from './maturity';
 import { labelProblems } from './products';
 import { clearDay } from './withdrawal';
 
 export type Findings = Record<string, string | false | undefined>;
 
 /** How far past her term a female can be. */
-const OVERDUE_DAYS = 30;
+export const OVERDUE_DAYS = 30;
 
 export interface Sorting {
   animals: Animal[];
@@ -28,8 +28,17 @@ export interface Sorting {
 }
 
 /** Parts the animals that an event applies to from those it can't. */
-export function sortOut(chosen: readonly Animal[], { type, date }: EventDetails): Sorting {
-  const byReason = groupBy(chosen, (animal) => leftOutBecause(type, animal, date));
+export function sortOut(ranch: Ranch, chosen: readonly Animal[], { type, date }: EventDetails): Sorting {
+  // Sex alone implies an adult only beside young stock: calves are often bulk-added with the default sex.
+  const hasYoungToWean =
+    type === 'weaning' &&
+    chosen.some((animal) => !isUndatedAdult(ranch, animal) && !leftOutBecause(type, animal, date));
+  const byReason = groupBy(
+    chosen,
+    (animal) =>
+      leftOutBecause(type, animal, date) ??
+      (hasYoungToWean && isUndatedAdult(ranch, animal) ? 'grown' : undefined),
+  );
   const named = [...byReason].flatMap(([reason, some]) =>
     reason ? `${nameList(some, 12)} (${reason})` : [],
   );
@@ -138,10 +147,14 @@ export function shippedTooSoon(animals: readonly Animal[], details: EventDetails
 
 /** Selecting a group for castration also selects any herd bull that runs with it. */
 export function getCastrationQuestion(
+  ranch: Ranch,
   animals: readonly Animal[],
   { type, date }: EventDetails,
 ): Question | false {
-  const adults = type === 'castration' ? animals.filter((animal) => isAdult(animal, date)) : [];
+  const adults =
+    type === 'castration'
+      ? animals.filter((animal) => isAdult(animal, date) || isUndatedAdult(ranch, animal))
+      : [];
   return (
     adults.length > 0 && {
       title: `Castrate ${nameList(adults)}?`,

@@ -10,7 +10,7 @@ import { EASE_WORDS } from '../breeding/words';
 import type { Ranch } from '../core';
 import { isFemale, sexOn, type Animal } from '../herd/animal';
 import { groupName } from '../herd/groups';
-import { classWord, fullName, STATUS_WORDS } from '../herd/words';
+import { classWord, fullName, SPECIES_WORDS, STATUS_WORDS } from '../herd/words';
 import { isDayCount } from './doses';
 import { isAdult, isUnweanedCalf } from './maturity';
 
@@ -199,7 +199,7 @@ const KINDS = {
     ],
   },
   calfLoss: {
-    name: 'Calf lost',
+    name: 'Stillbirth or abortion',
     icon: 'close-octagon-outline',
     title: ({ result }) => (result === 'abortion' ? 'Abortion' : 'Stillbirth'),
     details: ({ ease }) => [!!ease && EASE_WORDS[ease]],
@@ -246,6 +246,13 @@ export const LOGGED_TYPES = EVENT_TYPES.filter((type) => EVENT_KINDS[type].field
 /** A newer version of the app can log kinds that this one has never heard of. */
 export function kindOf(type: EventType): (typeof EVENT_KINDS)[EventType] {
   return EVENT_KINDS[type] ?? EVENT_KINDS.other;
+}
+
+/** The event type's name in the vocabulary of `species`: "Bull in", "Ram in". */
+export function getEventName(type: EventType, species: Species = 'cattle'): string {
+  if (type === 'bullIn') return `${SPECIES_WORDS[species].male} in`;
+  if (type === 'bullOut') return `${SPECIES_WORDS[species].male} out`;
+  return kindOf(type).name;
 }
 
 export function doseFieldsOf(type: EventType): OwnField[] {

@@ -2,13 +2,14 @@ import { addDays, type Day } from '@/src/records/days';
 import type { Saved } from '@/src/records/documents';
 import type { Fields } from '@/src/records/kinds';
 import type { EventType } from '@/src/records/schemas/health';
+import type { Species } from '@/src/records/schemas/herd';
 import { fold } from '@/src/records/text';
 
 import { memoOn, NONE, type Ranch } from '../core';
 import type { Animal } from '../herd/animal';
 import { doseOfCourse } from './describe';
 import { isDayCount, isSameProduct } from './doses';
-import { EVENT_KINDS, kindOf } from './eventTypes';
+import { EVENT_KINDS, getEventName } from './eventTypes';
 
 type Event = Saved<'events'>;
 type Entry = Omit<Fields<'events'>, 'animalId'>;
@@ -37,7 +38,7 @@ export function followUpType(due: Entry): EventType {
 }
 
 /** "Booster", "Dose 2 of 3", "Recheck pinkeye". */
-export function followUpName(due: Entry): string {
+export function followUpName(due: Entry, species?: Species): string {
   if (expectsRepeat(due)) {
     const next = doseOfCourse({ doseNumber: (due.doseNumber ?? 1) + 1, doseCount: due.doseCount });
     if (due.type === 'vaccination')
@@ -48,7 +49,7 @@ export function followUpName(due: Entry): string {
   if (due.type === 'treatment') return due.subject ? `${due.subject} recheck` : 'Recheck';
   if (due.type === 'other') return due.subject ?? 'Follow-up';
   const next = followUpType(due);
-  return next === 'other' ? `${kindOf(due.type).name} check` : EVENT_KINDS[next].name;
+  return next === 'other' ? `${getEventName(due.type, species)} check` : getEventName(next, species);
 }
 
 /** Whether this entry does the follow-up's work, though it was not logged from the reminder. */

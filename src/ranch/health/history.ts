@@ -1,10 +1,12 @@
 import { addDays } from '@/src/records/days';
 import type { Saved } from '@/src/records/documents';
 import type { EventType } from '@/src/records/schemas/health';
+import type { Species } from '@/src/records/schemas/herd';
 import { fold } from '@/src/records/text';
 
 import { compareDated, memoOn, type Ranch } from '../core';
 import type { Animal } from '../herd/animal';
+import { usualSpecies } from '../herd/usual';
 import type { WordedField } from './eventTypes';
 
 export const RECENT_DAYS = 90;
@@ -35,6 +37,20 @@ const answersIn = memoOn(
   (_events: readonly Saved<'events'>[]): Partial<Record<WordedField, string[]>> => ({}),
 );
 
+/** Replaces the cattle suggestions for an event's `subject` on a ranch that mostly keeps this species. */
+const SUBJECT_SUGGESTIONS: Partial<Record<Species, Partial<Record<EventType, readonly string[]>>>> = {
+  sheep: {
+    treatment: ['Worms', 'Foot rot', 'Pneumonia', 'Mastitis', 'Flystrike'],
+    other: ['Shearing', 'Tail docking', 'Hoof trim', 'Body condition'],
+  },
+  goat: {
+    treatment: ['Worms', 'Foot rot', 'Pneumonia', 'Mastitis', 'Coccidiosis'],
+    other: ['Hoof trim', 'Disbudding', 'Body condition'],
+  },
+  horse: { treatment: ['Lameness', 'Colic', 'Wound', 'Worms'], other: ['Hoof trim', 'Shoeing', 'Teeth'] },
+  pig: { treatment: ['Pneumonia', 'Scours', 'Lameness', 'Worms'], other: ['Ear notching', 'Body condition'] },
+};
+
 /** What this ranch has put in that field before, latest first, and then the usual answers. */
 export function earlierAnswers(
   ranch: Ranch,
@@ -45,6 +61,9 @@ export function earlierAnswers(
   const events = ranch.where('events', 'type', type);
   const own = (answersIn(events)[field] ??= latestFirst(events, field));
   const answers = new Map<string, string>();
-  for (const words of [...own, ...usual]) if (!answers.has(fold(words))) answers.set(fold(words), words);
+  const speciesSuggestions =
+    field === 'subject' ? SUBJECT_SUGGESTIONS[usualSpecies(ranch)]?.[type] : undefined;
+  for (const words of [...own, ...(speciesSuggestions ?? usual)])
+    if (!answers.has(fold(words))) answers.set(fold(words), words);
   return [...answers.values()];
 }

@@ -4,6 +4,7 @@ import { createDraft } from '@/dev/sample/draft';
 import { EVENT_TYPES } from '@/src/records/schemas/health';
 
 import { classWord } from '../herd/words';
+import { correctEvent } from './corrections';
 import { describeEvent } from './describe';
 import { sortOut } from './eventChecks';
 import { earlierAnswers } from './history';
@@ -51,7 +52,7 @@ describe('logging an event', () => {
       daysBred: 120,
       method: 'Ultrasound',
     };
-    expect(sortOut(draft.ranch.animals(), check).leftOut).toBe('641 (steer); 650 (bull)');
+    expect(sortOut(draft.ranch, draft.ranch.animals(), check).leftOut).toBe('641 (steer); 650 (bull)');
     expect(draft.run(logEvent, check).writes).toHaveLength(1);
     expect(told(cow)).toEqual({
       title: 'Preg check · bred',
@@ -175,5 +176,35 @@ describe('an event in words', () => {
     draft.add('events', { animalId: cow, type, date });
     expect(told(cow).title).toMatch(/^[A-Z][a-zID -]+$/);
     expect(told(cow).detail).not.toMatch(/undefined|false|NaN/);
+  });
+});
+
+describe('weaning weight validation', () => {
+  function createLambs() {
+    const draft = createDraft({ today: '2026-06-20', units: 'metric' });
+    const animalIds = ['L1', 'L2'].map((tag) => draft.addAnimal(tag, { species: 'sheep', sex: 'heifer' }));
+    for (const animalId of animalIds) {
+      draft.add('weights', { animalId, date: '2026-03-15', weightKg: 4, method: 'scale' });
+    }
+    return { draft, weaning: { type: 'weaning', date: draft.today, animalIds } as const };
+  }
+
+  it('questions the one implausible weight of a batch', () => {
+    const { draft, weaning } = createLambs();
+    const weightsKg = { [weaning.animalIds[0]!]: 32.5, [weaning.animalIds[1]!]: 295 };
+    expect(draft.run(logEvent, { ...weaning, weightsKg }).questions).toMatchObject([
+      { title: 'Is 295 kg right?' },
+    ]);
+  });
+
+  it('questions an implausible average once', () => {
+    const { draft, weaning } = createLambs();
+    expect(draft.run(logEvent, { ...weaning, weightKg: 295 }).questions).toHaveLength(1);
+  });
+
+  it('questions an implausible correction', () => {
+    const { draft, weaning } = createLambs();
+    const { id } = draft.run(logEvent, { ...weaning, weightKg: 30 }).writes[0]!;
+    expect(draft.run(correctEvent, { id, changes: { weightKg: 295 } }).questions).toHaveLength(1);
   });
 });

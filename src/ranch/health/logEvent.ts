@@ -1,15 +1,15 @@
 import type { Id } from '@/src/records/ids';
 import type { Fields } from '@/src/records/kinds';
 
-import { create, propose, refuse, type Outcome, type Ranch, type Write } from '../core';
+import { create, propose, refuse, type Outcome, type Question, type Ranch, type Write } from '../core';
 import type { Animal } from '../herd/animal';
 import { animalsOf, checkEventDate, selectionProblem } from '../herd/checks';
-import { checkWeight, weightProblem } from '../herd/weights';
+import { getWeightQuestions, weightProblem } from '../herd/weights';
 import { callName, headLabel, nameList } from '../herd/words';
 import { eventFields, type EventDetails } from './buildEvent';
 import { doseFor, WEIGHT_KEEPS_DAYS } from './doses';
 import { detailProblems, doseQuestions, getCastrationQuestion, sortOut } from './eventChecks';
-import { EVENT_KINDS } from './eventTypes';
+import { getEventName } from './eventTypes';
 
 /** Weaning records these as weights. For any other event they are guesses, for a dose by weight. */
 export interface TypedWeights {
@@ -85,8 +85,10 @@ export function weaningWeight(
 /** One event for each animal that it applies to, as one save. */
 export function logEvent(ranch: Ranch, input: EventInput): Outcome {
   const { type, date, weightsKg } = input;
-  const { name } = EVENT_KINDS[type];
-  const { animals, leftOut } = sortOut(animalsOf(ranch, input.animalIds), input);
+
+  const selected = animalsOf(ranch, input.animalIds);
+  const name = getEventName(type, selected[0]?.species);
+  const { animals, leftOut } = sortOut(ranch, selected, input);
   const dated = checkEventDate(ranch, animals, date);
   const noneApply = animals.length === 0 && leftOut && `${name} can't apply to ${leftOut}.`;
   const animalIds = noneApply || selectionProblem(animals);
@@ -94,6 +96,7 @@ export function logEvent(ranch: Ranch, input: EventInput): Outcome {
   if (dated.problems.date) return refuse(dated.problems);
 
   const batch = { ...input, batchId: input.batchId ?? (animals.length > 1 ? ranch.newId() : undefined) };
+  const weightQuestions: Question[] = [];
   const writes = eventsFor(ranch, animals, batch).flatMap((fields) => {
     const event = create('events', ranch.newId(), fields);
     const ownKg = weightsKg?.[fields.animalId];
@@ -101,10 +104,11 @@ export function logEvent(ranch: Ranch, input: EventInput): Outcome {
     if (type !== 'weaning' || weightKg === undefined) return event;
     // A weight shared by several calves is their average, and so an estimate of each.
     const method = ownKg === undefined && animals.length > 1 ? 'estimate' : 'scale';
+    const animal = ranch.animal(fields.animalId);
+    if (animal) weightQuestions.push(...getWeightQuestions(ranch, animal, { date, weightKg, method }));
     return [event, weaningWeight(ranch, fields, weightKg, method)];
   });
-  const [only] = animals;
-  const isWeighed = only && animals.length === 1 && type === 'weaning' && input.weightKg !== undefined;
+
   return propose(ranch, {
     label: `${(type === 'other' && input.subject?.trim()) || name}, ${headLabel(animals)}`,
     writes,
@@ -113,9 +117,11 @@ export function logEvent(ranch: Ranch, input: EventInput): Outcome {
       weightKg: typedWeightProblem(ranch, animals, input),
     },
     questions: [
-      ...(isWeighed ? checkWeight(ranch, only, { date, weightKg: input.weightKg }) : dated).questions,
+      ...dated.questions,
+      // One question for each distinct weight, so that a shared average is asked about once.
+      ...new Map(weightQuestions.map((question) => [question.title, question])).values(),
       ...doseQuestions(ranch, animals, input),
-      getCastrationQuestion(animals, input),
+      getCastrationQuestion(ranch, animals, input),
     ],
   });
 }

@@ -21,11 +21,22 @@ const colors = commonest(({ record }) => record.color);
 const reasons = commonest(({ statusShifts }) => statusShifts.at(-1)?.event.reason);
 
 const COMMON_REASONS = {
-  dead: ['Pneumonia', 'Scours', 'Predator', 'Unknown', 'Bloat', 'Calving', 'Injury', 'Weather', 'Old age'],
-  culled: ['Open', 'Age', 'Udder', 'Feet', 'Disposition', 'Eyes', 'Poor calf', 'Prolapse'],
+  dead: [
+    'Pneumonia',
+    'Scours',
+    'Predator',
+    'Unknown',
+    'Bloat',
+    'Giving birth',
+    'Injury',
+    'Weather',
+    'Old age',
+  ],
+  culled: ['Open', 'Age', 'Udder', 'Feet', 'Disposition', 'Eyes', 'Poor mother', 'Prolapse'],
 };
 
-export const usualSpecies = (ranch: Ranch): Species => species(animalsWith(ranch, 'active'))[0] ?? 'cattle';
+export const usualSpecies = (ranch: Ranch): Species =>
+  species(animalsWith(ranch, 'active'))[0] ?? species(ranch.animals())[0] ?? 'cattle';
 export const usualBreeds = (ranch: Ranch): string[] => breeds(animalsWith(ranch, 'active'));
 export const usualColors = (ranch: Ranch): string[] => colors(animalsWith(ranch, 'active'));
 

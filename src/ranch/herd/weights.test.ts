@@ -76,3 +76,11 @@ test.skipIf(!existsSync(KENWARD))('660 real weights raise no question, and A1 ga
   animalId = tagHolder(draft.ranch, 'A1')!.id;
   expect(gain()).toBeCloseTo(0.481203, 6);
 });
+
+test.each([
+  { weightKg: 72.5, expected: [] },
+  { weightKg: 725, expected: [{ message: 'That is very heavy for ewe 3.' }] },
+])('validates a first weight of $weightKg kg against the species maximum', ({ weightKg, expected }) => {
+  animalId = draft.addAnimal('3', { species: 'sheep' });
+  expect(draft.save(weigh('2027-03-01', weightKg)).questions).toMatchObject(expected);
+});

@@ -9,7 +9,7 @@ import { counted, dotted } from '@/src/records/text';
 import { create, propose, refuse, update, type Outcome, type Question, type Ranch } from '../core';
 import type { Animal } from './animal';
 import { checkEventDate, type Checks } from './checks';
-import { callName } from './words';
+import { callName, classWord } from './words';
 
 type Weight = Saved<'weights'>;
 
@@ -35,6 +35,15 @@ const FASTEST_KG_PER_DAY: Record<Species, number> = {
   sheep: 0.6,
   goat: 0.4,
   other: 2.5,
+};
+/** Above the weight of a large mature male. Catches a dropped decimal mark in an animal's first weight. */
+const MAX_PLAUSIBLE_KG: Record<Species, number> = {
+  cattle: 1_500,
+  horse: 1_200,
+  pig: 450,
+  sheep: 180,
+  goat: 160,
+  other: LIMITS.weightKg,
 };
 /** The share of its weight by which two honest readings can differ: gut fill, or the eye's error. */
 const SLACK = { scale: 0.1, estimate: 0.25 };
@@ -96,6 +105,24 @@ function jumpQuestions(ranch: Ranch, animal: Animal, reading: Reading, id: Id | 
   ];
 }
 
+/** At most one question, for a weight that is implausible against the animal's others or for its species. */
+export function getWeightQuestions(
+  ranch: Ranch,
+  animal: Animal,
+  reading: Reading,
+  editedId?: Id,
+): Question[] {
+  const questions = jumpQuestions(ranch, animal, reading, editedId);
+  if (questions.length > 0 || reading.weightKg <= MAX_PLAUSIBLE_KG[animal.species]) return questions;
+  return [
+    {
+      title: `Is ${ranch.measures.weight.format(reading.weightKg)} right?`,
+      message: `That is very heavy for ${classWord(animal).toLowerCase()} ${callName(animal)}.`,
+      confirm: 'Save anyway',
+    },
+  ];
+}
+
 /** The limits in the ranch's units, the date's rules, and a question for an implausible jump. */
 export function checkWeight(ranch: Ranch, animal: Animal, weighing: Weighing): Checks {
   const { id, date, weightKg, method = 'scale' } = weighing;
@@ -103,7 +130,7 @@ export function checkWeight(ranch: Ranch, animal: Animal, weighing: Weighing): C
   const problem = weightProblem(ranch, weightKg);
   if (problem) problems.weightKg = problem;
   else if (weightKg && !problems.date) {
-    questions.push(...jumpQuestions(ranch, animal, { date, weightKg, method }, id));
+    questions.push(...getWeightQuestions(ranch, animal, { date, weightKg, method }, id));
   }
   return { problems, questions };
 }

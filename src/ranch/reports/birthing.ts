@@ -129,7 +129,11 @@ export function birthingReport(ranch: Ranch, scope: ReportScope): ReportBody {
       { title: 'Born', isDay: true },
       { title: 'Dam' },
       { title: 'Sex' },
-      ...weightColumns.map(({ title, short }) => weightColumn(ranch, title, short)),
+      ...weightColumns.map(({ key, title, short }) => ({
+        ...weightColumn(ranch, title, short),
+        // Lambs, kids and piglets are weighed at birth to two decimals.
+        decimals: [key === 'birthKg' && !hasCattle ? 2 : 1] as const,
+      })),
       { title: 'Ease' },
       { title: 'Sire' },
       { title: 'Status' },
