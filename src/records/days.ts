@@ -22,8 +22,14 @@ export function daysBetween(from: Day, to: Day): number {
   return (Date.parse(to) - Date.parse(from)) / MS_PER_DAY;
 }
 
+// Formatting a Date is slow, and a ranch uses only a few thousand distinct days.
+const daysByTime = new Map<number, Day>();
+
 export function addDays(day: Day, days: number): Day {
-  return new Date(Date.parse(day) + days * MS_PER_DAY).toISOString().slice(0, 10);
+  const time = Date.parse(day) + days * MS_PER_DAY;
+  let result = daysByTime.get(time);
+  if (!result) daysByTime.set(time, (result = new Date(time).toISOString().slice(0, 10)));
+  return result;
 }
 
 export function addMonths(day: Day, months: number): Day {

@@ -8,13 +8,17 @@ const IDS_PER_DRAW = 64;
 
 /** Makes ids of about 95 random bits. Bytes are drawn in bulk, since each draw is a native call. */
 export function createIdSource(randomBytes: (count: number) => Uint8Array): () => Id {
-  let pool: Uint8Array = new Uint8Array();
-  let used = 0;
+  const characterCodes = new Array<number>(ID_LENGTH).fill(0);
+  let bytes: Uint8Array = new Uint8Array();
+  let offset = 0;
   return () => {
-    if (used === pool.length) {
-      pool = randomBytes(ID_LENGTH * IDS_PER_DRAW).map((byte) => ALPHABET.charCodeAt(byte % ALPHABET.length));
-      used = 0;
+    if (offset === bytes.length) {
+      bytes = randomBytes(ID_LENGTH * IDS_PER_DRAW);
+      offset = 0;
     }
-    return String.fromCharCode(...pool.subarray(used, (used += ID_LENGTH)));
+    for (let index = 0; index < ID_LENGTH; index++) {
+      characterCodes[index] = ALPHABET.charCodeAt((bytes[offset++] as number) % ALPHABET.length);
+    }
+    return String.fromCharCode(...characterCodes);
   };
 }

@@ -25,6 +25,8 @@ export type * from './types';
 /** Each view makes the open screens work everything out again, so a long pull gets few. */
 const PULLING_VIEW_MS = 2_000;
 const LIVE_VIEW_MS = 300;
+/** Keeps the SDK's work on a batch from delaying the confirmation and the screen transition after a save. */
+const SEND_DELAY_MS = 300;
 
 export interface StoreSetup {
   identity: Identity;
@@ -125,8 +127,7 @@ export async function openRanchStore(setup: StoreSetup): Promise<RanchStore> {
     onChange() {
       publishView();
       publishStatus();
-      // The SDK's work on a batch can wait until the screen has said "saved".
-      clock.after(0, () => link.send());
+      clock.after(SEND_DELAY_MS, () => link.send());
     },
   });
 

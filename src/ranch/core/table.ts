@@ -2,10 +2,32 @@ import type { Id } from '@/src/records/ids';
 
 import { NONE } from './lists';
 
-interface Bucket<Row> {
-  rows: Set<Row>;
-  /** Made when first read, and dropped at the next change. */
-  list: readonly Row[] | undefined;
+/** The rows that share an indexed value. An array, because a Set is far slower to fill while a ranch loads. */
+class Bucket<Row> {
+  private rows: Row[] = [];
+  /** Filtered out of `rows` at the next read. */
+  private removedRows: Set<Row> | undefined;
+  private snapshot: readonly Row[] | undefined;
+
+  add(row: Row): void {
+    if (!this.removedRows?.delete(row)) this.rows.push(row);
+    this.snapshot = undefined;
+  }
+
+  remove(row: Row): void {
+    (this.removedRows ??= new Set()).add(row);
+    this.snapshot = undefined;
+  }
+
+  /** Returns the same array until the next change. */
+  getRows(): readonly Row[] {
+    const { removedRows } = this;
+    if (removedRows) {
+      this.rows = this.rows.filter((row) => !removedRows.has(row));
+      this.removedRows = undefined;
+    }
+    return (this.snapshot ??= this.rows.slice());
+  }
 }
 
 /** The records of one kind, by id and by the values of some fields. A change costs the same at any size. */
@@ -27,37 +49,37 @@ export class Table<Row extends { id: Id }> {
   }
 
   where(field: keyof Row, value: unknown): readonly Row[] {
-    const bucket = this.indexes.find((index) => index.field === field)?.buckets.get(value);
-    return bucket ? (bucket.list ??= Array.from(bucket.rows)) : NONE;
+    for (const index of this.indexes) {
+      if (index.field === field) return index.buckets.get(value)?.getRows() ?? NONE;
+    }
+    return NONE;
   }
 
   /** Returns the row that was replaced or removed. */
   put(id: Id, row: Row | undefined): Row | undefined {
     const before = this.rows.get(id);
     if (before === row) return before;
-    if (before) this.file(before, false);
+    if (before) this.updateIndexes(before, 'remove');
     if (row) {
       this.rows.set(id, row);
-      this.file(row, true);
+      this.updateIndexes(row, 'add');
     } else this.rows.delete(id);
     this.list = undefined;
     return before;
   }
 
-  private file(row: Row, present: boolean): void {
+  private updateIndexes(row: Row, operation: 'add' | 'remove'): void {
     for (const { field, buckets } of this.indexes) {
       const value = row[field];
       if (value === undefined) continue;
-      if (Array.isArray(value)) for (const each of value) fileUnder(buckets, each, row, present);
-      else fileUnder(buckets, value, row, present);
+      if (Array.isArray(value)) for (const key of new Set(value)) getBucket(buckets, key)[operation](row);
+      else getBucket(buckets, value)[operation](row);
     }
   }
 }
 
-function fileUnder<Row>(buckets: Map<unknown, Bucket<Row>>, key: unknown, row: Row, present: boolean): void {
+function getBucket<Row>(buckets: Map<unknown, Bucket<Row>>, key: unknown): Bucket<Row> {
   let bucket = buckets.get(key);
-  if (!bucket) buckets.set(key, (bucket = { rows: new Set(), list: undefined }));
-  if (present) bucket.rows.add(row);
-  else bucket.rows.delete(row);
-  bucket.list = undefined;
+  if (!bucket) buckets.set(key, (bucket = new Bucket()));
+  return bucket;
 }

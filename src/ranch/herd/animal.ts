@@ -151,6 +151,18 @@ export function orderKey(
   return `${naturalKey(tag ?? `~${name ?? externalId ?? ''}`)}\n${fold(tag ?? '')}\n${id}`;
 }
 
+/** Binary search of `animals`, which are in tag order, for the first whose order key is at least `order`. */
+export function findOrderIndex(animals: readonly Animal[], order: string): number {
+  let low = 0;
+  let high = animals.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if ((animals[middle] as Animal).keys.order < order) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
 interface Sources {
   record: Saved<'animals'>;
   ids: readonly Id[];

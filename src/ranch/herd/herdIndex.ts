@@ -5,7 +5,7 @@ import { compareText, fold } from '@/src/records/text';
 
 import { compareDated, inOrder } from '../core/lists';
 import type { RecordReader } from '../core/tables';
-import { deriveAnimal, type Animal } from './animal';
+import { deriveAnimal, findOrderIndex, type Animal } from './animal';
 
 /** Each result keeps its identity until it changes. A weight or a dose changes no `Animal`. */
 export interface HerdReader {
@@ -119,18 +119,22 @@ export class HerdIndex implements HerdReader {
     this.unplaced.push(animal);
   }
 
-  /** Sorts only the newcomers, then slots them in. */
+  /** Locates each change by binary search, and copies the runs between them without comparing any. */
   private reorder(): void {
-    const isCurrent = (animal: Animal): boolean => !this.replaced.has(animal);
-    const newcomers = this.unplaced.filter(isCurrent).sort(byTag).reverse();
-    const ordered: Animal[] = [];
-    let next = newcomers.pop();
-    for (const animal of this.replaced.size > 0 ? this.ordered.filter(isCurrent) : this.ordered) {
-      for (; next && next.keys.order < animal.keys.order; next = newcomers.pop()) ordered.push(next);
-      ordered.push(animal);
+    const { ordered, replaced } = this;
+    const added = this.unplaced.filter((animal) => !replaced.has(animal));
+    const result: Animal[] = [];
+    let index = 0;
+    const copyUntil = (endIndex: number): void => {
+      while (index < endIndex) result.push(ordered[index++] as Animal);
+    };
+    for (const animal of [...replaced, ...added].sort(byTag)) {
+      copyUntil(findOrderIndex(ordered, animal.keys.order));
+      if (!replaced.has(animal)) result.push(animal);
+      else if (ordered[index] === animal) index++;
     }
-    for (; next; next = newcomers.pop()) ordered.push(next);
-    this.ordered = ordered;
+    copyUntil(ordered.length);
+    this.ordered = result;
     this.unplaced = [];
     this.replaced.clear();
   }

@@ -5,7 +5,7 @@ import type { Problems } from '@/src/records/problems';
 import { fold } from '@/src/records/text';
 
 import { groupBy, memoOn, NONE, type Ranch } from '../core';
-import { orderKey, type Animal } from './animal';
+import { findOrderIndex, orderKey, type Animal } from './animal';
 import { classWord, fullName } from './words';
 
 // Readers put a tag-type letter, an ISO header or padding zeros before the 15 digits.
@@ -43,20 +43,8 @@ export function animalsTagged(ranch: Ranch, tag: string): readonly Animal[] {
   const start = orderKey({ tag }, '');
   const key = tagKey(tag);
   return animals
-    .slice(placeOf(animals, start), placeOf(animals, `${start}~`))
+    .slice(findOrderIndex(animals, start), findOrderIndex(animals, `${start}~`))
     .filter((animal) => animal.tag && tagKey(animal.tag) === key);
-}
-
-/** A binary search, so that checking a tag needs no index of its own to be built again after each save. */
-function placeOf(animals: readonly Animal[], order: string): number {
-  let low = 0;
-  let high = animals.length;
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if ((animals[middle] as Animal).keys.order < order) low = middle + 1;
-    else high = middle;
-  }
-  return low;
 }
 
 const byExternalId = memoOn((animals: readonly Animal[]) => groupBy(animals, ({ keys }) => keys.externalId));
