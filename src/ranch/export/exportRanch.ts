@@ -12,7 +12,7 @@ import { ignoreProgress, mapInSlices, scaleProgress, type ProgressCallback } fro
 import { getMachineStatus } from '../equipment/status';
 import { photoFileName } from '../herd/photos';
 import { callName } from '../herd/words';
-import { writeCsv } from '../reports/csv';
+import { CSV_CHUNK_ROWS, formatCsvHeader, formatCsvRows, type Cell } from '../reports/csv';
 import { createTable, type ExportTable } from './exportTable';
 import { createAnimalTables, createWeightTables } from './herdTables';
 import { createRecordColumns } from './recordColumns';
@@ -40,7 +40,6 @@ const FILE_NAMES: Record<GenericKind, string> = {
   schedules: 'maintenance-schedules',
   rainReadings: 'rain',
 };
-const ROWS_PER_CHUNK = 100;
 const PHOTO_CHUNK_BYTES = 131_072;
 
 export interface ExportIo {
@@ -120,6 +119,13 @@ async function createGenericTables(
   return tables;
 }
 
+function* readRowChunks({ rowCount, getRow }: ExportTable): Generator<Cell[][]> {
+  for (let startIndex = 0; startIndex < rowCount; startIndex += CSV_CHUNK_ROWS) {
+    const length = Math.min(CSV_CHUNK_ROWS, rowCount - startIndex);
+    yield Array.from({ length }, (_, offset) => getRow(startIndex + offset));
+  }
+}
+
 async function addTable(
   zip: Zip,
   table: ExportTable,
@@ -128,15 +134,11 @@ async function addTable(
 ): Promise<void> {
   const entry = new ZipDeflate(`${table.name}.csv`, { level: 1 });
   zip.add(entry);
-  const headerLine = await writeCsv(table.columns, [], style);
-  entry.push(strToU8(headerLine));
-  for (let startIndex = 0; startIndex < table.rowCount; startIndex += ROWS_PER_CHUNK) {
-    const length = Math.min(ROWS_PER_CHUNK, table.rowCount - startIndex);
-    const rows = Array.from({ length }, (_, offset) => table.getRow(startIndex + offset));
-    const csv = await writeCsv(table.columns, rows, style);
-    entry.push(strToU8(csv.slice(headerLine.length)));
-    onRowsWritten(length);
-  }
+  entry.push(strToU8(formatCsvHeader(table.columns, style)));
+  await mapInSlices(readRowChunks(table), (rows) => {
+    entry.push(strToU8(formatCsvRows(table.columns, rows, style)));
+    onRowsWritten(rows.length);
+  });
   entry.push(new Uint8Array(), true);
 }
 

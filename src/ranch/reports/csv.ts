@@ -2,6 +2,7 @@ import Papa from 'papaparse';
 
 import { formatNumber, POINT_STYLE, type NumberStyle } from '@/src/records/numbers';
 
+import { splitIntoChunks } from '../core/chunks';
 import { mapInSlices } from '../core/slices';
 
 export const CSV_TYPE = 'text/csv';
@@ -43,28 +44,48 @@ export function unguardText(cell: string): string {
 // Without this mark, Excel reads the file in the computer's own code page and ruins accents.
 const BYTE_ORDER_MARK = '\ufeff';
 const EVERY_STORED_DECIMAL = [7] as const;
+const LINE_ENDING = '\r\n';
+// Quoted whichever the delimiter, or a spreadsheet that splits on another would start a cell mid-text.
+const POSSIBLE_DELIMITER = /[;\t]|,\D/;
 
-/** A whole file. Where the decimal mark is a comma, spreadsheets expect semicolons between cells. */
+/** Few enough rows to format within one time slice. */
+export const CSV_CHUNK_ROWS = 100;
+
+/** Where the decimal mark is a comma, spreadsheets expect semicolons between cells. `rows` must not be empty. */
+export function formatCsvRows(
+  columns: readonly CsvColumn[],
+  rows: readonly (readonly Cell[])[],
+  { decimal }: NumberStyle,
+): string {
+  const ungroupedStyle = { decimal, group: '' };
+  // Blank cells stay undefined, which Papa skips far faster than an empty string.
+  const formatCell = (cell: Cell, { isDay, decimals = EVERY_STORED_DECIMAL }: CsvColumn): Cell => {
+    if (typeof cell === 'number') return formatNumber(cell, ungroupedStyle, decimals[0], decimals[1]);
+    return !cell || isDay ? cell : guardText(cell);
+  };
+  const formattedRows = rows.map((cells) => columns.map((column, index) => formatCell(cells[index], column)));
+  const text = Papa.unparse(formattedRows, {
+    delimiter: decimal === ',' ? ';' : ',',
+    newline: LINE_ENDING,
+    quotes: (cell: string) => POSSIBLE_DELIMITER.test(cell),
+  });
+  return text + LINE_ENDING;
+}
+
+export function formatCsvHeader(columns: readonly CsvColumn[], style: NumberStyle): string {
+  const titles = columns.map(({ title }) => title);
+  const textColumns = titles.map((title) => ({ title }));
+  return BYTE_ORDER_MARK + formatCsvRows(textColumns, [titles], style);
+}
+
+/** Returns a whole file. */
 export async function writeCsv(
   columns: readonly CsvColumn[],
-  rows: Iterable<readonly Cell[]>,
-  { decimal }: NumberStyle = POINT_STYLE,
+  rows: readonly (readonly Cell[])[],
+  style: NumberStyle = POINT_STYLE,
 ): Promise<string> {
-  const plain = { decimal, group: '' };
-  const options = {
-    delimiter: decimal === ',' ? ';' : ',',
-    // Quoted whichever the delimiter, or a spreadsheet that splits on another would start a cell mid-text.
-    quotes: (cell: string) => /[;\t]|,\D/.test(cell),
-  };
-  const written = (cell: Cell, column?: CsvColumn): string => {
-    if (cell === undefined) return '';
-    if (typeof cell === 'string') return column?.isDay ? cell : guardText(cell);
-    const [most, least] = column?.decimals ?? EVERY_STORED_DECIMAL;
-    return formatNumber(cell, plain, most, least);
-  };
-  const header = Papa.unparse([columns.map(({ title }) => written(title))], options);
-  const lines = await mapInSlices(rows, (cells) =>
-    Papa.unparse([columns.map((column, index) => written(cells[index], column))], options),
+  const chunks = await mapInSlices(splitIntoChunks(rows, CSV_CHUNK_ROWS), (chunk) =>
+    formatCsvRows(columns, chunk, style),
   );
-  return [BYTE_ORDER_MARK + header].concat(lines, '').join('\r\n');
+  return formatCsvHeader(columns, style) + chunks.join('');
 }
