@@ -1,5 +1,6 @@
 import { connectAuthEmulator, type Persistence } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
+import * as firestoreLite from 'firebase/firestore/lite';
 import { connectFunctionsEmulator } from 'firebase/functions';
 import { connectFirebase, firebaseBackend } from '@/src/firebase/connect';
 import { DEMO_PROJECT, type EmulatorPorts } from './project';
@@ -13,6 +14,11 @@ export function emulatedBackend(
   const services = connectFirebase({ options: DEMO_PROJECT, persistence });
   connectAuthEmulator(services.auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
   connectFirestoreEmulator(services.firestore, host, ports.firestore);
+  firestoreLite.connectFirestoreEmulator(
+    firestoreLite.getFirestore(services.firestore.app),
+    host,
+    ports.firestore,
+  );
   connectFunctionsEmulator(services.functions, host, ports.functions);
   return firebaseBackend(services);
 }

@@ -21,18 +21,34 @@ import {
   type Firestore,
   type FirestoreError,
   type Query,
+  type QuerySnapshot,
   type Transaction,
+  type Unsubscribe,
 } from 'firebase/firestore';
 
-import { Denied, MEMBERS, SETTINGS, type Filed, type Position, type RanchServer } from '@/src/offline/server';
+import { createTurns } from '@/src/offline/clock';
+import {
+  Denied,
+  MEMBERS,
+  SETTINGS,
+  type Filed,
+  type PageListener,
+  type Position,
+  type RanchServer,
+} from '@/src/offline/server';
 import { PATHS } from '@/src/records/accounts';
 import { documentName, type StoredDocument } from '@/src/records/documents';
 import type { Id } from '@/src/records/ids';
 import type { Member, RanchDocument } from '@/src/records/ranch';
 
-/** The SDK digests a page in one turn, so a larger one would freeze a slow phone. */
-const PAGE_SIZE = 250;
+import { fetchPage, splitMicroseconds } from './fetchPage';
+
+/** The SDK processes a listener's documents in one task, so a longer backlog is read with `fetchPage`. */
+const LISTENER_LIMIT = 50;
 const WITH_METADATA = { includeMetadataChanges: true };
+
+/** What the snapshots of the full SDK and of Firestore Lite have in common. */
+type Snapshot = Pick<DocumentSnapshot, 'id' | 'data'> & { get(field: string): unknown };
 
 function translate(error: FirestoreError): Error {
   return ['permission-denied', 'invalid-argument'].includes(error.code) ? new Denied(error.message) : error;
@@ -42,12 +58,12 @@ function rethrow(error: FirestoreError): never {
   throw translate(error);
 }
 
-function syncedAtOf(snapshot: DocumentSnapshot): number {
+function syncedAtOf(snapshot: Snapshot): number {
   const { seconds, nanoseconds } = snapshot.get('syncedAt') as Timestamp;
   return seconds * 1e6 + Math.floor(nanoseconds / 1e3);
 }
 
-function documentOf(kind: string, snapshot: DocumentSnapshot): StoredDocument {
+function documentOf(kind: string, snapshot: Snapshot): StoredDocument {
   if (kind === SETTINGS) {
     const { name, units, currency, ownerId, updatedAt } = snapshot.data() as RanchDocument;
     return {
@@ -69,6 +85,11 @@ function documentOf(kind: string, snapshot: DocumentSnapshot): StoredDocument {
   return stored;
 }
 
+function getLastPosition(snapshots: readonly Snapshot[]): Position | undefined {
+  const last = snapshots.at(-1);
+  return last && { time: syncedAtOf(last), name: last.id };
+}
+
 /** Restarts the SDK's streams at once, skipping their retry backoff. */
 export async function reconnectFirestore(firestore: Firestore): Promise<void> {
   await disableNetwork(firestore);
@@ -83,14 +104,64 @@ export function firestoreRanchServer(
   const locate = (kind: string, name: string): DocumentReference =>
     kind === SETTINGS ? ranch : doc(ranch, kind, name);
 
+  const enqueueWrite = createTurns();
+
   function pageAfter(kind: string, after: Position | undefined): Query {
-    const page = query(collection(ranch, kind), orderBy('syncedAt'), orderBy(documentId()), limit(PAGE_SIZE));
+    const page = query(
+      collection(ranch, kind),
+      orderBy('syncedAt'),
+      orderBy(documentId()),
+      limit(LISTENER_LIMIT),
+    );
     if (!after) return page;
-    const time = new Timestamp(Math.floor(after.time / 1e6), (after.time % 1e6) * 1e3);
+    const time = new Timestamp(...splitMicroseconds(after.time));
     return query(page, after.name ? startAfter(time, after.name) : startAt(time));
   }
 
+  function listenToPage(
+    kind: string,
+    after: Position | undefined,
+    { onPage, onError }: PageListener,
+  ): Unsubscribe {
+    const changedIds = new Set<string>();
+    const handleSnapshot = (snapshot: QuerySnapshot): void => {
+      for (const change of snapshot.docChanges(WITH_METADATA)) changedIds.add(change.doc.id);
+      // An unacknowledged write has no position in the server's order yet, and would misplace the cursor.
+      if (snapshot.metadata.fromCache || snapshot.metadata.hasPendingWrites) return;
+      const { docs } = snapshot;
+      const documents = docs.filter(({ id }) => changedIds.has(id)).map((each) => documentOf(kind, each));
+      changedIds.clear();
+      onPage({ documents, last: getLastPosition(docs), isFull: docs.length === LISTENER_LIMIT });
+    };
+    return onSnapshot(pageAfter(kind, after), WITH_METADATA, handleSnapshot, (error) =>
+      onError(translate(error)),
+    );
+  }
+
+  /** Fetches one page of a backlog, or starts the listener if the remainder is within its limit. */
+  function readBacklog(kind: string, after: Position | undefined, listener: PageListener): Unsubscribe {
+    let isStopped = false;
+    let unsubscribe: Unsubscribe | undefined;
+    fetchPage(firestore.app, collection(ranch, kind).path, after).then(
+      (snapshots) => {
+        if (isStopped) return;
+        if (snapshots.length < LISTENER_LIMIT) unsubscribe = listenToPage(kind, after, listener);
+        else {
+          const documents = snapshots.map((each) => documentOf(kind, each));
+          listener.onPage({ documents, last: getLastPosition(snapshots), isFull: true });
+        }
+      },
+      (error: FirestoreError) => isStopped || listener.onError(translate(error)),
+    );
+    return () => {
+      isStopped = true;
+      unsubscribe?.();
+    };
+  }
+
   async function write(records: readonly Filed[]): Promise<void> {
+    // The SDK caches a batch in microtasks, so batches committed together would form one long task.
+    await enqueueWrite(() => new Promise((resolve) => setTimeout(resolve)));
     const batch = writeBatch(firestore);
     for (const { kind, document: stored } of records) {
       const { name, units, currency, updatedAt } = stored;
@@ -128,7 +199,8 @@ export function firestoreRanchServer(
       return syncedAtOf(await serverCopy(clock));
     },
 
-    watch(kind, after, { onPage, onOffline, onError }) {
+    watch(kind, after, listener) {
+      const { onPage, onOffline, onError } = listener;
       const fail = (error: FirestoreError): void => onError(translate(error));
       if (kind === SETTINGS) {
         const hear = (snapshot: DocumentSnapshot): void => {
@@ -150,26 +222,9 @@ export function firestoreRanchServer(
           fail,
         );
       }
-      const changed = new Set<string>();
-      return onSnapshot(
-        pageAfter(kind, after),
-        WITH_METADATA,
-        (snapshot) => {
-          for (const change of snapshot.docChanges(WITH_METADATA)) changed.add(change.doc.id);
-          // An unacknowledged write has no place in the server's order yet, and would misplace the cursor.
-          if (snapshot.metadata.fromCache || snapshot.metadata.hasPendingWrites) return;
-          const { docs } = snapshot;
-          const last = docs[docs.length - 1];
-          const documents = docs.filter(({ id }) => changed.has(id)).map((each) => documentOf(kind, each));
-          changed.clear();
-          onPage({
-            documents,
-            last: last && { time: syncedAtOf(last), name: last.id },
-            isFull: docs.length === PAGE_SIZE,
-          });
-        },
-        fail,
-      );
+      // A position has a name only after a full page, when more documents are likely to follow.
+      const hasBacklog = !after || !!after.name;
+      return (hasBacklog ? readBacklog : listenToPage)(kind, after, listener);
     },
 
     redial: () => reconnectFirestore(firestore),

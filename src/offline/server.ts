@@ -26,6 +26,12 @@ export interface Page {
   isFull: boolean;
 }
 
+export interface PageListener {
+  onPage(page: Page): void;
+  onOffline(): void;
+  onError(error: unknown): void;
+}
+
 /** The server answered, and said no. Any other error means that it gave no answer. */
 export class Denied extends Error {}
 
@@ -38,11 +44,7 @@ export interface RanchServer {
   /** A moment that has passed on the server, in microseconds. */
   time(): Promise<number>;
   /** Pages are the server's own answers, never a cache's. An error ends the watch. */
-  watch(
-    kind: string,
-    after: Position | undefined,
-    listener: { onPage(page: Page): void; onOffline(): void; onError(error: unknown): void },
-  ): () => void;
+  watch(kind: string, after: Position | undefined, listener: PageListener): () => void;
   /** Drops the connection and dials again at once. Unsettled writes carry over. */
   redial(): Promise<void>;
 }

@@ -9,7 +9,7 @@ import {
   setLogLevel,
   type Firestore,
 } from 'firebase/firestore';
-import { collection, getDocs } from 'firebase/firestore/lite';
+import * as firestoreLite from 'firebase/firestore/lite';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { namedPorts } from '@/dev/emulators/forTests';
@@ -63,9 +63,13 @@ class EmulatedPhone {
     const identity = { ranchId: seeded.id, userId: seeded.draft.userIds[role], role };
     const app = initializeApp(DEMO_PROJECT, randomUUID());
     this.firestore = getFirestore(app);
-    connectFirestoreEmulator(this.firestore, LOOPBACK, namedPorts().firestore, {
-      mockUserToken: { user_id: identity.userId },
-    });
+    const emulator = [
+      LOOPBACK,
+      namedPorts().firestore,
+      { mockUserToken: { user_id: identity.userId } },
+    ] as const;
+    connectFirestoreEmulator(this.firestore, ...emulator);
+    firestoreLite.connectFirestoreEmulator(firestoreLite.getFirestore(app), ...emulator);
     let isAlive = true;
     this.kill = () => {
       isAlive = false;
@@ -138,7 +142,9 @@ test.each([1, 2, 3])('schedule %i ends alike on three phones, with nothing lost 
   await eventually(async () => {
     await asServer(namedPorts(), async (firestore) => {
       for (const kind of SOAKED_KINDS) {
-        for (const each of (await getDocs(collection(firestore, 'ranches', seeded.id, kind))).docs) {
+        for (const each of (
+          await firestoreLite.getDocs(firestoreLite.collection(firestore, 'ranches', seeded.id, kind))
+        ).docs) {
           const { syncedAt, ...document } = each.data() as StoredDocument;
           server.put([{ kind, document }], 0);
         }
