@@ -26,7 +26,7 @@ export type Save = (
 ) => Promise<SaveResult | undefined>;
 
 /** Takes back a save, and says so. Resolves to whether it did. */
-export function useUndo(): (receipt: Receipt) => Promise<boolean> {
+function useUndo(): (receipt: Receipt) => Promise<boolean> {
   const store = useRanchStore();
   const { toast } = useFeedback();
   return async (receipt) => {

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator, ProgressBar } from 'react-native-paper';
 import { CORNER, SPACE } from '@/constants/theme';
+import { clamp } from '@/src/records/numbers';
 import { usePalette } from '../theme/palette';
 import { Text } from './Text';
 
@@ -14,13 +15,13 @@ interface ProgressLineProps {
 /** A thin bar filled to `progress`, from 0 to 1. Its label is spoken, not shown. */
 export function ProgressLine({ label, progress, alert }: ProgressLineProps): ReactNode {
   const palette = usePalette();
-  const share = Math.min(1, Math.max(0, progress || 0));
+  const fraction = clamp(progress || 0, 0, 1);
   return (
     <View style={styles.bar}>
       <ProgressBar
         aria-label={label}
-        aria-valuenow={Math.round(share * 100)}
-        progress={share}
+        aria-valuenow={Math.round(fraction * 100)}
+        progress={fraction}
         color={alert ? palette.alert : palette.ink}
         style={styles.bar}
         fillStyle={styles.bar}

@@ -5,7 +5,7 @@ import { MEMBERS, SETTINGS, type Page, type Position, type RanchServer } from '.
 import type { DownloadCount, Reports } from './types';
 
 /** A commit is stamped when its request starts, and may land up to this much later. */
-export const OVERLAP_MS = 120_000;
+const OVERLAP_MS = 120_000;
 const RECHECK_MS = OVERLAP_MS + 10_000;
 
 /** Pulls each kind from its cursor a page at a time, and stays on the last page for live changes. */

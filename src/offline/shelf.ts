@@ -1,7 +1,7 @@
 import type { Devices } from '@/src/devices';
 import type { Id } from '@/src/records/ids';
 
-export const FORMAT = 1;
+const FORMAT = 1;
 
 export type Disks = Pick<Devices, 'storage' | 'spares'>;
 

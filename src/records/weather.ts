@@ -5,7 +5,7 @@ import { roundTo } from './numbers';
 import type { Point } from './schemas/land';
 import { latitude, longitude } from './schemas/values';
 
-export const MAX_HISTORY_YEARS = 10;
+const MAX_HISTORY_YEARS = 10;
 const ARCHIVE_START: Day = '1940-01-01';
 
 const calendarDay = z.iso.date('Pick a date.');

@@ -19,7 +19,7 @@ type Store = Pick<RanchStore, 'ranch' | 'sync' | 'phoneNotes' | 'whenLoaded' | '
 
 export const PHOTOS_NOTE = 'photos';
 const MOST_FAILURES = 3;
-export const RETRY_MS = 1_500;
+const RETRY_MS = 1_500;
 
 /** Keeps photos' files, uploads them when there is somewhere to, and clears away those of deleted photos. */
 export class PhotoQueue {

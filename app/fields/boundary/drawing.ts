@@ -1,4 +1,5 @@
 import { getBounds, getEdges, type Polygon } from '@/src/ranch/fields/geometry';
+import { clamp } from '@/src/records/numbers';
 import type { Point } from '@/src/records/schemas/land';
 
 import {
@@ -51,7 +52,7 @@ function measureDistanceToEdge(pixel: Pixel, [start, end]: [Pixel, Pixel]): numb
   const dx = end.x - start.x;
   const dy = end.y - start.y;
   const projection = ((pixel.x - start.x) * dx + (pixel.y - start.y) * dy) / (dx * dx + dy * dy || 1);
-  const fraction = Math.min(1, Math.max(0, projection));
+  const fraction = clamp(projection, 0, 1);
   return measureDistance(pixel, { x: start.x + fraction * dx, y: start.y + fraction * dy });
 }
 

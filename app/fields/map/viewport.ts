@@ -5,6 +5,7 @@ import {
   wrapLongitude,
   type Bounds,
 } from '@/src/ranch/fields/geometry';
+import { clamp } from '@/src/records/numbers';
 import type { Point } from '@/src/records/schemas/land';
 
 /** Relative to the top left corner of the map. */
@@ -31,10 +32,6 @@ const MAX_DEGREES_PER_PIXEL = 0.2;
 const MAX_MERCATOR_Y = 180;
 /** The vertical padding leaves room for the scale bar. */
 const FIT_PADDING: Pixel = { x: 16, y: 26 };
-
-function clamp(value: number, min: number, max: number): number {
-  return Math.min(max, Math.max(min, value));
-}
 
 export function projectLatitude(lat: number): number {
   return Math.asinh(Math.tan(lat * RADIANS_PER_DEGREE)) / RADIANS_PER_DEGREE;

@@ -6,7 +6,7 @@ import { leftOn, type Shift } from '@/src/ranch/herd/animal';
 import { bornWhen } from '@/src/ranch/herd/checks';
 import { groupName } from '@/src/ranch/herd/groups';
 import { formatExternalId, readEid } from '@/src/ranch/herd/identity';
-import { ageLabel, classWord, SPECIES_WORDS, STATUS_WORDS } from '@/src/ranch/herd/words';
+import { ageLabel, classWord, ORIGIN_LABELS, SPECIES_WORDS, STATUS_WORDS } from '@/src/ranch/herd/words';
 import { daysBetween, formatDay } from '@/src/records/days';
 import { UNKNOWN } from '@/src/records/numbers';
 import { capitalized, counted, dotted } from '@/src/records/text';
@@ -32,7 +32,7 @@ export function Details({ ranch, animal }: SectionProps): ReactNode {
     'Birth date': capitalized(bornWhen(record)?.replace(/^on /, '') ?? UNKNOWN),
     Weaned: weanedOn && formatDay(weanedOn),
     'Age when it left': exitDate && ageLabel(animal, exitDate),
-    Origin: record.origin === 'born' ? 'Born here' : dotted('Purchased', arrival),
+    Origin: record.origin === 'born' ? ORIGIN_LABELS.born : dotted(ORIGIN_LABELS.purchased, arrival),
     'On the ranch':
       record.arrivalDate &&
       !record.status &&

@@ -5,6 +5,7 @@ import { sexOptions, SPECIES_OPTIONS } from '@/app/shared/herdOptions';
 import type { EntryForm } from '@/components';
 import type { Ranch } from '@/src/ranch/core';
 import { usualBreeds } from '@/src/ranch/herd/usual';
+import { ORIGIN_LABELS } from '@/src/ranch/herd/words';
 import { addMonths, type Day } from '@/src/records/days';
 import type { Sex, Species } from '@/src/records/schemas/herd';
 
@@ -15,8 +16,8 @@ export interface KindValues {
 }
 
 export const ORIGINS = [
-  { value: 'born', label: 'Born here' },
-  { value: 'purchased', label: 'Purchased' },
+  { value: 'born', label: ORIGIN_LABELS.born },
+  { value: 'purchased', label: ORIGIN_LABELS.purchased },
 ] as const;
 
 /** Replaces the default `female` with `heifer` when `birthDate` is under 12 months before `today`. */

@@ -57,6 +57,17 @@ export function update<K extends Kind>(kind: K, record: Saved<K>, changes: Parti
   return create(kind, record.id, { ...contentOf(record), ...changes });
 }
 
+/** Updates the record `id`. If `id` is undefined or matches no record, creates one with a new id. */
+export function upsert<K extends Kind>(
+  ranch: Ranch,
+  kind: K,
+  id: Id | undefined,
+  fields: Fields<K>,
+): Write<K> {
+  const existing = ranch.get(kind, id);
+  return existing ? update(kind, existing, fields) : create(kind, ranch.newId(), fields);
+}
+
 export function remove(kind: Kind, record: { id: Id }): Write {
   return { kind, id: record.id, fields: null };
 }

@@ -1,6 +1,6 @@
 import type { Day } from '@/src/records/days';
 import type { Stamp } from '@/src/records/documents';
-import { compareText } from '@/src/records/text';
+import { compareText, fold } from '@/src/records/text';
 
 import { memoOn } from './memo';
 
@@ -18,6 +18,22 @@ const sorted = memoOn((records: readonly Dated[]) => [...records].sort(compareDa
 /** Oldest first, so the last one wins. The same list gives the same result. */
 export function inOrder<Item extends Dated>(records: readonly Item[]): readonly Item[] {
   return records.length < 2 ? records : (sorted(records) as Item[]);
+}
+
+/** The last of `records` by `compareDated`, without sorting them. `records` must not be empty. */
+export function findLatest<Item extends Dated>(records: readonly Item[]): Item {
+  return records.reduce((latest, record) => (compareDated(record, latest) > 0 ? record : latest));
+}
+
+/** Returns the record that has `name`. An unchanged name is accepted, since two offline phones can each add it. */
+export function findNameConflict<Item extends { name: string }>(
+  records: readonly Item[],
+  name: string,
+  existing: Item | undefined,
+): Item | undefined {
+  const key = fold(name);
+  if (existing && fold(existing.name) === key) return undefined;
+  return records.find((record) => fold(record.name) === key);
 }
 
 export function groupBy<Item, Key>(items: Iterable<Item>, keyOf: (item: Item) => Key): Map<Key, Item[]> {

@@ -1,15 +1,16 @@
 import type { Id } from '@/src/records/ids';
 import type { Fields } from '@/src/records/kinds';
-import { counted, fold, sortedByName } from '@/src/records/text';
+import { counted, sortedByName } from '@/src/records/text';
 
 import {
   create,
+  findNameConflict,
   mayEdit,
   memoOn,
   propose,
   refuse,
   remove,
-  update,
+  upsert,
   type Outcome,
   type Question,
   type Ranch,
@@ -33,12 +34,6 @@ export function getMachines(ranch: Ranch): readonly Machine[] {
   return sortMachines(ranch.all('equipment'));
 }
 
-/** An unchanged name is accepted, since two offline phones can each add the same name. */
-function findNameConflict(ranch: Ranch, name: string, existing: Machine | undefined): Machine | undefined {
-  if (existing && fold(existing.name) === fold(name)) return undefined;
-  return ranch.all('equipment').find((machine) => fold(machine.name) === fold(name));
-}
-
 function checkUnitChange(ranch: Ranch, { id, meterUnit }: MachineInput): Question | undefined {
   const existing = ranch.get('equipment', id);
   if (!existing || existing.meterUnit === meterUnit) return undefined;
@@ -55,8 +50,8 @@ export function saveMachine(ranch: Ranch, input: MachineInput): Outcome {
   const { id, meterReading, ...content } = input;
   const existing = ranch.get('equipment', id);
   const fields = { ...content, retired: content.retired || undefined };
-  const write = existing ? update('equipment', existing, fields) : create('equipment', ranch.newId(), fields);
-  const conflict = findNameConflict(ranch, input.name, existing);
+  const write = upsert(ranch, 'equipment', id, fields);
+  const conflict = findNameConflict(ranch.all('equipment'), input.name, existing);
   return propose(ranch, {
     label: `${input.name.trim()} ${existing ? 'updated' : 'added'}`,
     writes: [

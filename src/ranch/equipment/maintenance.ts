@@ -4,7 +4,7 @@ import { sumKnown } from '@/src/records/numbers';
 import { MAINTENANCE_TYPES, type MaintenanceType } from '@/src/records/schemas/equipment';
 import { fold } from '@/src/records/text';
 
-import { create, propose, refuse, update, type Outcome, type Ranch } from '../core';
+import { propose, refuse, upsert, type Outcome, type Ranch } from '../core';
 import { getMaintenanceTitle, MAINTENANCE_LABELS } from './labels';
 import { checkReadingOrder, getMeterReadings } from './meter';
 import { inferMaintenanceType } from './schedules';
@@ -35,14 +35,11 @@ export function saveMaintenance(ranch: Ranch, input: MaintenanceInput): Outcome 
   const type = input.type ?? (schedule && inferMaintenanceType(schedule.task));
   if (!type) return refuse({ task: 'Choose what was done.' });
 
-  const existing = ranch.get('maintenance', id);
   const fields = { equipmentId, type, date, scheduleId: schedule?.id, meterReading, cost, notes };
   const isMeterKnown = getServiceMeter(ranch, machine, input) !== undefined;
   return propose(ranch, {
     label: `${getMaintenanceTitle(ranch, fields)}, ${machine.name}`,
-    writes: [
-      existing ? update('maintenance', existing, fields) : create('maintenance', ranch.newId(), fields),
-    ],
+    writes: [upsert(ranch, 'maintenance', id, fields)],
     problems: {
       meterReading:
         !!schedule?.intervalMeter && !isMeterKnown && 'Enter the meter. The next one is counted from it.',

@@ -4,11 +4,10 @@ import type { Fields } from '@/src/records/kinds';
 
 import {
   compareDated,
-  create,
   memoOnInputs,
   propose,
   refuse,
-  update,
+  upsert,
   type Outcome,
   type Question,
   type Ranch,
@@ -79,14 +78,11 @@ export function saveMeterReading(ranch: Ranch, input: MeterReadingInput): Outcom
   const { id, equipmentId, date, meterReading } = input;
   const machine = ranch.get('equipment', equipmentId);
   if (!machine) return refuse({ form: MACHINE_DELETED_MESSAGE });
-  const existing = ranch.get('meterReadings', id);
   // `propose` validates against the schema, which reports an undefined `meterReading`.
   const fields = { equipmentId, date, meterReading } as Fields<'meterReadings'>;
   return propose(ranch, {
     label: `${machine.name} at ${formatMeter(ranch, machine, meterReading)}`,
-    writes: [
-      existing ? update('meterReadings', existing, fields) : create('meterReadings', ranch.newId(), fields),
-    ],
+    writes: [upsert(ranch, 'meterReadings', id, fields)],
     questions: [checkReadingOrder(ranch, machine, input)],
   });
 }

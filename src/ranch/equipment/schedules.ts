@@ -3,7 +3,7 @@ import type { Fields } from '@/src/records/kinds';
 import type { MaintenanceType } from '@/src/records/schemas/equipment';
 import { fold } from '@/src/records/text';
 
-import { create, propose, refuse, update, type Outcome, type Ranch } from '../core';
+import { propose, refuse, upsert, type Outcome, type Ranch } from '../core';
 import { formatMeter } from './labels';
 import { MACHINE_DELETED_MESSAGE } from './machines';
 import { getMachineStatus, getScheduleStatus } from './status';
@@ -24,7 +24,7 @@ export function saveSchedule(ranch: Ranch, { id, ...input }: ScheduleInput): Out
   const isAboveMeter = lastDoneMeter !== existing?.lastDoneMeter && (lastDoneMeter ?? 0) > meter;
   return propose(ranch, {
     label: `${task.trim()} scheduled for ${machine.name}`,
-    writes: [existing ? update('schedules', existing, fields) : create('schedules', ranch.newId(), fields)],
+    writes: [upsert(ranch, 'schedules', id, fields)],
     problems: {
       task: isDuplicate && `${machine.name} already has a schedule for this.`,
       intervalDays:

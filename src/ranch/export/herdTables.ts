@@ -9,10 +9,9 @@ import { forEachInSlices, type ProgressCallback } from '../core/slices';
 import { leftOn, type Animal } from '../herd/animal';
 import type { Birth } from '../herd/checks';
 import { groupName } from '../herd/groups';
-import { callName, classWord, SPECIES_WORDS, STATUS_WORDS } from '../herd/words';
+import { callName, classWord, ORIGIN_LABELS, SPECIES_WORDS, STATUS_WORDS } from '../herd/words';
 import { IMPORT_LIMITS } from '../import/files/sheet';
 import { FIELDS, type Field } from '../import/parsing/fields';
-import { ORIGIN_LABELS } from '../import/parsing/vocabulary';
 import { createTable, type ExportColumn, type ExportTable } from './exportTable';
 
 interface AnimalWeight {

@@ -1,27 +1,22 @@
 import type { Saved } from '@/src/records/documents';
 import type { Id } from '@/src/records/ids';
 import type { Fields } from '@/src/records/kinds';
-import { sum } from '@/src/records/numbers';
+import { sumKnown } from '@/src/records/numbers';
 import type { FieldActivityType } from '@/src/records/schemas/land';
 import { capitalized, fold } from '@/src/records/text';
 
-import { create, inOrder, propose, update, type Outcome, type Ranch } from '../core';
+import { inOrder, propose, upsert, type Outcome, type Ranch } from '../core';
 
 export type FieldActivity = Saved<'fieldActivities'>;
 export type FieldActivityInput = Fields<'fieldActivities'> & { id?: Id };
 
 export function saveFieldActivity(ranch: Ranch, { id, ...input }: FieldActivityInput): Outcome {
-  const existing = ranch.get('fieldActivities', id);
   const field = ranch.get('fields', input.fieldId);
   const hasQuantity = input.rate !== undefined || input.amount !== undefined;
   const content = { ...input, rateUnit: hasQuantity ? input.rateUnit : undefined };
   return propose(ranch, {
     label: `${capitalized(input.type)} on ${field?.name}`,
-    writes: [
-      existing
-        ? update('fieldActivities', existing, content)
-        : create('fieldActivities', ranch.newId(), content),
-    ],
+    writes: [upsert(ranch, 'fieldActivities', id, content)],
     problems: {
       fieldId: !field && 'Choose a field.',
       product: input.type !== 'irrigation' && !input.product?.trim() && 'Name what was put on the field.',
@@ -37,8 +32,7 @@ export function listFieldActivities(ranch: Ranch, fieldId: Id): FieldActivity[] 
 
 /** Returns undefined if no activity has a recorded cost. */
 export function sumActivityCosts(activities: readonly FieldActivity[]): number | undefined {
-  const costs = activities.flatMap((activity) => activity.cost ?? []);
-  return costs.length > 0 ? sum(costs) : undefined;
+  return sumKnown(activities.map(({ cost }) => cost));
 }
 
 /** Maps each folded product name to its latest activity of `type`, most recent first. */

@@ -3,9 +3,19 @@ import type { Id } from '@/src/records/ids';
 import type { Fields } from '@/src/records/kinds';
 import { roundTo } from '@/src/records/numbers';
 import type { Point } from '@/src/records/schemas/land';
-import { counted, fold, sortedByName } from '@/src/records/text';
+import { counted, sortedByName } from '@/src/records/text';
 
-import { create, mayEdit, memoOn, propose, refuse, remove, update, type Outcome, type Ranch } from '../core';
+import {
+  findNameConflict,
+  mayEdit,
+  memoOn,
+  propose,
+  refuse,
+  remove,
+  upsert,
+  type Outcome,
+  type Ranch,
+} from '../core';
 import { releaseDependents } from '../disputes/dependents';
 import { calculateAreaHa, getInteriorSpan, isSketch, type Polygon } from './geometry';
 import { normalizePolygon, POLYGON_ERROR_MESSAGES, validatePolygon } from './polygonValidation';
@@ -47,12 +57,11 @@ export function saveField(ranch: Ranch, { id, ...changes }: FieldInput): Outcome
   const areaHa = polygon ? roundTo(calculateAreaHa(polygon), AREA_DECIMALS) : merged.areaHa;
   // The schema reports a missing `areaHa`.
   const content = { name, polygon, areaHa, notes: merged.notes } as Fields<'fields'>;
-  const isNewName = !existing || fold(existing.name) !== fold(name);
-  const duplicate = isNewName && ranch.all('fields').find((field) => fold(field.name) === fold(name));
+  const conflict = findNameConflict(ranch.all('fields'), name, existing);
   return propose(ranch, {
     label: `${name} ${existing ? 'updated' : 'added'}, ${ranch.measures.area.format(areaHa)}`,
-    writes: [existing ? update('fields', existing, content) : create('fields', ranch.newId(), content)],
-    problems: { name: duplicate && `There is already a field called ${duplicate.name}.` },
+    writes: [upsert(ranch, 'fields', id, content)],
+    problems: { name: conflict && `There is already a field called ${conflict.name}.` },
   });
 }
 

@@ -2,7 +2,7 @@ import { formatDay, type Day } from '@/src/records/days';
 import type { Id } from '@/src/records/ids';
 import type { Problems } from '@/src/records/problems';
 
-import { compareDated, create, inOrder, propose, refuse, update, type Outcome, type Ranch } from '../core';
+import { compareDated, inOrder, propose, refuse, upsert, type Outcome, type Ranch } from '../core';
 import { groupMembers } from '../herd/counts';
 import { getGroupStays, getOpenStay, type Move, type Stay } from './stays';
 
@@ -55,18 +55,17 @@ export function moveGroupIn(ranch: Ranch, input: MoveInInput): Outcome {
   if (!group) return refuse({ groupId: 'Choose a group.' });
   if (!field) return refuse({ fieldId: 'Choose a field.' });
 
-  const existing = ranch.get('rotations', id);
   const headCount = input.headCount ?? groupMembers(ranch, groupId, date).length;
   const content = { groupId, fieldId, date, headCount };
   return propose(ranch, {
     label: `${group.name} moved to ${field.name}`,
-    writes: [existing ? update('rotations', existing, content) : create('rotations', ranch.newId(), content)],
+    writes: [upsert(ranch, 'rotations', id, content)],
     problems: validateMoveIn(ranch, input),
   });
 }
 
 /** Returns the stay that a new or edited move out applies to. */
-export function findStayToClose(ranch: Ranch, input: Omit<MoveOutInput, 'date'>): Stay | undefined {
+function findStayToClose(ranch: Ranch, input: Omit<MoveOutInput, 'date'>): Stay | undefined {
   const { id, groupId, moveInId } = input;
   if (id) return getGroupStays(ranch, groupId).find((stay) => stay.moveOut?.id === id);
   if (moveInId) return getGroupStays(ranch, groupId).find((stay) => stay.moveIn.id === moveInId);
@@ -92,11 +91,10 @@ export function moveGroupOut(ranch: Ranch, input: MoveOutInput): Outcome {
   const stay = findStayToClose(ranch, input);
   if (!stay) return refuse({ groupId: `${group.name} isn’t in a field.` });
 
-  const existing = ranch.get('rotations', id);
   const content = { groupId, date, headCount: groupMembers(ranch, groupId, date).length };
   return propose(ranch, {
     label: `${group.name} moved out of ${ranch.get('fields', stay.fieldId)?.name ?? 'the field'}`,
-    writes: [existing ? update('rotations', existing, content) : create('rotations', ranch.newId(), content)],
+    writes: [upsert(ranch, 'rotations', id, content)],
     problems: { date: validateOutDate(ranch, stay, input) },
   });
 }

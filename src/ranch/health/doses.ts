@@ -5,7 +5,7 @@ import { roundTo } from '@/src/records/numbers';
 import type { Route } from '@/src/records/schemas/health';
 import { fold } from '@/src/records/text';
 
-import { compareDated, memoOn, type Ranch } from '../core';
+import { findLatest, memoOn, type Ranch } from '../core';
 import type { Animal } from '../herd/animal';
 
 /** A weight older than this is no ground for a dose. */
@@ -32,12 +32,12 @@ export type ProductDetails = Dosing &
   Named &
   Pick<Fields<'events'>, 'route' | 'withdrawalDays' | 'doseCount' | 'repeatDays' | 'lot' | 'lotExpiry'>;
 
-const latest = memoOn((events: readonly Saved<'events'>[]) =>
-  events.length === 0 ? undefined : events.reduce((a, b) => (compareDated(a, b) > 0 ? a : b)),
+const findLatestEvent = memoOn((events: readonly Saved<'events'>[]) =>
+  events.length === 0 ? undefined : findLatest(events),
 );
 
 export function latestUse(ranch: Ranch, product: Saved<'products'>): Saved<'events'> | undefined {
-  return latest(ranch.where('events', 'productId', product.id));
+  return findLatestEvent(ranch.where('events', 'productId', product.id));
 }
 
 export function labelDetails(product: Saved<'products'>): ProductDetails {

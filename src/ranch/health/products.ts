@@ -1,9 +1,18 @@
 import type { Saved } from '@/src/records/documents';
 import type { Id } from '@/src/records/ids';
 import type { Fields } from '@/src/records/kinds';
-import { counted, dotted, fold, sortedByName } from '@/src/records/text';
+import { counted, dotted, sortedByName } from '@/src/records/text';
 
-import { compareDated, create, propose, refuse, remove, update, type Outcome, type Ranch } from '../core';
+import {
+  compareDated,
+  findNameConflict,
+  propose,
+  refuse,
+  remove,
+  upsert,
+  type Outcome,
+  type Ranch,
+} from '../core';
 import { weightProblem } from '../herd/weights';
 import { doseText, latestUse, ROUTE_WORDS } from './doses';
 
@@ -61,17 +70,16 @@ export function labelProblems(
 export function saveProduct(ranch: Ranch, { id, ...fields }: ProductInput): Outcome {
   const existing = ranch.get('products', id);
   if (id && !existing) return refuse({ form: 'This product was deleted.' });
-  const name = fold(fields.name);
-  const isRenamed = !existing || fold(existing.name) !== name;
-  const twin = isRenamed && ranch.all('products').find((other) => fold(other.name) === name);
+  const conflict = findNameConflict(ranch.all('products'), fields.name, existing);
   return propose(ranch, {
     label: `${fields.name.trim()} ${existing ? 'updated' : 'added'}`,
-    writes: [existing ? update('products', existing, fields) : create('products', ranch.newId(), fields)],
+    writes: [upsert(ranch, 'products', id, fields)],
     problems: {
       ...labelProblems({ ...existing, ...fields }),
       dosePerKg: fields.dosePerKg !== undefined && weightProblem(ranch, fields.dosePerKg),
       name:
-        twin && `${twin.name} is already on the list${twin.retired ? ', among those no longer used' : ''}.`,
+        conflict &&
+        `${conflict.name} is already on the list${conflict.retired ? ', among those no longer used' : ''}.`,
     },
   });
 }

@@ -1,8 +1,8 @@
 import type { Saved } from '@/src/records/documents';
 import type { Id } from '@/src/records/ids';
-import { fold, sortedByName } from '@/src/records/text';
+import { sortedByName } from '@/src/records/text';
 
-import { create, memoOn, propose, remove, update, type Outcome, type Ranch } from '../core';
+import { create, findNameConflict, memoOn, propose, remove, upsert, type Outcome, type Ranch } from '../core';
 import { getCurrentField } from '../fields/stays';
 import { groupOn } from './animal';
 import { animalsOf, checkEventDate, selectionProblem } from './checks';
@@ -32,22 +32,21 @@ export function groupName(ranch: Ranch, groupId: Id | undefined): string | undef
 export function saveGroup(ranch: Ranch, input: { id?: Id; name: string; retired?: boolean }): Outcome {
   const existing = ranch.get('groups', input.id);
   const fields = { name: input.name.trim(), retired: input.retired || undefined };
-  const isRenamed = fold(fields.name) !== (existing && fold(existing.name));
-  const namesake = isRenamed && ranch.all('groups').find((group) => fold(group.name) === fold(fields.name));
+  const conflict = findNameConflict(ranch.all('groups'), fields.name, existing);
   const retiring = fields.retired && !existing?.retired ? existing : undefined;
   const head = retiring ? groupMembers(ranch, retiring.id).length : 0;
   const isGrazing = retiring && getCurrentField(ranch, retiring.id);
   return propose(ranch, {
     label: `Group ${fields.name} ${retiring ? 'retired' : existing ? 'updated' : 'added'}`,
     writes: [
-      existing ? update('groups', existing, fields) : create('groups', ranch.newId(), fields),
+      upsert(ranch, 'groups', input.id, fields),
       // Its field starts resting.
       !!isGrazing &&
         create('rotations', ranch.newId(), { groupId: retiring.id, date: ranch.today, headCount: 0 }),
     ],
     problems: {
       name:
-        namesake && `There is already a ${namesake.retired ? 'retired ' : ''}group called ${namesake.name}.`,
+        conflict && `There is already a ${conflict.retired ? 'retired ' : ''}group called ${conflict.name}.`,
       retired: head > 0 && `Move its ${head} head to another group first.`,
     },
   });

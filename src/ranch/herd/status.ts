@@ -6,7 +6,7 @@ import { propose, remove, type Outcome, type Question, type Ranch, type Write } 
 import { holdStop, type HoldStop } from '../health/withdrawal';
 import { isFinal, statusOn, type Animal } from './animal';
 import { animalsOf, checkEventDate, selectionProblem, type Checks } from './checks';
-import { afterWrites, eventWrites, type EntryInput, type EventContent } from './entries';
+import { afterWrites, eventWrites, type EntryInput } from './entries';
 import { draftReturn, type NewTags } from './retag';
 import { headLabel, nameList, STATUS_WORDS } from './words';
 
@@ -22,15 +22,6 @@ export interface StatusInput extends EntryInput {
 
 export const wasOrWere = (animals: readonly Animal[]): string =>
   `${nameList(animals)} ${animals.length === 1 ? 'was' : 'were'}`;
-
-/** One status event for each animal, unchecked. */
-export function statusWrites(
-  ranch: Ranch,
-  animals: readonly Animal[],
-  content: Omit<EventContent, 'type'> & { status: HerdStatus },
-): Write<'events'>[] {
-  return eventWrites(ranch, animals, { ...content, type: 'statusChange' });
-}
 
 function statusProblems(animals: readonly Animal[], status: HerdStatus, date: Day): Problems {
   const stuck = animals.find((animal) => {

@@ -69,6 +69,8 @@ export const SPECIES_WORDS: Record<
   },
 };
 
+export const ORIGIN_LABELS = { born: 'Born here', purchased: 'Purchased' };
+
 export const STATUS_WORDS: Record<Status, string> = {
   active: 'Active',
   sold: 'Sold',

@@ -3,7 +3,7 @@ import type { Saved } from '@/src/records/documents';
 import type { Id } from '@/src/records/ids';
 import type { Fields } from '@/src/records/kinds';
 
-import { create, inOrder, propose, update, type Outcome, type Ranch } from '../core';
+import { inOrder, propose, upsert, type Outcome, type Ranch } from '../core';
 import { groupMembers } from '../herd/counts';
 import { groupName } from '../herd/groups';
 import { fullName } from '../herd/words';
@@ -15,12 +15,11 @@ export type ExpenseInput = Partial<Fields<'expenses'>> & Pick<Expense, 'date'> &
 
 export function saveExpense(ranch: Ranch, { id, ...input }: ExpenseInput): Outcome {
   const { category, date, amount, animalId, groupId, equipmentId } = input;
-  const existing = ranch.get('expenses', id);
   // The schema reports whatever is missing.
   const fields = { ...input, animalId, groupId, equipmentId } as Fields<'expenses'>;
   return propose(ranch, {
     label: `${CATEGORY_WORDS[category ?? 'other']} expense of ${ranch.measures.money.format(amount)}`,
-    writes: [existing ? update('expenses', existing, fields) : create('expenses', ranch.newId(), fields)],
+    writes: [upsert(ranch, 'expenses', id, fields)],
     problems: {
       amount: amount !== undefined && amount <= 0 && 'Enter more than 0.',
       form:

@@ -1,6 +1,7 @@
 import { formatDay } from '@/src/records/days';
 import type { Id } from '@/src/records/ids';
 import { LIMITS } from '@/src/records/limits';
+import { clamp } from '@/src/records/numbers';
 import { counted } from '@/src/records/text';
 
 import { create, propose, refuse, remove, update, type Outcome, type Ranch } from '../core';
@@ -31,7 +32,7 @@ export function saveTrade(ranch: Ranch, input: TradeInput): Outcome {
     // A figure that is missing or out of range is refused below, under the field that it is typed in.
     head: terms.head ?? 1,
     price: input.price ?? 0,
-    amount: Math.min(Math.max(settle(terms)?.net ?? 0, 0), LIMITS.money),
+    amount: clamp(settle(terms)?.net ?? 0, 0, LIMITS.money),
     animalIds: animals.map((animal) => animal.id),
     holdReason: stop && input.holdReason,
     heldIds: stop?.held.map(({ animal }) => animal.id),

@@ -3,7 +3,7 @@ import type { Saved } from '@/src/records/documents';
 import type { Point } from '@/src/records/schemas/land';
 import { fold, sortedByName } from '@/src/records/text';
 
-import { compareDated, groupBy, mayEdit, memoOn, type Ranch } from '../core';
+import { findLatest, groupBy, mayEdit, memoOn, type Ranch } from '../core';
 
 export type RainReading = Saved<'rainReadings'>;
 
@@ -26,19 +26,15 @@ export function getMonth(day: Day): Month {
   return day.slice(0, 7);
 }
 
-function findLatestReading(readings: readonly RainReading[]): RainReading {
-  return readings.reduce((latest, reading) => (compareDated(reading, latest) > 0 ? reading : latest));
-}
-
 function findPosition(readings: readonly RainReading[]): Point | undefined {
   const positioned = readings.filter(({ lat }) => lat !== undefined);
   if (positioned.length === 0) return undefined;
-  const { lat, lng } = findLatestReading(positioned);
+  const { lat, lng } = findLatest(positioned);
   return lat === undefined || lng === undefined ? undefined : { lat, lng };
 }
 
 function buildGauge(key: string, readings: readonly RainReading[]): Gauge {
-  const latestReading = findLatestReading(readings);
+  const latestReading = findLatest(readings);
   return {
     key,
     name: latestReading.location,

@@ -4,7 +4,7 @@ import type { Fields } from '@/src/records/kinds';
 import { LIMITS } from '@/src/records/limits';
 import type { Point } from '@/src/records/schemas/land';
 
-import { create, propose, refuse, update, type Outcome, type Question, type Ranch } from '../core';
+import { propose, refuse, upsert, type Outcome, type Question, type Ranch } from '../core';
 import { findGauge, getReadingsOnDay, type Gauge, type RainReading } from './gauges';
 import { sumReadings } from './totals';
 
@@ -61,9 +61,7 @@ export function saveRainReading(ranch: Ranch, input: RainReadingInput): Outcome 
   const isOutOfRange = amountMm !== undefined && (amountMm < 0 || amountMm > LIMITS.rainMm);
   return propose(ranch, {
     label: `${rain.format(amountMm)} of rain at ${location}`,
-    writes: [
-      existing ? update('rainReadings', existing, fields) : create('rainReadings', ranch.newId(), fields),
-    ],
+    writes: [upsert(ranch, 'rainReadings', id, fields)],
     problems: {
       location: !location && 'Name the gauge.',
       amountMm: isOutOfRange && `Enter between 0 and ${rain.typed(LIMITS.rainMm)} ${rain.unit}.`,

@@ -1,5 +1,5 @@
 import { addDays, addMonths, yearOf, type Day } from '@/src/records/days';
-import { mean, sum } from '@/src/records/numbers';
+import { mean, sum, sumKnown } from '@/src/records/numbers';
 
 import { getReadingsOnDay, type Gauge, type Month, type RainReading } from './gauges';
 
@@ -50,8 +50,7 @@ export function calculateYearlyRain(
   year: number,
   lastDay?: Day,
 ): number | undefined {
-  const amounts = calculateMonthlyRain(gauges, year, lastDay).flatMap(({ amountMm }) => amountMm ?? []);
-  return amounts.length > 0 ? sum(amounts) : undefined;
+  return sumKnown(calculateMonthlyRain(gauges, year, lastDay).map(({ amountMm }) => amountMm));
 }
 
 export function calculateLastYearToDate(gauges: readonly Gauge[], today: Day): number | undefined {

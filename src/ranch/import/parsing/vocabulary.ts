@@ -1,4 +1,4 @@
-import { SPECIES_WORDS, STATUS_WORDS } from '@/src/ranch/herd/words';
+import { ORIGIN_LABELS, SPECIES_WORDS, STATUS_WORDS } from '@/src/ranch/herd/words';
 import { SEXES, SPECIES, type Sex, type Species } from '@/src/records/schemas/herd';
 import { fold } from '@/src/records/text';
 
@@ -79,8 +79,6 @@ export const STATUS_VOCABULARY = createVocabulary(STATUS_WORDS, {
   missing: 'lost, stolen, strayed',
   reference: 'ref, ancestor, pedigree, ai sire',
 });
-
-export const ORIGIN_LABELS = { born: 'Born here', purchased: 'Purchased' };
 
 export const ORIGIN_VOCABULARY = createVocabulary(ORIGIN_LABELS, {
   born: 'raised, home raised, ranch raised, homebred, ranch born, born on farm, born on ranch, birth',
