@@ -8,7 +8,7 @@ import { DEV_PORTS } from './project';
 import { seedRanch } from './seed';
 import { startEmulators } from './start';
 
-const DATA_FOLDER = path.join(ROOT, '.firebase/demo');
+const DATA_DIRECTORY = path.join(ROOT, '.firebase/demo');
 
 export const DEMO_LOGINS = {
   owner: { email: 'owner@example.com', password: 'headgate' },
@@ -27,9 +27,9 @@ export async function startDemoEmulators(
   host: string,
   onOutput: (text: string) => void,
 ): Promise<DemoEmulators> {
-  let seeded = existsSync(path.join(DATA_FOLDER, 'firebase-export-metadata.json'));
-  await mkdir(path.dirname(DATA_FOLDER), { recursive: true });
-  const emulators = await startEmulators({ ports: DEV_PORTS, host, dataFolder: DATA_FOLDER, onOutput });
+  let seeded = existsSync(path.join(DATA_DIRECTORY, 'firebase-export-metadata.json'));
+  await mkdir(path.dirname(DATA_DIRECTORY), { recursive: true });
+  const emulators = await startEmulators({ ports: DEV_PORTS, host, dataDirectory: DATA_DIRECTORY, onOutput });
 
   return {
     exited: emulators.exited,
@@ -44,7 +44,7 @@ export async function startDemoEmulators(
       console.log('\nSaving the emulators’ data and stopping…');
       await emulators.stop();
       // Half a ranch would be taken for a whole one next time.
-      if (!seeded) await rm(DATA_FOLDER, { recursive: true, force: true });
+      if (!seeded) await rm(DATA_DIRECTORY, { recursive: true, force: true });
     },
   };
 }

@@ -3,9 +3,9 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { freePorts } from '@/dev/ports';
 import { launch, ROOT, run } from '@/dev/processes';
+import { startWeatherStandIn } from '@/dev/weather/standIn';
 import firebaseJson from '@/firebase.json';
 import { DEMO_PROJECT, LOOPBACK, type EmulatorPorts } from './project';
-import { STAND_INS } from './standIns';
 
 export interface Emulators {
   ports: EmulatorPorts;
@@ -17,13 +17,13 @@ interface EmulatorOptions {
   ports?: EmulatorPorts;
   host?: string;
   /** Where data is read from at the start and saved at the end. Without it, nothing is kept. */
-  dataFolder?: string;
+  dataDirectory?: string;
   onOutput?(text: string): void;
 }
 
-/** The CLI takes ports only from a config file, so each run gets a folder with a copy of firebase.json. */
-async function prepareFolder(
-  folder: string,
+/** The CLI takes ports only from a config file, so each run gets a directory with a copy of firebase.json. */
+async function prepareDirectory(
+  directory: string,
   { ports, host = LOOPBACK }: EmulatorOptions,
 ): Promise<EmulatorPorts> {
   const free = await freePorts([
@@ -40,7 +40,7 @@ async function prepareFolder(
   const config = {
     firestore: { rules: path.join(ROOT, firebaseJson.firestore.rules) },
     functions: {
-      source: path.relative(folder, path.join(ROOT, firebaseJson.functions.source)),
+      source: path.relative(directory, path.join(ROOT, firebaseJson.functions.source)),
       ignore: firebaseJson.functions.ignore,
     },
     emulators: {
@@ -54,12 +54,12 @@ async function prepareFolder(
       tasks: { host: LOOPBACK, port: free.tasks },
     },
   };
-  await writeFile(path.join(folder, 'firebase.json'), JSON.stringify(config));
+  await writeFile(path.join(directory, 'firebase.json'), JSON.stringify(config));
 
   // Preferences of its own keep the CLI from using the developer's login, reporting usage or fetching news.
   const preferences = { usage: false, motd: { fetched: Date.now() } };
-  await mkdir(path.join(folder, 'configstore'));
-  await writeFile(path.join(folder, 'configstore/firebase-tools.json'), JSON.stringify(preferences));
+  await mkdir(path.join(directory, 'configstore'));
+  await writeFile(path.join(directory, 'configstore/firebase-tools.json'), JSON.stringify(preferences));
   return { auth, firestore, functions };
 }
 
@@ -68,11 +68,11 @@ export async function startEmulators(
   options: EmulatorOptions = {},
 ): Promise<Emulators & { exited: Promise<number> }> {
   await Promise.all([run('java', ['-version']), run('npm', ['run', 'build', '-w', 'functions'])]);
-  const folder = await realpath(await mkdtemp(path.join(tmpdir(), 'headgate-')));
-  const standIns = await Promise.all(STAND_INS.map((start) => start()));
-  const ports = await prepareFolder(folder, options);
+  const directory = await realpath(await mkdtemp(path.join(tmpdir(), 'headgate-')));
+  const weatherStandIn = await startWeatherStandIn();
+  const ports = await prepareDirectory(directory, options);
 
-  const keepData = options.dataFolder ? ['--import', options.dataFolder, '--export-on-exit'] : [];
+  const keepData = options.dataDirectory ? ['--import', options.dataDirectory, '--export-on-exit'] : [];
   const cli = launch(
     'firebase',
     [
@@ -84,13 +84,13 @@ export async function startEmulators(
       ...keepData,
     ],
     {
-      cwd: folder,
+      cwd: directory,
       env: {
-        XDG_CONFIG_HOME: folder,
-        // Sets that share a temporary folder find each other's hub, and one would save the other's data.
-        TMPDIR: folder,
+        XDG_CONFIG_HOME: directory,
+        // Sets that share a temporary directory find each other's hub, and one would save the other's data.
+        TMPDIR: directory,
         FUNCTIONS_DISCOVERY_TIMEOUT: '120',
-        ...Object.fromEntries(standIns.flatMap(({ settings }) => Object.entries(settings))),
+        ...weatherStandIn.settings,
       },
       // A second interrupt would make the CLI quit without saving, and leave Java running.
       shielded: true,
@@ -100,8 +100,8 @@ export async function startEmulators(
 
   async function stop(): Promise<void> {
     await cli.stop();
-    await Promise.all(standIns.map((standIn) => standIn.stop()));
-    await rm(folder, { recursive: true, force: true });
+    await weatherStandIn.stop();
+    await rm(directory, { recursive: true, force: true });
   }
 
   try {

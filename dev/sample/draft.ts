@@ -61,6 +61,12 @@ export class Draft {
     return this.save(action(this.ranch, input));
   }
 
+  /** Plans every input before saving any, so the indexes refresh once. The inputs must be independent. */
+  runForEach<Input>(action: (ranch: Ranch, input: Input) => Outcome, inputs: readonly Input[]): void {
+    const { ranch } = this;
+    for (const outcome of inputs.map((input) => action(ranch, input))) this.save(outcome);
+  }
+
   save(outcome: Outcome): Plan {
     if (!outcome.ok) throw new Error(`Refused: ${JSON.stringify(outcome.problems)}`);
     const { get, userId } = this.ranch;

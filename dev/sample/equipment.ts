@@ -2,11 +2,11 @@ import { saveMachine, type MachineInput } from '@/src/ranch/equipment/machines';
 import { saveMaintenance } from '@/src/ranch/equipment/maintenance';
 import { saveMeterReading } from '@/src/ranch/equipment/meter';
 import { saveSchedule } from '@/src/ranch/equipment/schedules';
-import type { Plan } from '@/src/ranch/core';
 import { addDays, yearOf } from '@/src/records/days';
 import type { Id } from '@/src/records/ids';
 
 import type { Draft } from './draft';
+import { getCreatedId } from './outcomes';
 import { seededRandom, type Random } from './random';
 
 export interface SampleEquipmentOptions {
@@ -107,12 +107,6 @@ interface Simulation {
   equipmentId: Id;
   dayCount: number;
   getMeter(age: number): number | undefined;
-}
-
-function getCreatedId(plan: Plan): Id {
-  const [write] = plan.writes;
-  if (!write) throw new Error(`Plan "${plan.label}" has no writes.`);
-  return write.id;
 }
 
 function generateCost({ draft, random }: Simulation, typicalCost: number): number {

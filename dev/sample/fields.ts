@@ -8,6 +8,7 @@ import { addDays, yearOf } from '@/src/records/days';
 import type { Point } from '@/src/records/schemas/land';
 
 import type { Draft } from './draft';
+import { getCreatedId } from './outcomes';
 import { seededRandom, type Random } from './random';
 
 export interface SampleFieldOptions {
@@ -139,7 +140,7 @@ export function addSampleFields(draft: Draft, { fieldCount, years, seed }: Sampl
       name: `${FIELD_NAMES[index % FIELD_NAMES.length]}${suffix}`,
       polygon,
     });
-    return draft.ranch.get('fields', plan.writes[0]?.id) as Field;
+    return draft.ranch.get('fields', getCreatedId(plan)) as Field;
   });
   addRotations(draft, random, fields, years);
   for (const field of fields) addActivities(draft, random, field, years);

@@ -29,8 +29,7 @@ function generateWetDays(today: Day, { years, seed }: SampleRainOptions): { date
 /** Adds about 70 readings a year for each gauge, ending yesterday. Gauges share storms but not amounts. */
 export function addSampleRain(draft: Draft, options: SampleRainOptions): void {
   const random = seededRandom(options.seed);
-  const { ranch } = draft;
-  const { rain } = ranch.measures;
+  const { rain } = draft.ranch.measures;
   const gauges = Array.from({ length: options.gaugeCount }, (_, index) => ({
     location: GAUGE_NAMES[index] ?? `Gauge ${index + 1}`,
     position: {
@@ -45,7 +44,5 @@ export function addSampleRain(draft: Draft, options: SampleRainOptions): void {
       return { ...gauge, date, amountMm };
     }),
   );
-  // Every action runs before the first save, because each save invalidates the memoized gauges.
-  const outcomes = inputs.map((input) => saveRainReading(ranch, input));
-  for (const outcome of outcomes) draft.save(outcome);
+  draft.runForEach(saveRainReading, inputs);
 }

@@ -2,12 +2,17 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 
 import { LOOPBACK } from '@/dev/emulators/project';
-import type { StandIn } from '@/dev/emulators/standIns';
 import { listen } from '@/dev/ports';
 import { addDays, dayOf, daysBetween } from '@/src/records/days';
 import { weatherQuery, type WeatherQuery } from '@/src/records/weather';
 
 import { generateWeather } from './climate';
+
+interface WeatherStandIn {
+  /** The environment variables that point the Cloud Functions at it. */
+  settings: Record<string, string>;
+  stop(): Promise<void>;
+}
 
 /** Like the real archive, the stand-in returns nulls for the most recent days. */
 const ARCHIVE_DELAY_DAYS = 2;
@@ -43,7 +48,7 @@ function routeRequest({ pathname, searchParams }: URL): { status: number; body: 
 }
 
 /** Serves synthetic weather over Open-Meteo's archive protocol, credited as sample data. */
-export async function startWeatherStandIn(): Promise<StandIn> {
+export async function startWeatherStandIn(): Promise<WeatherStandIn> {
   const server = createServer((request, response) => {
     const { status, body } = routeRequest(new URL(request.url ?? '/', `http://${LOOPBACK}`));
     response.writeHead(status, { 'content-type': 'application/json' }).end(JSON.stringify(body));
