@@ -1,13 +1,6 @@
 import { expect, freshLogin, seed, test } from './support';
-import {
-  addAnimals,
-  auditScreen,
-  confirmDialog,
-  countServerAnimals,
-  openMoreItem,
-  openTab,
-  signOut,
-} from './support/accounts';
+import { addAnimals, countServerAnimals, signOut } from './support/accounts';
+import { answerDialog, auditScreen, openTab } from './support/actions';
 import { readStoredValues } from './support/storedRecords';
 
 const JOIN_CODE_PATTERN = /^[A-Z0-9]{6}$/;
@@ -48,10 +41,10 @@ test('an owner creates a ranch, and a hand joins by its code, then leaves', asyn
   });
 
   const previousCode = await test.step('the owner shares the join code, then renews it', async () => {
-    await openMoreItem(owner, 'Crew');
+    await openTab(owner, 'More', /^Crew/);
     const sharedCode = (await owner.sharedFile(owner.button('Share'))).text.slice(-6);
     await owner.button('New code').click();
-    await confirmDialog(owner, 'Make a new code');
+    await answerDialog(owner, 'Make a new code');
     await expect(owner.text(JOIN_CODE_PATTERN)).not.toHaveText(sharedCode);
     return sharedCode;
   });
@@ -101,11 +94,11 @@ test('an owner creates a ranch, and a hand joins by its code, then leaves', asyn
 
   await test.step('the hand leaves and deletes their account', async () => {
     await hand.button('Leave this ranch').click();
-    await confirmDialog(hand, 'Leave ranch');
+    await answerDialog(hand, 'Leave ranch');
     await expect(hand.text(/You have left the ranch/)).toBeVisible();
     await auditScreen(hand, 'no-ranch');
     await hand.button('Delete account').click();
-    await confirmDialog(hand, 'Delete my account');
+    await answerDialog(hand, 'Delete my account');
     await expect(hand.text(/Your account was deleted/)).toBeVisible();
     await expect(owner.text('Past crew')).toBeVisible();
     await expect(owner.text('Night calver')).toBeVisible();
@@ -115,7 +108,7 @@ test('an owner creates a ranch, and a hand joins by its code, then leaves', asyn
 test('settings changed offline persist across a restart', async ({ openPhone }) => {
   const phone = await openPhone((await seed()).owner);
   await phone.cut();
-  await openMoreItem(phone, 'Ranch settings');
+  await openTab(phone, 'More', /^Ranch settings/);
   await phone.field('Ranch name').fill('Wet Creek');
   await auditScreen(phone, 'ranch-settings');
   await phone.button('Save settings').click();
@@ -149,9 +142,9 @@ test('a removed hand keeps their unsent records', async ({ openPhone }) => {
   ]);
   await hand.cut();
   await addAnimals(hand, 3);
-  await openMoreItem(owner, 'Crew');
+  await openTab(owner, 'More', /^Crew/);
   await owner.button('Remove Hand').click();
-  await confirmDialog(owner, 'Remove');
+  await answerDialog(owner, 'Remove');
   await expect(owner.text('Past crew')).toBeVisible();
   await hand.restore();
 
@@ -187,7 +180,7 @@ test('a deletion request wipes the ranch from signed-in and signed-out phones', 
   });
 
   await test.step('the request requires the ranch name', async () => {
-    await openMoreItem(owner, 'Request data deletion');
+    await openTab(owner, 'More', /^Request data deletion/);
     await owner.field('Ranch name').fill('Dry');
     await owner.button('Delete the ranch for good').click();
     await expect(owner.text(/isn’t the ranch’s name/)).toBeVisible();

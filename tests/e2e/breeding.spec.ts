@@ -1,15 +1,8 @@
 import { addDays, formatDay, type Day } from '@/src/records/days';
 
 import { expect, seed, shot, test, today, type Phone } from './support';
-import {
-  auditAndCapture,
-  countTaps,
-  formatDayOffset,
-  getRadio,
-  getResultLine,
-  openTab,
-  tapButtons,
-} from './support/actions';
+import { auditScreen, countTaps, formatDayOffset, openTab, tapButtons } from './support/actions';
+import { getRadio, getResultLine } from './support/locators';
 
 const CALVING_DATE = addDays(today, -190);
 const BULL_IN_DATE = addDays(CALVING_DATE, -295);
@@ -94,7 +87,7 @@ test("one cow's year: bull in, checked bred, twins, branding, castration, treatm
     await tapButtons(phone, 'Add a twin');
     await expect(phone.field('Tag').last()).toHaveValue(`${CALF_TAG}B`);
     await getRadio(phone, 'Heifer').last().click();
-    await auditAndCapture(phone, 'calving-twins');
+    await auditScreen(phone, 'calving-twins');
     await tapButtons(phone, 'Save calving');
     await expect(phone.button(new RegExp(`^${CALF_TAG} Bull.*Born 80 lb`))).toBeVisible();
     await expect(phone.text(/^Bred · due/)).toHaveCount(0);
@@ -104,7 +97,7 @@ test("one cow's year: bull in, checked bred, twins, branding, castration, treatm
     await tapButtons(phone, new RegExp(`^${CALF_TAG}B Heifer`), 'More actions', 'Graft onto a foster dam');
     await tapButtons(phone, /^Foster dam/);
     await phone.page.getByRole('dialog').getByText('Clover').click();
-    await auditAndCapture(phone, 'graft');
+    await auditScreen(phone, 'graft');
     await tapButtons(phone, 'Save graft');
     await leaveAnimalPage(phone);
     await expect(phone.text('Grafted onto 52')).toBeVisible();
@@ -140,6 +133,6 @@ test("one cow's year: bull in, checked bred, twins, branding, castration, treatm
     const calfLine = new RegExp(`^${CALF_TAG} Steer.*Weaned 550 lb 205-day 647.1 lb.*Hold`);
     await expect(phone.button(calfLine)).toBeVisible();
     await getResultLine(phone, 'Average 205-day weight').scrollIntoViewIfNeeded();
-    await auditAndCapture(phone, 'cow');
+    await auditScreen(phone, 'cow');
   });
 });

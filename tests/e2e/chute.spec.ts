@@ -6,14 +6,8 @@ import { eidOf, penCalves, startWorking } from '@/dev/sample/chuteDay';
 import { roundTo, sum } from '@/src/records/numbers';
 
 import { expect, seed, test, type Phone } from './support';
-import {
-  auditAndCapture,
-  countTaps,
-  formatDayOffset,
-  getRadio,
-  openTab,
-  tapButtons,
-} from './support/actions';
+import { auditScreen, countTaps, formatDayOffset, openTab, tapButtons } from './support/actions';
+import { getRadio } from './support/locators';
 
 const UNKNOWN_TAG = 900;
 const UNKNOWN_EID = eidOf(7777);
@@ -106,7 +100,7 @@ test('50 head are worked offline, and a second phone receives exactly their reco
       await getRadio(phone, name).click();
     }
     await phone.field('Lot of 7-way').fill('C2291');
-    await auditAndCapture(phone, 'chute-setup');
+    await auditScreen(phone, 'chute-setup');
     await tapButtons(phone, 'Start working');
     await expect(phone.text('0 of 51 worked')).toBeVisible();
   });
@@ -121,7 +115,7 @@ test('50 head are worked offline, and a second phone receives exactly their reco
       }
     });
     expect(tapCount).toBe(2 * tags.length);
-    await auditAndCapture(phone, 'chute-next');
+    await auditScreen(phone, 'chute-next');
   });
 
   await test.step('the gain and dose follow the weight, and a double tap saves once', async () => {
@@ -129,7 +123,7 @@ test('50 head are worked offline, and a second phone receives exactly their reco
     await pressKeys(phone, getWeightLb(625));
     await expect(phone.text('+140 lb · 2.0 lb/day')).toBeVisible();
     await expect(page.getByRole('checkbox', { name: 'Pour-on 24.8 mL' })).toBeChecked();
-    await auditAndCapture(phone, 'chute');
+    await auditScreen(phone, 'chute');
     await phone.button('Save and next').dblclick();
     await expectSaved(phone, 625);
   });
@@ -201,12 +195,12 @@ test('50 head are worked offline, and a second phone receives exactly their reco
     );
     await expect(owner.text('102 mL · 51 head')).toBeVisible();
     await expect(owner.text(`${pourOnMl.toLocaleString('en-US')} mL · 51 head`)).toBeVisible();
-    await auditAndCapture(owner, 'working');
+    await auditScreen(owner, 'working');
     await tapButtons(owner, 'Finish');
     await openTab(owner, 'More');
     await tapButtons(owner, /^Chute workings/);
     await expect(owner.button(/^Fall working.*51 head/)).toBeVisible();
-    await auditAndCapture(owner, 'workings');
+    await auditScreen(owner, 'workings');
   });
 
   await test.step('the server holds each weight and dose once, on the correct animal', async () => {
@@ -255,13 +249,13 @@ test('an open heifer is treated, retagged and sorted in one save on a small phon
   await phone.page.getByRole('checkbox', { name: 'Open' }).click();
   await tapButtons(phone, 'Treat', 'Oxytet');
   await phone.field('Meat withdrawal').fill('45');
-  await auditAndCapture(phone, 'chute-treat');
+  await auditScreen(phone, 'chute-treat');
   await tapButtons(phone, 'Add treatment', 'Retag');
   await phone.field('New tag').fill('702');
   await tapButtons(phone, 'Done', 'Sort to');
   await getRadio(phone, /^Opens/).click();
   await expect(getCurrentAnimal(phone)).toContainText('Sort to Opens · New tag 702');
-  await auditAndCapture(phone, 'chute-small');
+  await auditScreen(phone, 'chute-small');
   await tapButtons(phone, 'Save and next', 'Summary and finish');
   await expect(phone.text(`Last dose clears ${formatDayOffset(46)}`)).toBeVisible();
   await getRadio(phone, 'Open').click();

@@ -1,12 +1,9 @@
 import { addDays } from '@/src/records/days';
 
 import { audit, expect, seed, shot, test, today, type Phone } from './support';
+import { auditScreen, openTab } from './support/actions';
 
 const OVERDUE_ITEM = /^Loader tractor · Oil change Overdue by 10 h/;
-
-async function openTab(phone: Phone, name: string) {
-  await phone.page.getByRole('tab', { name }).click();
-}
 
 async function setMeter(phone: Phone, value: string) {
   await phone.button('Meter').click();
@@ -34,8 +31,7 @@ test('acceptance 8: the owner’s meter reading makes an oil change overdue on H
     await phone.button('Add machine').click();
     await phone.field('Name').fill('Loader tractor');
     await phone.field('Meter today').fill('1,000');
-    await audit(phone.page);
-    await shot(phone, 'machine-form');
+    await auditScreen(phone, 'machine-form');
     await phone.button('Save machine').click();
   });
 
@@ -44,8 +40,7 @@ test('acceptance 8: the owner’s meter reading makes an oil change overdue on H
     await phone.button('Oil change').click();
     await phone.field('Hours between').fill('250');
     await expect(phone.field('Meter when last done')).toHaveValue('1000');
-    await audit(phone.page);
-    await shot(phone, 'schedule-form');
+    await auditScreen(phone, 'schedule-form');
     await phone.button('Save schedule').click();
     await expect(phone.text('250 h left')).toBeVisible();
   });
@@ -93,8 +88,7 @@ test('acceptance 8: a hand’s meter reading makes an oil change overdue on Home
   await test.step('logging the task resets the schedule', async () => {
     await phone.button(/^Oil change\. Overdue/).click();
     await phone.field('Cost').fill('185');
-    await audit(phone.page);
-    await shot(phone, 'maintenance-form');
+    await auditScreen(phone, 'maintenance-form');
     await phone.button('Save service').click();
     await expect(phone.text('250 h left')).toBeVisible();
   });

@@ -3,14 +3,13 @@ import { moveGroupIn } from '@/src/ranch/fields/rotations';
 import { yearOf } from '@/src/records/days';
 import { HA_PER_ACRE } from '@/src/records/measures';
 
-import { audit, expect, seed, shot, test, today, type Phone } from './support';
+import { expect, seed, shot, test, today, type Phone } from './support';
+import { auditScreen, openTab } from './support/actions';
+import { getHeading, getRadio } from './support/locators';
 
 const YEAR = yearOf(today) - 1;
 
 const getPlan = (phone: Phone) => phone.page.getByRole('img', { name: 'Plan of the fields' });
-const getRadio = (phone: Phone, name: string | RegExp) =>
-  phone.page.getByRole('radio', { name, exact: true });
-const openFieldsTab = (phone: Phone) => phone.page.getByRole('tab', { name: 'Fields' }).click();
 const openField = (phone: Phone, name: string) => phone.button(new RegExp(`^${name} ·`)).click();
 
 async function tapPlan(phone: Phone, ...pixels: [x: number, y: number][]) {
@@ -23,11 +22,6 @@ async function dragOnPlan(phone: Phone, start: [x: number, y: number], end: [x: 
   await phone.page.mouse.down();
   await phone.page.mouse.move(x + end[0], y + end[1], { steps: 8 });
   await phone.page.mouse.up();
-}
-
-async function auditScreen(phone: Phone, name: string) {
-  await audit(phone.page);
-  await shot(phone, name);
 }
 
 /** Adds three 160-acre fields, and a group of 2 head that has been in Field A since May 1. */
@@ -53,7 +47,7 @@ async function moveGroupTo(phone: Phone, fieldName: string, date: string) {
 for (const role of ['owner', 'hand'] as const) {
   test(`acceptance 7: a move by the ${role} closes the previous rotation`, async ({ openPhone }) => {
     const phone = await openPhone((await seed(addGrazingGroup))[role]);
-    await openFieldsTab(phone);
+    await openTab(phone, 'Fields');
     await moveGroupTo(phone, 'Field B', `${YEAR}-05-10`);
     await expect(phone.button(/^Field B/)).toContainText('Heifers, 2 head');
     await expect(phone.button(/^Field A/)).toContainText('Rested');
@@ -65,7 +59,7 @@ for (const role of ['owner', 'hand'] as const) {
 
 test('acceptance 12: a boundary of two points cannot be saved', async ({ openPhone }) => {
   const phone = await openPhone((await seed()).owner);
-  await openFieldsTab(phone);
+  await openTab(phone, 'Fields');
   await phone.button('Draw a field').click();
   await expect(phone.text(/^Tap each corner/)).toBeVisible();
   await tapPlan(phone, [60, 120], [280, 120]);
@@ -85,7 +79,7 @@ test('offline moves from two phones merge in date order, leaving one open rotati
   const [owner, hand] = await Promise.all([openPhone(ranch.owner), openPhone(ranch.hand)]);
   for (const phone of [owner, hand]) {
     await phone.cut();
-    await openFieldsTab(phone);
+    await openTab(phone, 'Fields');
   }
   await moveGroupTo(owner, 'Field B', `${YEAR}-05-10`);
   await moveGroupTo(hand, 'Field C', `${YEAR}-05-06`);
@@ -103,7 +97,7 @@ test('a field is drawn by hand while offline with location denied', async ({ ope
   const phone = await openPhone((await seed()).hand);
   await phone.deny('geolocation');
   await phone.cut();
-  await openFieldsTab(phone);
+  await openTab(phone, 'Fields');
   await phone.button('Draw a field').click();
 
   await test.step('a self-intersection is reported', async () => {
@@ -122,15 +116,15 @@ test('a field is drawn by hand while offline with location denied', async ({ ope
     await phone.button(/^Save [\d.]+ ac$/).click();
     await expect(phone.button(/^Windmill ·/)).toBeVisible();
     await phone.restart();
-    await openFieldsTab(phone);
+    await openTab(phone, 'Fields');
     await getPlan(phone).click();
-    await expect(phone.page.getByRole('heading', { name: 'Windmill' })).toBeVisible();
+    await expect(getHeading(phone, 'Windmill')).toBeVisible();
   });
 });
 
 test('points dropped at the device position give the spherical area', async ({ openPhone }) => {
   const phone = await openPhone((await seed(undefined, { units: 'metric' })).owner);
-  await openFieldsTab(phone);
+  await openTab(phone, 'Fields');
   await phone.button('Draw a field').click();
   const corners = [
     { latitude: 45, longitude: -108 },
@@ -147,7 +141,7 @@ test('points dropped at the device position give the spherical area', async ({ o
 
 test('field work is saved with an amount of rate × area', async ({ openPhone }) => {
   const phone = await openPhone((await seed(addGrazingGroup)).owner);
-  await openFieldsTab(phone);
+  await openTab(phone, 'Fields');
   await openField(phone, 'Field A');
   await phone.button('Log field work').click();
   await phone.field('Product').fill('2,4-D');

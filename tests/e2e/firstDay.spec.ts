@@ -2,7 +2,8 @@ import { existsSync, readFileSync } from 'node:fs';
 import Papa from 'papaparse';
 
 import { expect, freshLogin, test, type Phone } from './support';
-import { getRadio, openTab, tapButtons } from './support/actions';
+import { openTab, tapButtons } from './support/actions';
+import { getRadio } from './support/locators';
 
 const CALF_WEIGHTS_PATH = '../shared/data/kenward-calf-weights.csv';
 

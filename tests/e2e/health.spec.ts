@@ -5,14 +5,13 @@ import { addDays } from '@/src/records/days';
 import { expect, seed, test, today, type Phone } from './support';
 import {
   answerDialog,
-  auditAndCapture,
+  auditScreen,
   countTaps,
   formatDayOffset,
-  getRadio,
-  getResultLine,
   openTab,
   tapButtons,
 } from './support/actions';
+import { getRadio, getResultLine, getSearchBox } from './support/locators';
 
 const SMALL_PHONE = { viewport: { width: 320, height: 568 } };
 const VACCINE_LABEL = {
@@ -25,7 +24,7 @@ const VACCINE_LABEL = {
 } as const;
 
 async function openAnimal(phone: Phone, tag: string) {
-  await phone.page.getByRole('searchbox').last().fill(tag);
+  await getSearchBox(phone).fill(tag);
   await phone.button(new RegExp(`^${tag} `)).click();
 }
 
@@ -82,7 +81,7 @@ test('a group is vaccinated offline in six taps from Home', async ({ openPhone }
   await phone.cut();
   const tapCount = await countTaps(phone, async () => {
     await tapButtons(phone, 'Record', 'Vaccination', 'Animals', /^Spring calves/, '7-way');
-    await auditAndCapture(phone, 'vaccination');
+    await auditScreen(phone, 'vaccination');
     await tapButtons(phone, 'Save for 12 head');
   });
   expect(tapCount).toBe(6);
@@ -108,7 +107,7 @@ test("a hand completes the owner's follow-up from its reminder, and the server a
 test('a follow-up is dismissed from the due list', async ({ openPhone }) => {
   const phone = await openPhone((await seed(addCalvesDueForBooster)).hand);
   await tapButtons(phone, 'All due');
-  await auditAndCapture(phone, 'due');
+  await auditScreen(phone, 'due');
   await tapButtons(phone, 'Dismiss Booster · 3 head');
   await expect(phone.text('Nothing is due')).toBeVisible();
 });
@@ -124,7 +123,7 @@ test("the owner corrects a hand's batch for all its animals, then deletes it for
   await tapButtons(phone, /^3 head in withdrawal/, /^601 .*Hold$/);
   await expect(phone.text(`In withdrawal. Clear to sell ${formatDayOffset(17)}.`)).toBeVisible();
   await tapButtons(phone, /^Vaccination /);
-  await auditAndCapture(phone, 'event');
+  await auditScreen(phone, 'event');
   await tapButtons(phone, 'Edit all 3');
   await phone.field('Meat withdrawal').fill('60');
   await tapButtons(phone, 'Save for 3 head');
@@ -144,7 +143,7 @@ test('blank withdrawal days are filled in from Home', async ({ openPhone }) => {
   const phone = await openPhone(ranch.owner, SMALL_PHONE);
   await tapButtons(phone, /^Withdrawal not recorded 3 head/);
   await phone.field('Meat withdrawal').fill('21');
-  await auditAndCapture(phone, 'withdrawal-days');
+  await auditScreen(phone, 'withdrawal-days');
   await tapButtons(phone, 'Save for 3 head');
   await expect(phone.button(`3 head in withdrawal Last one clears ${formatDayOffset(22)}`)).toBeVisible();
 });
@@ -156,7 +155,7 @@ test('a preg check excludes a steer and sets the due date of a cow', async ({ op
   await expect(phone.text('Left out: 641 (steer).')).toBeVisible();
   await phone.field('Days bred').fill('280');
   await expect(phone.text(`due ${formatDayOffset(3)}`)).toBeVisible();
-  await auditAndCapture(phone, 'preg-check');
+  await auditScreen(phone, 'preg-check');
   await tapButtons(phone, 'Save for 41');
   await expect(phone.button(`Calving · Cow 41 ${formatDayOffset(3)}`)).toBeVisible();
 });
@@ -180,7 +179,7 @@ test('a product added inside the treatment form is dosed by an estimated weight'
   await phone.field('Estimated weight').fill('562');
   await expect(phone.text('25.5 mL for 562 lb')).toBeVisible();
   await expect(phone.field('Cost per head')).toHaveValue('3.19');
-  await auditAndCapture(phone, 'treatment');
+  await auditScreen(phone, 'treatment');
   await tapButtons(phone, 'Save for 41');
   await expect(phone.text(`In withdrawal. Clear to sell ${formatDayOffset(29)}.`)).toBeVisible();
   await expect(phone.button(/^Treatment · Foot rot Today Oxytetracycline · 25.5 mL/)).toBeVisible();
@@ -191,8 +190,8 @@ test('a product is edited from the product list', async ({ openPhone }) => {
   await openTab(phone, 'More');
   await tapButtons(phone, /^Products/, /^7-way 2 mL · SQ/);
   await getRadio(phone, 'IM').click();
-  await auditAndCapture(phone, 'product');
+  await auditScreen(phone, 'product');
   await tapButtons(phone, 'Save product');
   await expect(phone.button(/^7-way 2 mL · IM/)).toBeVisible();
-  await auditAndCapture(phone, 'products');
+  await auditScreen(phone, 'products');
 });

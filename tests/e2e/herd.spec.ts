@@ -3,25 +3,15 @@ import { changeStatus } from '@/src/ranch/herd/status';
 import { saveWeight } from '@/src/ranch/herd/weights';
 import { addDays, yearOf } from '@/src/records/days';
 
-import { audit, expect, seed, shot, test, today, type Phone } from './support';
+import { expect, seed, test, today, type Phone } from './support';
+import { answerDialog, auditScreen, openTab } from './support/actions';
+import { getHeading, getRadio, getSearchBox } from './support/locators';
 
 const PHOTO_PATH = 'assets/icon.png';
-
-const openTab = (phone: Phone, name: string) => phone.page.getByRole('tab', { name }).click();
-const getRadio = (phone: Phone, name: string) => phone.page.getByRole('radio', { name, exact: true });
-const getHeading = (phone: Phone, name: string) => phone.page.getByRole('heading', { name });
-const getSearchBox = (phone: Phone) => phone.page.getByRole('searchbox').last();
-const answerDialog = (phone: Phone, name: string) =>
-  phone.page.getByRole('alertdialog').getByRole('button', { name, exact: true }).click();
 
 async function chooseMenuAction(phone: Phone, action: string) {
   await phone.button('More actions').click();
   await phone.button(action).click();
-}
-
-async function auditScreen(phone: Phone, screenshotName: string) {
-  await audit(phone.page);
-  await shot(phone, screenshotName);
 }
 
 test('acceptance 1: a duplicate tag is blocked, and links the animal that has it', async ({ openPhone }) => {

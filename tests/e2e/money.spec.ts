@@ -7,22 +7,11 @@ import { unguardText } from '@/src/ranch/reports/csv';
 import { addDays } from '@/src/records/days';
 
 import { audit, expect, seed, shot, test, today, type Phone } from './support';
+import { auditScreen, openTab } from './support/actions';
+import { getFigure, getResultLine } from './support/locators';
 
 const BUYER = 'Valley Auction';
 const SALE_PRICE = 987_654_32;
-
-async function openFromTab(phone: Phone, tabName: string, ...buttonNames: RegExp[]) {
-  await phone.page.getByRole('tab', { name: tabName }).click();
-  for (const name of buttonNames) await phone.button(name).click();
-}
-
-function getFigure(phone: Phone, name: string | RegExp) {
-  return phone.page.getByRole('group', { name, exact: true });
-}
-
-function getResultLine(phone: Phone, label: RegExp) {
-  return phone.page.getByRole('listitem').filter({ hasText: label });
-}
 
 function addSoldAnimal(draft: Draft, tag: string) {
   draft.run(saveTrade, {
@@ -66,41 +55,39 @@ test('acceptance 5: an offline sale marks a steer sold and updates the reports',
   await phone.cut();
 
   await test.step('record an expense for the group', async () => {
-    await openFromTab(phone, 'More', /^Expenses/, /^Add expense/);
+    await openTab(phone, 'More', /^Expenses/, /^Add expense/);
     await page.getByRole('radio', { name: 'Feed' }).click();
     await phone.field('Amount').fill('100');
     await page.getByRole('radio', { name: 'Yesterday' }).click();
     await page.getByRole('radio', { name: 'Group' }).click();
     await phone.button(/^Group/).click();
     await page.getByRole('radio', { name: /^Stockers/ }).click();
-    await audit(page);
-    await shot(phone, 'expense-form');
+    await auditScreen(phone, 'expense-form');
     await phone.button('Save expense').click();
     await expect(getFigure(phone, 'Total')).toContainText('$100.00');
     await phone.button('Back').click();
   });
 
   await test.step('record the sale', async () => {
-    await openFromTab(phone, 'Herd', /^641 /, /^More actions/, /^Record sale/);
+    await openTab(phone, 'Herd', /^641 /, /^More actions/, /^Record sale/);
     await expect(phone.text(/^Last synced: Today.*won’t stop this sale/)).toBeVisible();
     await phone.field('Buyer').fill(BUYER);
     await phone.field('Average weight').fill('550');
     await page.getByRole('radio', { name: 'Per cwt' }).click();
     await phone.field('Price per cwt').fill('165');
-    await audit(page);
-    await shot(phone, 'sale-form');
+    await auditScreen(phone, 'sale-form');
     await phone.button('Save sale · $907.50').click();
   });
 
   await test.step('the steer is sold, with a margin net of its share of the expense', async () => {
     await expect(phone.button(/^Sold/)).toBeVisible();
-    await expect(getResultLine(phone, /^Margin/)).toContainText('$857.50');
+    await expect(getResultLine(phone, 'Margin')).toContainText('$857.50');
     await shot(phone, 'sold-animal');
     await phone.button('Back').click();
   });
 
   await test.step('the inventory count drops by 1', async () => {
-    await openFromTab(phone, 'More', /^Reports/, /^Cattle inventory/);
+    await openTab(phone, 'More', /^Reports/, /^Cattle inventory/);
     await expect(getFigure(phone, 'Opening')).toContainText('2 head');
     await expect(getFigure(phone, /^On /)).toContainText('1 head');
     await phone.button('Back').click();
@@ -109,7 +96,7 @@ test('acceptance 5: an offline sale marks a steer sold and updates the reports',
   await test.step('the sales report lists the sale', async () => {
     await phone.button(/^Sales/).click();
     await phone.button(/Head 1, Net \(USD\) 907.50/).click();
-    await expect(getResultLine(phone, /^Buyer/)).toContainText(BUYER);
+    await expect(getResultLine(phone, 'Buyer')).toContainText(BUYER);
   });
 
   await test.step('the server accepts every record', async () => {
@@ -136,7 +123,7 @@ test('acceptance 9: a hand has no access to financial screens or data', async ({
   });
 
   await test.step('an animal’s page and menu have no financial entry', async () => {
-    await openFromTab(phone, 'Herd', /^41 /);
+    await openTab(phone, 'Herd', /^41 /);
     await expect(phone.button(/^Vaccination/)).toBeVisible();
     await expect(financialText).toHaveCount(0);
     await phone.button('More actions').click();
@@ -147,7 +134,7 @@ test('acceptance 9: a hand has no access to financial screens or data', async ({
   });
 
   await test.step('More and Reports have no financial entry', async () => {
-    await openFromTab(phone, 'More');
+    await openTab(phone, 'More');
     await expect(phone.button(/^Reports/)).toBeVisible();
     await expect(financialText).toHaveCount(0);
     await phone.button(/^Reports/).click();
@@ -198,7 +185,7 @@ test('acceptance 10: the weight gain CSV matches the preview', async ({ openPhon
   ];
   const phone = await openPhone(ranch.owner);
   await phone.cut();
-  await openFromTab(phone, 'More', /^Reports/, /^Weight gain/);
+  await openTab(phone, 'More', /^Reports/, /^Weight gain/);
   await expect(phone.button(/^Tag /)).toHaveText(expectedRows.map((cells) => cells.join('')));
   await audit(phone.page);
 
@@ -219,7 +206,7 @@ test('a withdrawal blocks a sale until the animal is removed from it', async ({ 
     });
   });
   const phone = await openPhone(ranch.owner);
-  await openFromTab(phone, 'Herd', /^641 /, /^More actions/, /^Record sale/, /^Animals/);
+  await openTab(phone, 'Herd', /^641 /, /^More actions/, /^Record sale/, /^Animals/);
   await phone.page.getByRole('checkbox', { name: /^642 / }).click();
   await phone.button('Use 2 head').click();
   await phone.field('Price per head').fill('900');
@@ -241,8 +228,7 @@ test('the owner prices animals that a hand added', async ({ openPhone }) => {
   await phone.button(/^Price needed for 2 head/).click();
   await phone.field('Price per head').fill('1,500');
   await phone.field('Commission and freight').fill('200');
-  await audit(phone.page);
-  await shot(phone, 'purchase-form');
+  await auditScreen(phone, 'purchase-form');
   await phone.button('Save purchase · $3,200.00').click();
   await phone.synced();
   await expect(phone.button(/^Price needed/)).toHaveCount(0);
@@ -254,13 +240,13 @@ test('voiding a sale requires a new tag when the old one is in use', async ({ op
     draft.addAnimal('7');
   });
   const phone = await openPhone(ranch.owner);
-  await openFromTab(phone, 'More', /^Sales and purchases/, /^Sale of 7/, /^Void sale/);
+  await openTab(phone, 'More', /^Sales and purchases/, /^Sale of 7/, /^Void sale/);
   await phone.field('New tag for 7').fill('7B');
   await shot(phone, 'void-sale');
   await phone.button('Retag and void the sale').click();
   await phone.button('Void').click();
   await expect(phone.text('No sales or purchases yet')).toBeVisible();
   await phone.button('Back').click();
-  await openFromTab(phone, 'Herd');
+  await openTab(phone, 'Herd');
   await expect(phone.button(/^7B /)).toBeVisible();
 });

@@ -7,16 +7,14 @@ import { addDays } from '@/src/records/days';
 import { expect, seed, test, today, type Phone } from './support';
 import {
   addAnimals,
-  auditScreen,
   completePasswordReset,
-  confirmDialog,
   countServerAnimals,
   fillBulkAdd,
-  openMoreItem,
-  openTab,
   requestPasswordReset,
   signOut,
 } from './support/accounts';
+import { answerDialog, auditScreen, openTab } from './support/actions';
+import { getHeading } from './support/locators';
 import { countStoredRecords } from './support/storedRecords';
 
 /** Starts and ends on a tab. */
@@ -26,7 +24,7 @@ async function renameAnimal(phone: Phone, tag: string, name: string) {
   await phone.button('Edit animal').click();
   await phone.field('Name').fill(name);
   await phone.button('Save changes').click();
-  await expect(phone.page.getByRole('heading', { name })).toBeVisible();
+  await expect(getHeading(phone, name)).toBeVisible();
   await phone.button('Back').click();
 }
 
@@ -75,7 +73,7 @@ test('one rejected record among 500 leaves 499 synced', async ({ openPhone }) =>
   await addAnimals(phone, 499);
   await renameAnimal(phone, '41', 'Juniper');
   await expect(phone.button('Offline · 500 pending')).toBeVisible();
-  await setServerAuthor(ranch.id, ranch.made, ranch.draft.userIds.hand);
+  await setServerAuthor(ranch.id, ranch.fillResult, ranch.draft.userIds.hand);
 
   await test.step('the other 499 reach the server', async () => {
     await phone.restore();
@@ -91,7 +89,7 @@ test('one rejected record among 500 leaves 499 synced', async ({ openPhone }) =>
   });
 
   await test.step('Retry sends it once the rules allow it', async () => {
-    await setServerAuthor(ranch.id, ranch.made, ranch.draft.userIds.owner);
+    await setServerAuthor(ranch.id, ranch.fillResult, ranch.draft.userIds.owner);
     await phone.button('Retry').click();
     await phone.synced();
   });
@@ -102,12 +100,12 @@ test('Discard restores the server’s version of a rejected record', async ({ op
   const phone = await openPhone(ranch.owner, { viewport: { width: 320, height: 568 } });
   await phone.cut();
   await renameAnimal(phone, '41', 'Juniper');
-  await setServerAuthor(ranch.id, ranch.made, ranch.draft.userIds.hand);
+  await setServerAuthor(ranch.id, ranch.fillResult, ranch.draft.userIds.hand);
   await phone.restore();
   await phone.button('1 rejected').click();
   await auditScreen(phone, 'sync-rejected-narrow');
   await phone.button('Discard').click();
-  await confirmDialog(phone, 'Discard');
+  await answerDialog(phone, 'Discard');
   await phone.synced();
   await phone.button('Back').click();
   await expect(phone.button(/^41 Sage/)).toBeVisible();
@@ -155,9 +153,9 @@ test('a second user on the same phone sees nothing of the first', async ({ openP
   await test.step('the first user signs out with pending records', async () => {
     await phone.cut();
     await addAnimals(phone, 5);
-    await openMoreItem(phone, 'Sign out');
+    await openTab(phone, 'More', /^Sign out/);
     await expect(phone.page.getByRole('alertdialog')).toContainText('5 records haven’t reached the ranch');
-    await confirmDialog(phone, 'Sign out');
+    await answerDialog(phone, 'Sign out');
     await expect(phone.button('Sign in')).toBeVisible();
     expect(await phone.button('Undo').count()).toBe(0);
     await phone.restore();

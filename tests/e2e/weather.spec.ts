@@ -1,22 +1,13 @@
 import { addSampleRain } from '@/dev/sample/rain';
 import { addDays, formatDay, yearOf } from '@/src/records/days';
 
-import { audit, expect, seed, shot, test, today, type Phone } from './support';
+import { expect, seed, test, today, type Phone } from './support';
+import { answerDialog, auditScreen, openTab } from './support/actions';
+import { getFigure, getRadio } from './support/locators';
 
 const HISTORY_CALL = '**/getWeatherHistory';
 
-const openTab = (phone: Phone, name: string) => phone.page.getByRole('tab', { name }).click();
-const getRadio = (phone: Phone, name: string | RegExp) =>
-  phone.page.getByRole('radio', { name, exact: true });
 const getChart = (phone: Phone, name: RegExp) => phone.page.getByRole('img', { name });
-const getFigure = (phone: Phone, name: string) => phone.page.getByRole('group', { name, exact: true });
-const getDialogButton = (phone: Phone, name: string) =>
-  phone.page.getByRole('alertdialog').getByRole('button', { name, exact: true });
-
-async function auditScreen(phone: Phone, screenshotName: string) {
-  await audit(phone.page);
-  await shot(phone, screenshotName);
-}
 
 async function openHistory(phone: Phone) {
   await openTab(phone, 'Weather');
@@ -147,10 +138,10 @@ test('a second reading on one day is added only after confirmation', async ({ op
   await phone.field('Amount').fill('0.25');
   await phone.button('Save reading').click();
   await expect(phone.text(/^Windmill already has 1.00 in/)).toBeVisible();
-  await getDialogButton(phone, 'Cancel').click();
+  await answerDialog(phone, 'Cancel');
 
   await phone.button('Save reading').click();
-  await getDialogButton(phone, 'Add reading').click();
+  await answerDialog(phone, 'Add reading');
   await expect(getFigure(phone, 'This year')).toContainText('1.25 in');
 });
 
@@ -167,7 +158,7 @@ test('the owner merges a gauge that a hand mistyped', async ({ openPhone }) => {
   await phone.field('Gauge name').fill('windmill ');
   await auditScreen(phone, 'gauge-form');
   await phone.button('Save gauge').click();
-  await getDialogButton(phone, 'Combine gauges').click();
+  await answerDialog(phone, 'Combine gauges');
   await expect(phone.text('2 readings')).toBeVisible();
 
   await phone.button('Back').click();

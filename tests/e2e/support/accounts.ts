@@ -4,29 +4,12 @@ import { namedPorts } from '@/dev/emulators/forTests';
 import { DEMO_PROJECT, LOOPBACK } from '@/dev/emulators/project';
 import { asServer } from '@/dev/emulators/seed';
 
-import { audit, expect, shot, type Phone } from '.';
-
-export async function openTab(phone: Phone, name: string) {
-  await phone.page.getByRole('tab', { name }).click();
-}
-
-export async function openMoreItem(phone: Phone, title: string) {
-  await openTab(phone, 'More');
-  await phone.button(new RegExp(`^${title}`)).click();
-}
-
-export async function confirmDialog(phone: Phone, name: string) {
-  await phone.page.getByRole('alertdialog').getByRole('button', { name }).click();
-}
+import { expect, type Phone } from '.';
+import { answerDialog, openTab } from './actions';
 
 export async function signOut(phone: Phone) {
-  await openMoreItem(phone, 'Sign out');
-  await confirmDialog(phone, 'Sign out');
-}
-
-export async function auditScreen(phone: Phone, screenshotName: string) {
-  await shot(phone, screenshotName);
-  await audit(phone.page);
+  await openTab(phone, 'More', /^Sign out/);
+  await answerDialog(phone, 'Sign out');
 }
 
 export async function fillBulkAdd(phone: Phone, headCount: number) {

@@ -1,5 +1,3 @@
-import type { Locator } from '@playwright/test';
-
 import { addDays, formatDay } from '@/src/records/days';
 
 import { audit, shot, today, type Phone } from '.';
@@ -9,28 +7,25 @@ export function formatDayOffset(dayCount: number): string {
   return formatDay(addDays(today, dayCount), today);
 }
 
-export function getRadio(phone: Phone, name: string | RegExp): Locator {
-  return phone.page.getByRole('radio', { name, exact: true });
-}
-
-/** The `ResultsBox` line that starts with `label`. */
-export function getResultLine(phone: Phone, label: string): Locator {
-  return phone.page.getByRole('listitem').filter({ hasText: new RegExp(`^${label}`) });
-}
-
-export async function openTab(phone: Phone, name: string): Promise<void> {
-  await phone.page.getByRole('tab', { name }).click();
-}
-
 export async function tapButtons(phone: Phone, ...names: (string | RegExp)[]): Promise<void> {
   for (const name of names) await phone.button(name).click();
+}
+
+/** Opens a tab, then taps each of `buttonNames` in order. */
+export async function openTab(
+  phone: Phone,
+  name: string,
+  ...buttonNames: (string | RegExp)[]
+): Promise<void> {
+  await phone.page.getByRole('tab', { name }).click();
+  await tapButtons(phone, ...buttonNames);
 }
 
 export async function answerDialog(phone: Phone, name: string): Promise<void> {
   await phone.page.getByRole('alertdialog').getByRole('button', { name, exact: true }).click();
 }
 
-export async function auditAndCapture(phone: Phone, screenshotName: string): Promise<void> {
+export async function auditScreen(phone: Phone, screenshotName: string): Promise<void> {
   await audit(phone.page);
   await shot(phone, screenshotName);
 }

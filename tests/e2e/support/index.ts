@@ -1,34 +1,34 @@
 import path from 'node:path';
 import { test as base, expect, type BrowserContextOptions } from '@playwright/test';
-import dayjs from 'dayjs';
 import { namedPorts } from '@/dev/emulators/forTests';
 import { seedRanch, type Login } from '@/dev/emulators/seed';
 import { startPhone, type Phone } from '@/dev/harness/phone';
 import { demoRanch, type DemoOptions } from '@/dev/sample/demo';
 import { createDraft, type Draft, type DraftOptions } from '@/dev/sample/draft';
+import { dayOf } from '@/src/records/days';
 
 export { freshLogin } from '@/dev/emulators/seed';
 export { audit } from './audit';
 export { expect, type Phone };
 
-export const today = dayjs().format('YYYY-MM-DD');
+export const today = dayOf(Date.now());
 
-/** A new ranch with an owner and a hand. `made` is whatever `fill` returns, such as ids. */
-export async function seed<Made>(fill?: (draft: Draft) => Made, options?: Partial<DraftOptions>) {
-  let made: Made | undefined;
+/** A new ranch with an owner and a hand. `fillResult` is whatever `fill` returns, such as ids. */
+export async function seed<Result>(fill?: (draft: Draft) => Result, options?: Partial<DraftOptions>) {
+  let fillResult: Result | undefined;
   const ranch = await seedRanch(namedPorts(), (crew) => {
     const draft = createDraft({ today, ...options, ...crew });
-    made = fill?.(draft);
+    fillResult = fill?.(draft);
     return draft;
   });
-  return { ...ranch, made: made as Made };
+  return { ...ranch, fillResult: fillResult as Result };
 }
 
 export function seedDemo(options?: Partial<DemoOptions>) {
   return seedRanch(namedPorts(), (crew) => demoRanch({ today, animals: 60, ...options, ...crew }));
 }
 
-/** Saves the screen in light and dark, if the SHOTS setting names a folder. */
+/** Saves the screen in light and dark, if the SHOTS setting names a directory. */
 export async function shot(phone: Phone, name: string) {
   if (process.env.SHOTS) await phone.screenshots(path.join(process.env.SHOTS, name));
 }
@@ -52,9 +52,9 @@ export const test = base.extend<Fixtures>({
     });
 
     const errors = phones.flatMap((phone) => phone.errors);
-    for (const [at, phone] of phones.entries()) {
+    for (const [index, phone] of phones.entries()) {
       if (testInfo.status !== testInfo.expectedStatus) {
-        await phone.page.screenshot({ path: testInfo.outputPath(`phone-${at + 1}.png`) });
+        await phone.page.screenshot({ path: testInfo.outputPath(`phone-${index + 1}.png`) });
       }
       await phone.close();
     }
