@@ -1,4 +1,5 @@
 import { daysBetween, yearOf, type Day } from '@/src/records/days';
+import { clamp } from '@/src/records/numbers';
 
 import { runCalendar, SEASON_START, STOCKERS_PER_COW } from './demo/calendar';
 import { COWS_PER_BULL, startSimulation } from './demo/openingStock';
@@ -48,7 +49,7 @@ function getLastSeasonYear(today: Day): number {
 
 function estimateCowCount(today: Day, { animals, seasons }: DemoSize): number {
   const calvingDays = daysBetween(`${getLastSeasonYear(today) + 1}-03-01`, today);
-  const calfCrops = seasons + Math.min(Math.max(calvingDays / 45, 0), 1);
+  const calfCrops = seasons + clamp(calvingDays / 45, 0, 1);
   const animalsPerCow = 1 + 2 / COWS_PER_BULL + calfCrops * CALVES_PER_COW + seasons * STOCKERS_PER_COW;
   return Math.max(MIN_COW_COUNT, Math.floor((animals * (1 - CURRENT_LOT_SHARE)) / animalsPerCow));
 }

@@ -16,7 +16,6 @@ import {
   getCows,
   getMembers,
   runAsHand,
-  runForEach,
   type Simulation,
 } from './simulation';
 
@@ -127,5 +126,5 @@ export function recordDueCalvings(simulation: Simulation): void {
     const dam = draft.animal(damId);
     if (dam.status === 'active') calvings.push(describeCalving(simulation, dam, sireId));
   }
-  runAsHand(draft, () => runForEach(draft, recordCalving, calvings));
+  runAsHand(draft, () => draft.runForEach(recordCalving, calvings));
 }

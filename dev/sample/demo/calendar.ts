@@ -9,15 +9,7 @@ import { brandCalves, preconditionCalves, selectReplacements, weanCalves, weighW
 import { addExpense, addMonthlyExpenses } from './expenses';
 import { simulateIllness, treatAnimal, vaccinateAnimals, type Ailment } from './health';
 import { composeNote } from './notes';
-import {
-  getCows,
-  getMembers,
-  getNursingCalves,
-  runAsHand,
-  runForEach,
-  sampleItems,
-  type Simulation,
-} from './simulation';
+import { getCows, getMembers, getNursingCalves, runAsHand, sampleItems, type Simulation } from './simulation';
 import { boostStockers, buyStockers, sellStockers } from './stockers';
 import { replaceAgedBulls, sellCullCows, sellYearlings } from './trades';
 
@@ -39,7 +31,7 @@ function recordLosses(
   const clearAnimals = candidates.filter((animal) => !holdOn(ranch, animal));
   const animals = sampleItems(random, clearAnimals, Math.ceil(cowCount / COWS_PER_LOSS));
   const inputs = animals.map(({ id }) => ({ ...details, animalIds: [id], date: draft.today }));
-  runAsHand(draft, () => runForEach(draft, changeStatus, inputs));
+  runAsHand(draft, () => draft.runForEach(changeStatus, inputs));
 }
 
 function addCowNotes(simulation: Simulation): void {
@@ -47,7 +39,7 @@ function addCowNotes(simulation: Simulation): void {
   const inputs = getCows(simulation)
     .filter(() => random.chance(0.1))
     .map(({ id }) => ({ animalIds: [id], date: draft.today, notes: composeNote(random) }));
-  runForEach(draft, addNote, inputs);
+  draft.runForEach(addNote, inputs);
 }
 
 /** A spring-calving year in which calves are wintered and sold as yearlings. Keyed by `MM-DD`. */

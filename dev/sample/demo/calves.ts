@@ -10,7 +10,6 @@ import {
   getMembers,
   getNursingCalves,
   runAsHand,
-  runForEach,
   sampleItems,
   splitIntoBatches,
   type Simulation,
@@ -63,7 +62,7 @@ export function selectReplacements(simulation: Simulation): void {
     while (tagHolder(ranch, String(tagNumber)));
     return { animalId: id, date, tag: String(tagNumber) };
   });
-  runForEach(draft, retagAnimal, retags);
+  draft.runForEach(retagAnimal, retags);
   for (const batch of splitIntoBatches(heifers)) {
     draft.run(moveAnimals, { animalIds: getIds(batch), date, groupId: groupIds.heifers });
   }

@@ -6,16 +6,9 @@ import { logEvent, type EventInput } from '@/src/ranch/health/logEvent';
 import type { Animal } from '@/src/ranch/herd/animal';
 import { daysBetween, yearOf, type Day } from '@/src/records/days';
 
+import { getCreatedId } from '../outcomes';
 import { PRODUCTS, type ProductKey } from './products';
-import {
-  getCreatedId,
-  getIds,
-  runAsHand,
-  runForEach,
-  simulateWeightKg,
-  splitIntoBatches,
-  type Simulation,
-} from './simulation';
+import { getIds, runAsHand, simulateWeightKg, splitIntoBatches, type Simulation } from './simulation';
 
 const AILMENTS = {
   Pneumonia: { product: 'tulathromycin', temperatureC: 40.5 },
@@ -118,7 +111,7 @@ export function runWorking(
       weightKg: weigh ? simulateWeightKg(simulation, animal) : undefined,
       ...describeVisit?.(animal),
     }));
-    runForEach(draft, saveVisit, visits);
+    draft.runForEach(saveVisit, visits);
     draft.run(finishWorking, { id: workingId });
   }
 }

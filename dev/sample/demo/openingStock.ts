@@ -4,10 +4,11 @@ import { yearOf, type Day } from '@/src/records/days';
 import type { Id } from '@/src/records/ids';
 
 import type { Draft } from '../draft';
+import { getCreatedId } from '../outcomes';
 import type { Random } from '../random';
 import { composeNote } from './notes';
 import { addProducts } from './products';
-import { createEid, getCreatedId, runForEach, type Simulation } from './simulation';
+import { createEid, type Simulation } from './simulation';
 
 const COWS_PER_GROUP = 110;
 export const COWS_PER_BULL = 28;
@@ -88,7 +89,7 @@ export function startSimulation(draft: Draft, random: Random, cowCount: number, 
     frameFactors: new Map(),
     eidCount: 0,
   };
-  runForEach(draft, saveAnimal, [
+  draft.runForEach(saveAnimal, [
     ...Array.from({ length: cowCount }, (_, index) => describeCow(simulation, index)),
     ...Array.from({ length: Math.ceil(cowCount / COWS_PER_BULL) }, (_, index) =>
       describeBull(simulation, index, random.between(2, 5)),

@@ -4,6 +4,7 @@ import type { Fields } from '@/src/records/kinds';
 import { LB_PER_KG } from '@/src/records/measures';
 
 import type { Draft } from '../draft';
+import { getCreatedId } from '../outcomes';
 
 const VACCINE = { use: 'vaccination', dose: 2, doseUnit: 'mL', route: 'sq', withdrawalDays: 21 } as const;
 const TREATMENT = { use: 'treatment', doseUnit: 'mL', route: 'sq', dosePerKg: 100 / LB_PER_KG } as const;
@@ -33,7 +34,7 @@ export type ProductKey = keyof typeof PRODUCTS;
 export function addProducts(draft: Draft): Record<ProductKey, Id> {
   const entries = Object.entries(PRODUCTS).map(([key, fields]) => [
     key,
-    draft.run(saveProduct, fields).writes[0]?.id,
+    getCreatedId(draft.run(saveProduct, fields)),
   ]);
   return Object.fromEntries(entries) as Record<ProductKey, Id>;
 }

@@ -1,4 +1,4 @@
-import type { Outcome, Plan, Ranch } from '@/src/ranch/core';
+import { splitIntoChunks } from '@/src/ranch/core/chunks';
 import { isFemale, type Animal } from '@/src/ranch/herd/animal';
 import { groupMembers } from '@/src/ranch/herd/counts';
 import { daysBetween, type Day } from '@/src/records/days';
@@ -30,26 +30,9 @@ export interface Simulation {
 
 export const getIds = (animals: readonly Animal[]): Id[] => animals.map(({ id }) => id);
 
-export function getCreatedId({ label, writes: [write] }: Plan): Id {
-  if (!write) throw new Error(`The plan "${label}" has no writes.`);
-  return write.id;
-}
-
 /** Splits a selection at the bulk limit. */
 export function splitIntoBatches<Item>(items: readonly Item[]): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / LIMITS.bulk) }, (_, index) =>
-    items.slice(index * LIMITS.bulk, (index + 1) * LIMITS.bulk),
-  );
-}
-
-/** Plans every input before saving any, so the indexes refresh once. The inputs must be independent. */
-export function runForEach<Input>(
-  draft: Draft,
-  action: (ranch: Ranch, input: Input) => Outcome,
-  inputs: readonly Input[],
-): Plan[] {
-  const { ranch } = draft;
-  return inputs.map((input) => action(ranch, input)).map((outcome) => draft.save(outcome));
+  return splitIntoChunks(items, LIMITS.bulk);
 }
 
 export function runAsHand(draft: Draft, callback: () => void): void {

@@ -4,11 +4,11 @@ import { saveTrade } from '@/src/ranch/money/saveTrade';
 import type { TradeInput } from '@/src/ranch/money/trades';
 import { daysBetween } from '@/src/records/days';
 
+import { getCreatedId } from '../outcomes';
 import { describeBull } from './openingStock';
 import {
   getAgeYears,
   getCows,
-  getCreatedId,
   getIds,
   getMembers,
   simulateWeightKg,
