@@ -2,12 +2,13 @@ import { useState, type ReactNode } from 'react';
 
 import { ListLine, useFormValues } from '@/components';
 import { correctBirth } from '@/src/ranch/breeding/recordCalving';
-import { deleteRecords, type Ranch } from '@/src/ranch/core';
+import type { Ranch } from '@/src/ranch/core';
 import { callName } from '@/src/ranch/herd/words';
 import type { Id } from '@/src/records/ids';
 
 import { useNavigator } from '../navigation/routes';
 import { FormPage } from '../shared/FormPage';
+import { createRecordDeletion } from '../shared/recordDeletion';
 import { useRecordForm } from '../shared/useRecordForm';
 import { EASE_OPTIONS, newbornSexOptions } from './calvingValues';
 
@@ -43,14 +44,7 @@ export function BirthCorrection({ ranch, id }: { ranch: Ranch; id: Id }): ReactN
           ease: current.measures.number.parse(ease),
         })
       }
-      deletion={
-        isLoss
-          ? {
-              label: 'Delete this loss',
-              action: (current) => deleteRecords(current, { kind: 'events', ids: [id], what: 'Loss' }),
-            }
-          : undefined
-      }
+      deletion={isLoss ? createRecordDeletion('events', id, 'Loss', 'Delete this loss') : undefined}
     >
       {isLoss && <form.Day name="date" label="Date" />}
       {isLoss && <form.Choice name="result" label="Outcome" options={LOSSES} />}

@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 
 import { useRanch } from '@/src/hooks/useRanch';
 import { canBeGrafted, graftCalf } from '@/src/ranch/breeding/graft';
-import { deleteRecords } from '@/src/ranch/core';
 import { isFemale } from '@/src/ranch/herd/animal';
 import { nursingDam } from '@/src/ranch/herd/family';
 
 import type { ScreenProps } from '../navigation/routes';
 import { AnimalField } from '../shared/AnimalField';
 import { FormPage } from '../shared/FormPage';
+import { createRecordDeletion } from '../shared/recordDeletion';
 import { useRecordForm } from '../shared/useRecordForm';
 
 export function GraftFormScreen({ route: { params } }: ScreenProps<'GraftForm'>): ReactNode {
@@ -29,14 +29,7 @@ export function GraftFormScreen({ route: { params } }: ScreenProps<'GraftForm'>)
       title="Graft"
       saveLabel="Save graft"
       action={(current, values) => graftCalf(current, { ...values, id })}
-      deletion={
-        id
-          ? {
-              label: 'Delete this graft',
-              action: (current) => deleteRecords(current, { kind: 'events', ids: [id], what: 'Graft' }),
-            }
-          : undefined
-      }
+      deletion={createRecordDeletion('events', id, 'Graft', 'Delete this graft')}
     >
       <form.AppField name="calfId">
         {() => (

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Inline, ResultsBox, useFormValues, type EntryForm } from '@/components';
 import { useRanch } from '@/src/hooks/useRanch';
-import { deleteRecords, type Ranch } from '@/src/ranch/core';
+import type { Ranch } from '@/src/ranch/core';
 import {
   formatModel,
   formatNextDue,
@@ -16,6 +16,7 @@ import { calculateNextDue, getMachineStatus } from '@/src/ranch/equipment/status
 
 import type { ScreenProps } from '../navigation/routes';
 import { FormPage } from '../shared/FormPage';
+import { createRecordDeletion } from '../shared/recordDeletion';
 import { StackPage } from '../shared/StackPage';
 import { useRecordForm } from '../shared/useRecordForm';
 import { getInitialValues, getTaskOptions, parseValues, type MaintenanceValues } from './maintenanceValues';
@@ -54,15 +55,7 @@ export function MaintenanceFormScreen({ route, navigation }: ScreenProps<'Mainte
       title={id ? 'Edit service' : 'Service'}
       saveLabel="Save service"
       action={(current, values) => saveMaintenance(current, parseValues(current, values))}
-      deletion={
-        id
-          ? {
-              label: 'Delete service',
-              action: (current) =>
-                deleteRecords(current, { kind: 'maintenance', ids: [id], what: 'Service' }),
-            }
-          : undefined
-      }
+      deletion={createRecordDeletion('maintenance', id, 'Service')}
     >
       <form.Select
         name="equipmentId"

@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 
 import { ResultsBox } from '@/components';
 import { useRanch } from '@/src/hooks/useRanch';
-import { deleteRecords } from '@/src/ranch/core';
 import { formatMeter, formatReading, METER_UNIT_LABELS } from '@/src/ranch/equipment/labels';
 import { saveMeterReading } from '@/src/ranch/equipment/meter';
 import { getMachineStatus } from '@/src/ranch/equipment/status';
 
 import type { ScreenProps } from '../navigation/routes';
 import { FormPage } from '../shared/FormPage';
+import { createRecordDeletion } from '../shared/recordDeletion';
 import { useRecordForm } from '../shared/useRecordForm';
 import { DeletedMachinePage } from './DeletedMachinePage';
 
@@ -32,15 +32,7 @@ export function MeterReadingFormScreen({ route }: ScreenProps<'MeterReadingForm'
       action={(current, { date, meterReading }) =>
         saveMeterReading(current, { id, equipmentId, date, meterReading: number.parse(meterReading) })
       }
-      deletion={
-        id
-          ? {
-              label: 'Delete reading',
-              action: (current) =>
-                deleteRecords(current, { kind: 'meterReadings', ids: [id], what: 'Meter reading' }),
-            }
-          : undefined
-      }
+      deletion={createRecordDeletion('meterReadings', id, 'Meter reading', 'Delete reading')}
     >
       <form.Number
         name="meterReading"

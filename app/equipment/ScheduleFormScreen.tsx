@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { FieldFrame, Inline, ResultsBox, useFormValues, type EntryForm } from '@/components';
 import { useRanch } from '@/src/hooks/useRanch';
-import { deleteRecords, type Ranch } from '@/src/ranch/core';
+import type { Ranch } from '@/src/ranch/core';
 import { formatLastDone, formatNextDue, METER_UNIT_LABELS } from '@/src/ranch/equipment/labels';
 import { saveSchedule, type ScheduleInput } from '@/src/ranch/equipment/schedules';
 import { calculateNextDue, getMachineStatus, getScheduleStatus } from '@/src/ranch/equipment/status';
@@ -11,6 +11,7 @@ import { UNKNOWN } from '@/src/records/numbers';
 
 import type { Routes, ScreenProps } from '../navigation/routes';
 import { FormPage } from '../shared/FormPage';
+import { createRecordDeletion } from '../shared/recordDeletion';
 import { useRecordForm } from '../shared/useRecordForm';
 import { DeletedMachinePage } from './DeletedMachinePage';
 
@@ -61,14 +62,7 @@ export function ScheduleFormScreen({ route }: ScreenProps<'ScheduleForm'>): Reac
       title={id ? 'Edit schedule' : 'Add schedule'}
       saveLabel="Save schedule"
       action={(current, values) => saveSchedule(current, parseValues(current, values))}
-      deletion={
-        id
-          ? {
-              label: 'Delete schedule',
-              action: (current) => deleteRecords(current, { kind: 'schedules', ids: [id], what: 'Schedule' }),
-            }
-          : undefined
-      }
+      deletion={createRecordDeletion('schedules', id, 'Schedule')}
     >
       <form.Text
         name="task"

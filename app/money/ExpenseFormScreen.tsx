@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Notice, ResultsBox, useFormValues, type EntryForm } from '@/components';
 import { useRanch } from '@/src/hooks/useRanch';
-import { deleteRecords, refuse, type Outcome, type Ranch } from '@/src/ranch/core';
+import { refuse, type Outcome, type Ranch } from '@/src/ranch/core';
 import { getMachines } from '@/src/ranch/equipment/machines';
 import { groupMembers } from '@/src/ranch/herd/counts';
 import { saveExpense } from '@/src/ranch/money/expenses';
@@ -15,6 +15,7 @@ import type { Routes, ScreenProps } from '../navigation/routes';
 import { AnimalField } from '../shared/AnimalField';
 import { FormPage } from '../shared/FormPage';
 import { GroupField } from '../shared/GroupField';
+import { createRecordDeletion } from '../shared/recordDeletion';
 import { useRecordForm } from '../shared/useRecordForm';
 import { CATEGORY_OPTIONS } from './categories';
 
@@ -69,14 +70,7 @@ export function ExpenseFormScreen({ route }: ScreenProps<'ExpenseForm'>): ReactN
       title={id ? 'Edit expense' : 'Expense'}
       saveLabel="Save expense"
       action={(current, values) => save(current, id, values)}
-      deletion={
-        id
-          ? {
-              label: 'Delete expense',
-              action: (current) => deleteRecords(current, { kind: 'expenses', ids: [id], what: 'Expense' }),
-            }
-          : undefined
-      }
+      deletion={createRecordDeletion('expenses', id, 'Expense')}
     >
       <form.Choice name="category" label="Category" hideLabel options={CATEGORY_OPTIONS} />
       <form.Number name="amount" label="Amount" prefix={ranch.measures.money.unit} />

@@ -7,11 +7,6 @@ import type { Id } from '@/src/records/ids';
 import type { EventType } from '@/src/records/schemas/health';
 import type { HerdStatus, Status } from '@/src/records/schemas/herd';
 
-import type { EquipmentRoutes } from '../equipment/routes';
-import type { FieldRoutes } from '../fields/routes';
-import type { TransferRoutes } from '../transfer/routes';
-import type { WeatherRoutes } from '../weather/routes';
-
 export type TabRoutes = {
   Home: undefined;
   Herd:
@@ -22,7 +17,8 @@ export type TabRoutes = {
   More: undefined;
 };
 
-type CoreRoutes = {
+/** A form edits the record `id` when it is given one, and adds a record when it is not. */
+export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Record: undefined;
 
@@ -84,10 +80,33 @@ type CoreRoutes = {
   Expenses: { targetId: Id } | undefined;
   TradeForm: { id?: Id; kind: 'sale' | 'purchase'; animalIds?: Id[] };
   ExpenseForm: { id?: Id; animalId?: Id; groupId?: Id; equipmentId?: Id };
-};
 
-/** A form edits the record `id` when it is given one, and adds a record when it is not. */
-export type Routes = CoreRoutes & FieldRoutes & EquipmentRoutes & WeatherRoutes & TransferRoutes;
+  // Fields
+  Field: { id: Id };
+  FieldMap: { fieldId?: Id };
+  FieldBoundary: { id?: Id };
+  FieldForm: { id?: Id };
+  FieldActivityForm: { id?: Id; fieldId?: Id };
+  /** `fieldId` presets a move into that field. `moveInId` presets a move out of the stay that it opened. */
+  RotationForm: { id?: Id; groupId?: Id; fieldId?: Id; moveInId?: Id };
+
+  // Equipment
+  Machine: { id: Id };
+  MachineForm: { id?: Id };
+  MeterReadingForm: { id?: Id; equipmentId: Id };
+  MaintenanceForm: { id?: Id; equipmentId?: Id; scheduleId?: Id };
+  ScheduleForm: { id?: Id; equipmentId: Id };
+
+  // Weather
+  RainForm: { id?: Id; location?: string };
+  Gauge: { location: string };
+  GaugeForm: { location: string };
+  WeatherHistory: { location: string } | { fieldId: Id };
+
+  // Import and export
+  Import: undefined;
+  Export: undefined;
+};
 
 export type Screens = { [Name in keyof Routes]?: ComponentType<ScreenProps<Name>> };
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

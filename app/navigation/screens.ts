@@ -4,6 +4,23 @@ import { ChuteScreen } from '../chute/ChuteScreen';
 import { ChuteSetupScreen } from '../chute/ChuteSetupScreen';
 import { WorkingScreen } from '../chute/WorkingScreen';
 import { WorkingsScreen } from '../chute/WorkingsScreen';
+import { MachineFormScreen } from '../equipment/MachineFormScreen';
+import { MachineScreen } from '../equipment/MachineScreen';
+import { MaintenanceFormScreen } from '../equipment/MaintenanceFormScreen';
+import { MeterReadingFormScreen } from '../equipment/MeterReadingFormScreen';
+import { ScheduleFormScreen } from '../equipment/ScheduleFormScreen';
+import { BoundaryScreen } from '../fields/boundary/BoundaryScreen';
+import { FieldScreen } from '../fields/detail/FieldScreen';
+import { ActivityFormScreen } from '../fields/forms/ActivityFormScreen';
+import { FieldFormScreen } from '../fields/forms/FieldFormScreen';
+import { RotationFormScreen } from '../fields/forms/RotationFormScreen';
+import { FieldMapScreen } from '../fields/map/FieldMapScreen';
+import { DueScreen } from '../health/DueScreen';
+import { EventFormScreen } from '../health/EventFormScreen';
+import { EventScreen } from '../health/EventScreen';
+import { ProductFormScreen } from '../health/ProductFormScreen';
+import { ProductsScreen } from '../health/ProductsScreen';
+import { WithdrawalFormScreen } from '../health/WithdrawalFormScreen';
 import { AnimalScreen } from '../herd/animal/AnimalScreen';
 import { DuplicateScreen } from '../herd/duplicates/DuplicateScreen';
 import { DuplicatesScreen } from '../herd/duplicates/DuplicatesScreen';
@@ -28,21 +45,17 @@ import { CrewScreen } from '../more/CrewScreen';
 import { DeleteRanchScreen } from '../more/DeleteRanchScreen';
 import { PrivacyScreen } from '../more/PrivacyScreen';
 import { RanchSettingsScreen } from '../more/RanchSettingsScreen';
-import { DueScreen } from '../health/DueScreen';
-import { EventFormScreen } from '../health/EventFormScreen';
-import { EventScreen } from '../health/EventScreen';
-import { ProductFormScreen } from '../health/ProductFormScreen';
-import { ProductsScreen } from '../health/ProductsScreen';
-import { WithdrawalFormScreen } from '../health/WithdrawalFormScreen';
 import { RecordScreen } from '../record/RecordScreen';
 import { ReportScreen } from '../reports/ReportScreen';
 import { ReportsScreen } from '../reports/ReportsScreen';
 import { DisputesScreen } from '../sync/DisputesScreen';
 import { SyncScreen } from '../sync/SyncScreen';
-import { EQUIPMENT_SCREENS } from '../equipment/screens';
-import { FIELD_SCREENS } from '../fields/screens';
-import { TRANSFER_SCREENS } from '../transfer/screens';
-import { WEATHER_SCREENS } from '../weather/screens';
+import { ExportScreen } from '../transfer/ExportScreen';
+import { ImportScreen } from '../transfer/ImportScreen';
+import { GaugeFormScreen } from '../weather/GaugeFormScreen';
+import { GaugeScreen } from '../weather/GaugeScreen';
+import { WeatherHistoryScreen } from '../weather/history/WeatherHistoryScreen';
+import { RainFormScreen } from '../weather/RainFormScreen';
 import type { Screens } from './routes';
 import { Tabs } from './Tabs';
 
@@ -95,9 +108,26 @@ export const SCREENS: Screens = {
   Reports: ReportsScreen,
   Report: ReportScreen,
 
-  ...FIELD_SCREENS,
-  ...EQUIPMENT_SCREENS,
-  ...WEATHER_SCREENS,
+  // Fields
+  Field: FieldScreen,
+  FieldMap: FieldMapScreen,
+  FieldBoundary: BoundaryScreen,
+  FieldForm: FieldFormScreen,
+  FieldActivityForm: ActivityFormScreen,
+  RotationForm: RotationFormScreen,
+
+  // Equipment
+  Machine: MachineScreen,
+  MachineForm: MachineFormScreen,
+  MeterReadingForm: MeterReadingFormScreen,
+  MaintenanceForm: MaintenanceFormScreen,
+  ScheduleForm: ScheduleFormScreen,
+
+  // Weather
+  RainForm: RainFormScreen,
+  Gauge: GaugeScreen,
+  GaugeForm: GaugeFormScreen,
+  WeatherHistory: WeatherHistoryScreen,
 };
 
 /** A hand's navigator doesn't hold these, so no route can reach them. */
@@ -115,5 +145,7 @@ export const OWNER_SCREENS: Screens = {
   Expenses: ExpensesScreen,
   ExpenseForm: ExpenseFormScreen,
 
-  ...TRANSFER_SCREENS,
+  // Import and export
+  Import: ImportScreen,
+  Export: ExportScreen,
 };

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { ResultsBox, useFormValues, type EntryForm, type Option } from '@/components';
 import { useRanch } from '@/src/hooks/useRanch';
-import { deleteRecords, refuse, type Outcome, type Ranch } from '@/src/ranch/core';
+import { refuse, type Outcome, type Ranch } from '@/src/ranch/core';
 import {
   findGauge,
   getDefaultGauge,
@@ -18,6 +18,7 @@ import { fold } from '@/src/records/text';
 
 import type { Routes, ScreenProps } from '../navigation/routes';
 import { FormPage } from '../shared/FormPage';
+import { createRecordDeletion } from '../shared/recordDeletion';
 import { useRecordForm } from '../shared/useRecordForm';
 import { formatReading } from './labels';
 import { GaugePositionField } from './PositionBox';
@@ -91,15 +92,7 @@ export function RainFormScreen({ route }: ScreenProps<'RainForm'>): ReactNode {
           ? { label: 'Save and next gauge', next: (values) => getNextValues(ranch, values) }
           : undefined
       }
-      deletion={
-        id
-          ? {
-              label: 'Delete reading',
-              action: (current) =>
-                deleteRecords(current, { kind: 'rainReadings', ids: [id], what: 'Rain reading' }),
-            }
-          : undefined
-      }
+      deletion={createRecordDeletion('rainReadings', id, 'Rain reading', 'Delete reading')}
     >
       <form.Number name="amountMm" label="Amount" unit={ranch.measures.rain.unit} autoFocus={!id} />
       <GaugeAndDateFields ranch={ranch} form={form} />

@@ -1,19 +1,18 @@
 import { useState, type ReactNode } from 'react';
 
-import type { ScreenProps } from '@/app/navigation/routes';
+import type { Routes, ScreenProps } from '@/app/navigation/routes';
 import { FormPage } from '@/app/shared/FormPage';
+import { createRecordDeletion } from '@/app/shared/recordDeletion';
 import { useRecordForm } from '@/app/shared/useRecordForm';
 import { ResultsBox, useFormValues } from '@/components';
 import { useRanch } from '@/src/hooks/useRanch';
-import { deleteRecords, type Outcome, type Ranch } from '@/src/ranch/core';
+import type { Outcome, Ranch } from '@/src/ranch/core';
 import { indexLatestByProduct, saveFieldActivity } from '@/src/ranch/fields/activities';
 import { listFields } from '@/src/ranch/fields/fields';
 import { calculateAmount, getAmountUnit, RATE_UNIT_CHOICES } from '@/src/ranch/fields/rateUnits';
 import type { Id } from '@/src/records/ids';
 import { FIELD_ACTIVITY_TYPES, type FieldActivityType } from '@/src/records/schemas/land';
 import { capitalized, fold } from '@/src/records/text';
-
-import type { FieldRoutes } from '../routes';
 
 interface Values {
   type: FieldActivityType;
@@ -36,7 +35,7 @@ const PRODUCT_LABELS: Record<FieldActivityType, string> = {
   fertilizer: 'Product',
 };
 
-function getInitialValues(ranch: Ranch, params: FieldRoutes['FieldActivityForm']): Values {
+function getInitialValues(ranch: Ranch, params: Routes['FieldActivityForm']): Values {
   const { number, money } = ranch.measures;
   const activity = ranch.get('fieldActivities', params.id);
   const type = activity?.type ?? 'spray';
@@ -109,15 +108,7 @@ export function ActivityFormScreen({ route }: ScreenProps<'FieldActivityForm'>):
       title={id ? 'Edit field work' : 'Field work'}
       saveLabel={`Save ${values.type}`}
       action={(current, submitted) => submitActivity(current, id, submitted)}
-      deletion={
-        id
-          ? {
-              label: 'Delete field work',
-              action: (current) =>
-                deleteRecords(current, { kind: 'fieldActivities', ids: [id], what: 'Field work' }),
-            }
-          : undefined
-      }
+      deletion={createRecordDeletion('fieldActivities', id, 'Field work')}
     >
       <form.Choice
         name="type"

@@ -3,11 +3,12 @@ import type { ReactNode } from 'react';
 import type { ScreenProps } from '@/app/navigation/routes';
 import { FormPage } from '@/app/shared/FormPage';
 import { GroupField } from '@/app/shared/GroupField';
+import { createRecordDeletion } from '@/app/shared/recordDeletion';
 import { StackPage } from '@/app/shared/StackPage';
 import { useRecordForm } from '@/app/shared/useRecordForm';
 import { ResultsBox, useFormValues, type Option, type ResultLine } from '@/components';
 import { useRanch } from '@/src/hooks/useRanch';
-import { deleteRecords, type Ranch } from '@/src/ranch/core';
+import type { Ranch } from '@/src/ranch/core';
 import { findAdjacentMoves } from '@/src/ranch/fields/rotations';
 import { groupMembers } from '@/src/ranch/herd/counts';
 import { formatDay } from '@/src/records/days';
@@ -83,14 +84,7 @@ function RotationForm({ ranch, params }: { ranch: Ranch; params: RotationParams 
         id ? 'Save move' : `Move ${memberCount ? `${memberCount} head` : 'them'} ${values.direction}`
       }
       action={(current, submitted) => submitRotation(current, params, submitted)}
-      deletion={
-        id
-          ? {
-              label: 'Delete move',
-              action: (current) => deleteRecords(current, { kind: 'rotations', ids: [id], what: 'Move' }),
-            }
-          : undefined
-      }
+      deletion={createRecordDeletion('rotations', id, 'Move')}
     >
       <form.AppField name="groupId">
         {() => (

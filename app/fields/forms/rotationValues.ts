@@ -1,3 +1,4 @@
+import type { Routes } from '@/app/navigation/routes';
 import { refuse, type Outcome, type Ranch } from '@/src/ranch/core';
 import { moveGroupIn, moveGroupOut } from '@/src/ranch/fields/rotations';
 import { getGroupStays } from '@/src/ranch/fields/stays';
@@ -6,9 +7,7 @@ import { groupsInUse } from '@/src/ranch/herd/groups';
 import type { Day } from '@/src/records/days';
 import type { Id } from '@/src/records/ids';
 
-import type { FieldRoutes } from '../routes';
-
-export type RotationParams = FieldRoutes['RotationForm'];
+export type RotationParams = Routes['RotationForm'];
 
 export interface RotationValues {
   direction: 'in' | 'out';

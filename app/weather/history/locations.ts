@@ -1,3 +1,4 @@
+import type { Routes } from '@/app/navigation/routes';
 import type { Option } from '@/components';
 import type { Ranch } from '@/src/ranch/core';
 import { getFieldCenter, listFields } from '@/src/ranch/fields/fields';
@@ -8,8 +9,6 @@ import type { Point } from '@/src/records/schemas/land';
 import { fold } from '@/src/records/text';
 import { roundPosition } from '@/src/records/weather';
 
-import type { WeatherRoutes } from '../routes';
-
 /** A gauge, a field or a bare position for which history can be requested. */
 export interface LocationOption extends Option {
   position: Point | undefined;
@@ -18,7 +17,7 @@ export interface LocationOption extends Option {
 
 export const CUSTOM_POSITION = 'position';
 
-export function getLocationValue(target: WeatherRoutes['WeatherHistory']): string {
+export function getLocationValue(target: Routes['WeatherHistory']): string {
   return 'fieldId' in target ? `field:${target.fieldId}` : `gauge:${fold(target.location)}`;
 }
 

@@ -1,4 +1,0 @@
-export type TransferRoutes = {
-  Import: undefined;
-  Export: undefined;
-};
