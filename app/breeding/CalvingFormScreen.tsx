@@ -1,6 +1,6 @@
 import { useRef, type ReactNode } from 'react';
 
-import { Inline, Notice, SectionHeading, TextLink, useFormValues, Waiting } from '@/components';
+import { Inline, Notice, SectionHeading, TextLink, useFormValues } from '@/components';
 import { useRanch } from '@/src/hooks/useRanch';
 import { possibleSires } from '@/src/ranch/breeding/likelySire';
 import { pregnancyOf } from '@/src/ranch/breeding/pregnancy';
@@ -16,7 +16,6 @@ import type { ScreenProps } from '../navigation/routes';
 import { AnimalField } from '../shared/AnimalField';
 import { FormPage } from '../shared/FormPage';
 import { GroupField } from '../shared/GroupField';
-import { StackPage } from '../shared/StackPage';
 import { useRecordForm } from '../shared/useRecordForm';
 import { BirthCorrection } from './BirthCorrection';
 import {
@@ -32,13 +31,6 @@ import { NewbornFields } from './NewbornFields';
 /** With `id`, corrects that birth or loss. */
 export function CalvingFormScreen({ route: { params } }: ScreenProps<'CalvingForm'>): ReactNode {
   const ranch = useRanch();
-  if (!ranch.loaded) {
-    return (
-      <StackPage title="Birth">
-        <Waiting label="Reading the records" />
-      </StackPage>
-    );
-  }
   return params.id ? (
     <BirthCorrection ranch={ranch} id={params.id} />
   ) : (

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { FeatureButton, OptionSheet, TextLink, useFormValues, Waiting, type EntryForm } from '@/components';
+import { FeatureButton, OptionSheet, TextLink, useFormValues, type EntryForm } from '@/components';
 import { useRanch } from '@/src/hooks/useRanch';
 import {
   describeSetup,
@@ -14,30 +14,20 @@ import type { Ranch } from '@/src/ranch/core';
 import { formatNearDay } from '@/src/records/days';
 import { dotted } from '@/src/records/text';
 
-import { useNavigator, type Routes, type ScreenProps } from '../navigation/routes';
+import { useNavigator, type ScreenProps } from '../navigation/routes';
 import { FormPage } from '../shared/FormPage';
 import { GroupField } from '../shared/GroupField';
-import { StackPage } from '../shared/StackPage';
 import { useRecordForm } from '../shared/useRecordForm';
 import { SetupProducts } from './SetupProducts';
 import { SetupTasks } from './SetupTasks';
 import { BLANK_SETUP, repeatOf, valuesOf, type SetupValues } from './setupValues';
 import { describeProgress } from './words';
 
-const TITLE = 'Work the chute';
 const MOST_RESUMED = 2;
 
 export function ChuteSetupScreen({ route }: ScreenProps<'ChuteSetup'>): ReactNode {
   const ranch = useRanch();
-  if (ranch.loaded) return <SetupForm ranch={ranch} {...route.params} />;
-  return (
-    <StackPage title={TITLE}>
-      <Waiting label="Reading the records" />
-    </StackPage>
-  );
-}
-
-function SetupForm({ ranch, id, repeatId }: Routes['ChuteSetup'] & { ranch: Ranch }): ReactNode {
+  const { id, repeatId } = route.params;
   const navigator = useNavigator();
   const form = useRecordForm(() => {
     const working = workingOf(ranch, id ?? repeatId);
@@ -49,7 +39,7 @@ function SetupForm({ ranch, id, repeatId }: Routes['ChuteSetup'] & { ranch: Ranc
     <FormPage
       quiet
       form={form}
-      title={id ? 'Products and lots' : TITLE}
+      title={id ? 'Products and lots' : 'Work the chute'}
       saveLabel={id ? 'Use from the next animal on' : 'Start working'}
       action={(current, values) => saveWorking(current, { ...values, id })}
       onSaved={

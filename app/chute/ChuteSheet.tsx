@@ -1,21 +1,13 @@
 import { useState, type ReactNode } from 'react';
 
 import { ActionButton, Sheet, TextBox } from '@/components';
-import type { Chute, Entry } from '@/src/ranch/chute/entry';
-import type { Animal } from '@/src/ranch/herd/animal';
 import { cleanExternalId, takenProblems } from '@/src/ranch/herd/identity';
 import { callName } from '@/src/ranch/herd/words';
 import { LIMITS } from '@/src/records/limits';
 
 import { GroupSheet } from '../shared/GroupField';
+import type { SheetProps } from './sheetProps';
 import { TreatSheet } from './TreatSheet';
-
-export interface SheetProps extends Chute {
-  animal: Animal;
-  entry: Entry;
-  onChange(changes: Partial<Entry>): void;
-  onClose(): void;
-}
 
 const SHEETS = { treat: TreatSheet, note: NoteSheet, sort: SortSheet, retag: RetagSheet };
 export type SheetName = keyof typeof SHEETS;

@@ -25,7 +25,7 @@ import type { Id } from '@/src/records/ids';
 import { PatientHistory } from '../health/PatientHistory';
 import { ProductPicker } from '../health/ProductPicker';
 import { RecentProducts } from '../health/RecentProducts';
-import type { SheetProps } from './ChuteSheet';
+import type { SheetProps } from './sheetProps';
 
 const USUAL_AILMENTS =
   EVENT_KINDS.treatment.fields?.flatMap((field) => (field.name === 'subject' ? field.usual : [])) ?? [];

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { EmptyState, Waiting } from '@/components';
+import { EmptyState } from '@/components';
 import { useRanch } from '@/src/hooks/useRanch';
 import type { Chute } from '@/src/ranch/chute/entry';
 import { WORKING_GONE, workingOf } from '@/src/ranch/chute/workings';
@@ -8,18 +8,14 @@ import type { Id } from '@/src/records/ids';
 
 import { StackPage } from '../shared/StackPage';
 
-/** Draws a working's page once every record is read, since who was worked and who is on hold depend on them. */
+/** Renders `children` with the working `id`, or an empty state if it was deleted. */
 export function WithWorking({ id, children }: { id: Id; children(chute: Chute): ReactNode }): ReactNode {
   const ranch = useRanch();
-  const working = ranch.loaded ? workingOf(ranch, id) : undefined;
+  const working = workingOf(ranch, id);
   if (working) return children({ ranch, working });
   return (
     <StackPage title="Chute">
-      {ranch.loaded ? (
-        <EmptyState icon="gate" title={WORKING_GONE} />
-      ) : (
-        <Waiting label="Reading the records" />
-      )}
+      <EmptyState icon="gate" title={WORKING_GONE} />
     </StackPage>
   );
 }

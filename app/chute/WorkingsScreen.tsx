@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 
-import { ActionButton, EmptyState, ListLine, Marker, Waiting } from '@/components';
+import { ActionButton, EmptyState, ListLine, Marker } from '@/components';
 import { useRanch } from '@/src/hooks/useRanch';
 import { visitsOf } from '@/src/ranch/chute/roster';
 import { describeSetup, workingsOf } from '@/src/ranch/chute/workings';
@@ -20,9 +20,7 @@ export function WorkingsScreen({ navigation }: ScreenProps<'Workings'>): ReactNo
       scroll={false}
       footer={<ActionButton label="Work the chute" onPress={() => navigation.navigate('ChuteSetup', {})} />}
     >
-      {!ranch.loaded ? (
-        <Waiting label="Reading the records" />
-      ) : workings.length === 0 ? (
+      {workings.length === 0 ? (
         <EmptyState
           icon="gate"
           title="No workings yet"

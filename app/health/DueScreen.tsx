@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 
-import { ChoiceChips, EmptyState, SectionHeading, Waiting, type Option } from '@/components';
+import { ChoiceChips, EmptyState, SectionHeading, type Option } from '@/components';
 import { useRanch } from '@/src/hooks/useRanch';
 import { groupBy } from '@/src/ranch/core';
 import { herdDue, isOverdue, isSoon, SOON_DAYS, type DueItem } from '@/src/ranch/health/due';
@@ -13,7 +13,6 @@ import { DueLine } from './DueLine';
 
 type Shown = 'all' | 'followUps' | 'births';
 
-const TITLE = 'What is due';
 const FILTERS: Option<Shown>[] = [
   { value: 'all', label: 'All' },
   { value: 'followUps', label: 'Follow-ups' },
@@ -28,13 +27,6 @@ function headingOf(item: DueItem, today: Day): string {
 export function DueScreen({ navigation }: ScreenProps<'Due'>): ReactNode {
   const ranch = useRanch();
   const [shown, setShown] = useState<Shown>('all');
-  if (!ranch.loaded) {
-    return (
-      <StackPage title={TITLE}>
-        <Waiting label="Reading the records" />
-      </StackPage>
-    );
-  }
   const items = herdDue(ranch).filter(
     ({ type }) => shown === 'all' || (type === 'birth') === (shown === 'births'),
   );
@@ -44,7 +36,7 @@ export function DueScreen({ navigation }: ScreenProps<'Due'>): ReactNode {
       ? { label: 'Log a preg check', onPress: () => navigation.navigate('EventForm', { type: 'pregCheck' }) }
       : { label: 'Log an event', onPress: () => navigation.navigate('EventForm', {}) };
   return (
-    <StackPage title={TITLE} scroll={false}>
+    <StackPage title="What is due" scroll={false}>
       <ChoiceChips label="Show" hideLabel options={FILTERS} value={shown} onChange={setShown} />
       <FlashList
         data={rows}

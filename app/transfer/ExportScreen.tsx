@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { ActionButton, ListLine, Notice, ResultsBox, Section, Waiting } from '@/components';
+import { ActionButton, ListLine, Notice, ResultsBox, Section } from '@/components';
 import type { ChunkedContent } from '@/src/devices';
 import { useDevices } from '@/src/hooks/useDevices';
 import { useRanch } from '@/src/hooks/useRanch';
@@ -35,14 +35,6 @@ export function ExportScreen(): ReactNode {
     const ranchName = [...ranch.settings.name].slice(0, MAX_RANCH_NAME_LENGTH).join('');
     const name = `Headgate export, ${ranchName}, ${ranch.today}.zip`;
     await share.file({ name, mimeType: ZIP_TYPE, content }).catch(translateShareError);
-  }
-
-  if (!ranch.loaded) {
-    return (
-      <StackPage title="Export everything">
-        <Waiting label="Loading your records" />
-      </StackPage>
-    );
   }
 
   const formatCount = ranch.measures.number.figure;

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
 import { Waiting } from '@/components';
-import { useRanch } from '@/src/hooks/useRanch';
 
 import { StackPage } from '../shared/StackPage';
 import { useLeaveGuard } from '../shared/useLeaveGuard';
@@ -12,20 +11,11 @@ import { TaskStatus } from './TaskStatus';
 import { useImportFlow } from './useImportFlow';
 
 export function ImportScreen(): ReactNode {
-  const { loaded } = useRanch();
   const flow = useImportFlow();
   const { session, pastedText } = flow;
   const hasAnswers = !!session && Object.keys(session.answers).length > 0;
   useLeaveGuard(!session?.isSaved && (flow.isSaving || hasAnswers || pastedText !== ''));
 
-  // Duplicates can be detected only once every record is in memory.
-  if (!loaded) {
-    return (
-      <StackPage title="Import">
-        <Waiting label="Loading your records" />
-      </StackPage>
-    );
-  }
   if (!session) return <ImportSourcePage flow={flow} />;
   if (session.isSaved) return <ImportResultPage flow={flow} session={session} />;
   if (!flow.isSaving) return <ImportReviewPage flow={flow} session={session} />;
