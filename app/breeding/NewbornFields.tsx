@@ -43,14 +43,6 @@ export function NewbornFields({ ranch, form, calves, dam, index }: Props): React
         options={FATES.filter(({ value }) => isAlone || value !== 'abortion')}
         hideLabel
       />
-      {fate !== 'abortion' && (
-        <form.Choice
-          name={`calves[${index}].sex`}
-          label={`${title}: sex`}
-          options={newbornSexOptions(species)}
-          hideLabel
-        />
-      )}
       {(fate === 'alive' || fate === 'grafted') && (
         <Inline>
           <form.Text
@@ -65,6 +57,14 @@ export function NewbornFields({ ranch, form, calves, dam, index }: Props): React
             unit={ranch.measures.weight.unit}
           />
         </Inline>
+      )}
+      {fate !== 'abortion' && (
+        <form.Choice
+          name={`calves[${index}].sex`}
+          label={`${title}: sex`}
+          options={newbornSexOptions(species)}
+          hideLabel
+        />
       )}
       {fate === 'grafted' && (
         <form.AppField name={`calves[${index}].fosterDamId`}>

@@ -22,6 +22,7 @@ import type { ScreenProps } from '../navigation/routes';
 import { AnimalLine } from '../shared/AnimalLine';
 import { StackPage } from '../shared/StackPage';
 import { useSave } from '../shared/useSave';
+import { ReassignEventLink } from './ReassignEventLink';
 
 /** Everything that an event records, and the way to correct it for this animal or its whole batch. */
 export function EventScreen({ route, navigation }: ScreenProps<'Event'>): ReactNode {
@@ -68,6 +69,7 @@ export function EventScreen({ route, navigation }: ScreenProps<'Event'>): ReactN
       <AnimalLine ranch={ranch} animal={animal} />
       <ResultsBox lines={eventFacts(ranch, event)} />
       {event.notes ? <Text>{event.notes}</Text> : null}
+      {isOwn && LOGGED_TYPES.includes(event.type) && <ReassignEventLink ranch={ranch} event={event} />}
       {!isOwn && (
         <Notice
           message={`Only the owner, or whoever logged an entry, can change it. Ask ${memberName(ranch, event.createdBy)}.`}

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { ActionButton, Chip, ChipBar, FieldFrame, Sheet, TextLink, useFeedback } from '@/components';
 import { SPACE } from '@/constants/theme';
-import { groupBy, type Ranch } from '@/src/ranch/core';
+import type { Ranch } from '@/src/ranch/core';
 import type { Animal } from '@/src/ranch/herd/animal';
-import { groupsInUse } from '@/src/ranch/herd/groups';
+import { listGroupSelections } from '@/src/ranch/herd/groupSelections';
 import { ACTIVE_ANIMALS, EVERY_ANIMAL } from '@/src/ranch/herd/listing';
 import { fullName } from '@/src/ranch/herd/words';
 import type { Id } from '@/src/records/ids';
@@ -137,17 +137,19 @@ function WholeGroups(props: {
   onPick(ids: Id[]): void;
 }): ReactNode {
   const { ranch, animals, onPick } = props;
-  const members = groupBy(animals, ({ status, groupId }) => status === 'active' && groupId);
-  const groups = groupsInUse(ranch).filter(({ id }) => members.has(id));
-  if (groups.length === 0) return null;
+  const selections = listGroupSelections(ranch, animals);
+  if (selections.length === 0) return null;
   return (
     <View style={styles.groups}>
       <FieldFrame label="Add a whole group">
         <ChipBar>
-          {groups.map(({ id, name }) => {
-            const ids = members.get(id)?.map((animal) => animal.id) ?? [];
-            return <Chip key={id} label={dotted(name, `${ids.length}`)} onPress={() => onPick(ids)} />;
-          })}
+          {selections.map(({ key, label, animals: members }) => (
+            <Chip
+              key={key}
+              label={dotted(label, `${members.length}`)}
+              onPress={() => onPick(members.map(({ id }) => id))}
+            />
+          ))}
         </ChipBar>
       </FieldFrame>
     </View>

@@ -3,8 +3,9 @@ import type { ReactNode } from 'react';
 import { useNavigator, type Navigator } from '@/app/navigation/routes';
 import { useSave } from '@/app/shared/useSave';
 import { ActionButton, Inline, Notice, ResultsBox, Sheet, Text } from '@/components';
-import { deleteRecords, mayEdit, memberName, type Ranch } from '@/src/ranch/core';
+import { deleteRecords, mayEdit, memberName } from '@/src/ranch/core';
 import type { Animal } from '@/src/ranch/herd/animal';
+import { getEntryBatch } from '@/src/ranch/herd/entryBatch';
 import { deleteEntries, needingNewTags, returningWithout } from '@/src/ranch/herd/retag';
 import { describeEntry, notesOf, type Entry } from '@/src/ranch/herd/timeline';
 import { describeChange, weightChange } from '@/src/ranch/herd/weights';
@@ -28,7 +29,7 @@ export function EntrySheet({ ranch, animal, entry, when, onClose }: Props): Reac
   const notes = notesOf(entry);
   const change = source === 'weight' && weightChange(ranch, animal, record);
   const edit = editorOf(navigator, animal, entry);
-  const batchIds = batchOf(ranch, entry);
+  const batchIds = source === 'event' ? getEntryBatch(ranch, record.id).map(({ id }) => id) : [];
   const isOverruled =
     source === 'event' &&
     record.type === 'statusChange' &&
@@ -97,16 +98,6 @@ export function EntrySheet({ ranch, animal, entry, when, onClose }: Props): Reac
       )}
     </Sheet>
   );
-}
-
-function batchOf(ranch: Ranch, { source, record }: Entry): Id[] {
-  if (source !== 'event' || !record.batchId) return [];
-  return ranch
-    .where('events', 'batchId', record.batchId)
-    .filter(
-      ({ type, date, status }) => type === record.type && date === record.date && status === record.status,
-    )
-    .map(({ id }) => id);
 }
 
 function editorOf(navigator: Navigator, animal: Animal, { source, record }: Entry): (() => void) | undefined {

@@ -11,6 +11,7 @@ import { refuse, type Outcome, type Ranch } from '@/src/ranch/core';
 import type { HoldStop } from '@/src/ranch/health/withdrawal';
 import { statusOn } from '@/src/ranch/herd/animal';
 import { animalsOf } from '@/src/ranch/herd/checks';
+import { editEntryBatch } from '@/src/ranch/herd/entryBatch';
 import { unweanedCalves } from '@/src/ranch/herd/family';
 import type { NewTags } from '@/src/ranch/herd/retag';
 import { changeStatus, cullStop, markToCull, returningWith } from '@/src/ranch/herd/status';
@@ -18,6 +19,7 @@ import { usualReasons } from '@/src/ranch/herd/usual';
 import { nameList } from '@/src/ranch/herd/words';
 import type { Id } from '@/src/records/ids';
 
+import { BatchScopeField, type BatchScope } from './BatchScopeField';
 import { entryValues, type EntryValues } from './entryValues';
 
 type Choice = NonNullable<Routes['StatusForm']['status']>;
@@ -27,6 +29,7 @@ interface Values extends EntryValues {
   reason: string;
   holdReason: string;
   newTags: NewTags;
+  scope: BatchScope;
 }
 
 const CHOICES: Option<Choice>[] = [
@@ -44,7 +47,12 @@ const HINTS: Partial<Record<Values['status'], string>> = {
   toCull: 'Only a mark: it stays in the herd.',
 };
 
-function save(ranch: Ranch, { status, ...values }: Values, id: Id | undefined): Outcome {
+function save(ranch: Ranch, { status, scope, ...values }: Values, id: Id | undefined): Outcome {
+  if (scope === 'batch') {
+    return editEntryBatch(ranch, id, ({ id: eventId, animalIds }) =>
+      save(ranch, { ...values, status, animalIds, scope: 'one' }, eventId),
+    );
+  }
   if (!status) return refuse({ status: 'Choose what happened.' });
   if (status !== 'toCull') return changeStatus(ranch, { ...values, id, status });
   const { animalIds, date, reason, notes } = values;
@@ -62,6 +70,7 @@ export function StatusForm({ route: { params }, navigation }: ScreenProps<'Statu
     reason: saved?.reason ?? '',
     holdReason: '',
     newTags: {},
+    scope: 'one',
   }));
   const { animalIds, status, date } = useFormValues(form);
   const animals = animalsOf(ranch, animalIds);
@@ -91,6 +100,7 @@ export function StatusForm({ route: { params }, navigation }: ScreenProps<'Statu
       <form.AppField name="animalIds">
         {() => <AnimalsField ranch={ranch} disabled={!!id} anyStatus={status === 'active'} />}
       </form.AppField>
+      <form.AppField name="scope">{() => <BatchScopeField ranch={ranch} eventId={id} />}</form.AppField>
       <form.Choice
         name="status"
         label="Status"

@@ -22,6 +22,7 @@ const FLAGS: Option<HerdFilter['flag']>[] = [
   { value: 'bred', label: 'Bred' },
   { value: 'open', label: 'Open' },
   { value: 'toCull', label: 'To cull' },
+  { value: 'young', label: 'Under a year' },
 ];
 
 interface Props {

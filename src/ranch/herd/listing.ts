@@ -5,6 +5,7 @@ import { pregnancyOf } from '../breeding/pregnancy';
 import type { Ranch } from '../core';
 import { holdOn } from '../health/withdrawal';
 import type { Animal } from './animal';
+import { isYoungStock } from './groupSelections';
 import { lastWeight } from './weights';
 
 const FLAGS = {
@@ -12,6 +13,7 @@ const FLAGS = {
   bred: (ranch, animal) => pregnancyOf(ranch, animal)?.state === 'bred',
   open: (ranch, animal) => pregnancyOf(ranch, animal)?.state === 'open',
   toCull: (_, animal) => animal.toCull,
+  young: isYoungStock,
 } satisfies Record<string, (ranch: Ranch, animal: Animal) => boolean>;
 export type Flag = keyof typeof FLAGS;
 
