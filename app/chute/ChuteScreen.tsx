@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useStore } from 'zustand';
 
 import { Notice, useFeedback } from '@/components';
+import { FontScaleLimit } from '@/components/display/fontScale';
 import { LAYOUT } from '@/constants/theme';
 import { useDevices } from '@/src/hooks/useDevices';
 import { useRanchStore } from '@/src/hooks/useRanch';
@@ -59,7 +60,9 @@ function OpenChute({ ranch, working }: Chute): ReactNode {
       }
     >
       {!compact && <ChuteProgress workingId={working.id} {...{ worked, total }} />}
-      <Stage {...{ ranch, working, desk, compact }} />
+      <FontScaleLimit>
+        <Stage {...{ ranch, working, desk, compact }} />
+      </FontScaleLimit>
     </StackPage>
   );
 }

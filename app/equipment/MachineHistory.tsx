@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { ActionButton, HistoryEntry, Section, Text, type Action } from '@/components';
+import { HistoryEntry, Section, Text, TextLink, type Action } from '@/components';
 import { compareDated, mayEdit, memberName, type Ranch } from '@/src/ranch/core';
 import { formatMeter, getMaintenanceTitle } from '@/src/ranch/equipment/labels';
 import type { Machine, Maintenance, MeterReading } from '@/src/ranch/equipment/types';
@@ -64,8 +64,7 @@ export function MachineHistory({ ranch, machine }: { ranch: Ranch; machine: Mach
         <Text tone="muted">Nothing logged yet. Start with a service or the meter.</Text>
       )}
       {entries.length > visibleCount && (
-        <ActionButton
-          look="outline"
+        <TextLink
           label={`Show earlier (${entries.length - visibleCount})`}
           onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
         />

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MenuChip, RECORD_CLEARANCE, TextLink, type Option } from '@/components';
+import { FontScaleLimit } from '@/components/display/fontScale';
 import { SPACE } from '@/constants/theme';
 import type { Ranch } from '@/src/ranch/core';
 import { isFinal, type Animal } from '@/src/ranch/herd/animal';
@@ -72,7 +73,9 @@ export function HerdList({ ranch, query: firstQuery, ...asked }: Props): ReactNo
             onScan={(animal) => choose(animal, true)}
           />
         </View>
-        <TextLink label={isSelecting ? 'Done' : 'Select'} onPress={toggleSelecting} />
+        <FontScaleLimit>
+          <TextLink label={isSelecting ? 'Done' : 'Select'} onPress={toggleSelecting} />
+        </FontScaleLimit>
       </View>
       <FilterChips ranch={ranch} filter={filter} onChange={setFilter}>
         <MenuChip label="Sort" options={ORDERS} value={order} onChange={setOrder} />

@@ -7,6 +7,7 @@ import { HomeSearch } from '../herd/HomeSearch';
 import { TabPage } from '../shared/TabPage';
 import { DownloadProgress } from '../sync/DownloadProgress';
 import { RecentRain } from '../weather/RecentRain';
+import { FirstStep } from './FirstStep';
 import { HeadCount } from './HeadCount';
 import { NeedsAttention } from './NeedsAttention';
 
@@ -17,6 +18,7 @@ export function HomeScreen(): ReactNode {
       <HomeSearch ranch={ranch}>
         <DownloadProgress />
         <HeadCount ranch={ranch} />
+        <FirstStep ranch={ranch} />
         <NeedsAttention ranch={ranch} />
         <DueSoon ranch={ranch} />
         <RecentRain ranch={ranch} />

@@ -3,6 +3,7 @@ import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ChipBar, FigureStrip, ListLine, Text } from '@/components';
+import { FontScaleLimit } from '@/components/display/fontScale';
 import { SPACE } from '@/constants/theme';
 import type { Id } from '@/src/records/ids';
 import type { Measure } from '@/src/records/measures';
@@ -21,7 +22,9 @@ export function Ledger<Entry extends { id: Id; amount: number }>(props: Props<En
   const { money, filters, figures, entries, describe, empty } = props;
   return (
     <>
-      <ChipBar>{filters}</ChipBar>
+      <FontScaleLimit>
+        <ChipBar>{filters}</ChipBar>
+      </FontScaleLimit>
       <FlashList
         data={entries}
         keyExtractor={({ id }) => id}

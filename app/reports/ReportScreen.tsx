@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactNode } from 'react';
 
 import { ActionButton, ChipBar, EmptyState, Inline, MenuChip } from '@/components';
+import { FontScaleLimit } from '@/components/display/fontScale';
 import { useRanch } from '@/src/hooks/useRanch';
 import type { Ranch } from '@/src/ranch/core';
 import { allGroups } from '@/src/ranch/herd/groups';
@@ -74,28 +75,30 @@ function Preview({
         )
       }
     >
-      <ChipBar scroll>
-        <RangeChip {...dates} />
-        {groups.length > 0 && (
-          <MenuChip
-            label="Group"
-            options={[{ value: '', label: 'All groups' }, ...groups]}
-            value={groupId}
-            onChange={setGroupId}
-          />
-        )}
-        {kept.length > 1 && (
-          <MenuChip
-            label="Species"
-            options={[
-              { value: '', label: 'All species' },
-              ...kept.map((value) => ({ value, label: SPECIES_WORDS[value].species })),
-            ]}
-            value={species}
-            onChange={setSpecies}
-          />
-        )}
-      </ChipBar>
+      <FontScaleLimit>
+        <ChipBar>
+          <RangeChip {...dates} />
+          {groups.length > 0 && (
+            <MenuChip
+              label="Group"
+              options={[{ value: '', label: 'All groups' }, ...groups]}
+              value={groupId}
+              onChange={setGroupId}
+            />
+          )}
+          {kept.length > 1 && (
+            <MenuChip
+              label="Species"
+              options={[
+                { value: '', label: 'All species' },
+                ...kept.map((value) => ({ value, label: SPECIES_WORDS[value].species })),
+              ]}
+              value={species}
+              onChange={setSpecies}
+            />
+          )}
+        </ChipBar>
+      </FontScaleLimit>
       {hasRows ? (
         <ReportTable key={report.subtitle} ranch={ranch} report={report} />
       ) : (

@@ -3,6 +3,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { IconAction, Text, themedStyles, Touchable } from '@/components';
+import { FontScaleLimit } from '@/components/display/fontScale';
 import { LAYOUT, SIZE, SPACE } from '@/constants/theme';
 import type { Ranch } from '@/src/ranch/core';
 import { cellText, longestCells, type Report, type ReportRow } from '@/src/ranch/reports/report';
@@ -37,12 +38,14 @@ export function ReportTable({ ranch, report }: { ranch: Ranch; report: Report })
         <View style={styles.heading}>
           {pages.length > 1 && (
             <View style={styles.pager}>
-              <Text variant="section" tone="muted" style={styles.pagerWords}>
-                {dotted(
-                  `${number.figure(rows.length)} ${rows.length === 1 ? 'row' : 'rows'}`,
-                  `Columns ${pageNumber + 1} of ${pages.length}`,
-                )}
-              </Text>
+              <FontScaleLimit>
+                <Text variant="section" tone="muted" style={styles.pagerWords}>
+                  {dotted(
+                    `${number.figure(rows.length)} ${rows.length === 1 ? 'row' : 'rows'}`,
+                    `Columns ${pageNumber + 1} of ${pages.length}`,
+                  )}
+                </Text>
+              </FontScaleLimit>
               <IconAction
                 icon="chevron-left"
                 label="Earlier columns"

@@ -43,7 +43,9 @@ export function columnPages(
   const { columns, keyColumns = 1 } = report;
   const placed = columns.map((column, index) => {
     const text = longest[index] ?? '';
-    const letters = Math.max(Math.min(text.length, WRAP_BEYOND), getLongestWordLength(text));
+    // Several key columns wrap at every space, to leave room for the figures.
+    const unwrappedLength = index < keyColumns && keyColumns > 1 ? 0 : Math.min(text.length, WRAP_BEYOND);
+    const letters = Math.max(unwrappedLength, getLongestWordLength(text));
     const heading = estimateHeadingWidth(column.short ?? column.title);
     const followsNumber = columns.slice(0, index).some(({ decimals }) => decimals);
     const indent = followsNumber && !column.decimals ? TEXT_INDENT : 0;
@@ -52,7 +54,7 @@ export function columnPages(
       column,
       index,
       indent,
-      width: index < keyColumns ? Math.min(needed, room / (keyColumns + 1.5)) : needed,
+      width: index < keyColumns ? Math.min(needed, room / (keyColumns + 0.75)) : needed,
     };
   });
   const widthOf = (page: PlacedColumn[]): number => sum(page.map(({ width }) => width));

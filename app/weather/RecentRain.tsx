@@ -4,6 +4,7 @@ import { ColumnChart, Section, Text } from '@/components';
 import type { Ranch } from '@/src/ranch/core';
 import { listGauges } from '@/src/ranch/rain/gauges';
 import { calculateRecentRain, RECENT_DAY_COUNT } from '@/src/ranch/rain/totals';
+import { dotted } from '@/src/records/text';
 
 import { useNavigator } from '../navigation/routes';
 import { formatColumnLabels, getRainUnitName } from './labels';
@@ -17,7 +18,7 @@ export function RecentRain({ ranch }: { ranch: Ranch }): ReactNode {
   const { totalMm, gaugeCount, days } = calculateRecentRain(listGauges(ranch), ranch.today);
   return (
     <Section
-      title={`Rain, last ${RECENT_DAY_COUNT} days · ${rain.format(totalMm)}`}
+      title={dotted(`Rain, last ${RECENT_DAY_COUNT} days`, gaugeCount > 0 && rain.format(totalMm))}
       action={{ label: 'Log rain', onPress: () => navigator.navigate('RainForm', {}) }}
     >
       {gaugeCount === 0 ? (

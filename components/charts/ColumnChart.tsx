@@ -25,6 +25,7 @@ interface Props {
 }
 
 const TEXT_HEIGHT = 20;
+const MAX_COLUMN_WIDTH = 64;
 const TEXT_WIDTH = 96;
 const CHARACTER_WIDTH = 6.5;
 const DASH = 2;
@@ -59,6 +60,7 @@ export function ColumnChart({
   const draw = (width: number): ReactNode => {
     const gap = Math.min(6, width / columns.length / 4);
     const pitch = (width + gap) / columns.length;
+    const columnWidth = Math.min(pitch - gap, MAX_COLUMN_WIDTH);
     const slotsFor = (texts: string[]): number =>
       Math.ceil((Math.max(1, ...texts.map((text) => text.length)) * CHARACTER_WIDTH) / pitch);
     const labelStride = slotsFor(columns.map((column) => `${column.label} `));
@@ -74,7 +76,7 @@ export function ColumnChart({
     });
     const bars = columns.flatMap(({ value, comparison }) => [
       ...(paired ? [bar(comparison, palette.comparison, 0)] : []),
-      bar(value, palette.ink, gap),
+      bar(value, palette.ink, pitch - columnWidth),
     ]);
     const caption = (text: string, index: number, bottom: number, tone: Tone = 'muted'): ReactNode => {
       const half = (text.length * CHARACTER_WIDTH) / 2 + 1;
@@ -101,9 +103,9 @@ export function ColumnChart({
             width={width}
             height={plotHeight}
             maxValue={plotHeight}
-            barWidth={(pitch - gap) / (paired ? 2 : 1)}
+            barWidth={columnWidth / (paired ? 2 : 1)}
             spacing={gap}
-            initialSpacing={0}
+            initialSpacing={(pitch - gap - columnWidth) / 2}
             barBorderRadius={paired ? 3 : 4}
             disablePress
           />

@@ -7,8 +7,6 @@ import { themedStyles, toneColor, usePalette } from '../theme/palette';
 import { Touchable, type Action } from './Touchable';
 
 const TONES = { solid: 'inverse', outline: 'ink', plain: 'ink', danger: 'alert' } as const;
-/** Beyond this, pinned buttons wrap and leave a small screen no room for its content. */
-const MAX_FONT_SCALE = 1.5;
 
 interface Props extends Action {
   look?: keyof typeof TONES;
@@ -34,13 +32,7 @@ export function ActionButton({ label, icon, look = 'solid', busy, disabled, onPr
       ) : (
         icon && <Icon name={icon} tone={tone} />
       )}
-      <Text
-        variant={look === 'plain' ? 'item' : 'strong'}
-        tone={tone}
-        align="center"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        style={styles.label}
-      >
+      <Text variant={look === 'plain' ? 'item' : 'strong'} tone={tone} align="center" style={styles.label}>
         {label}
       </Text>
     </Touchable>

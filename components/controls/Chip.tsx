@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { LAYOUT, SIZE, SPACE } from '@/constants/theme';
+import { FontScaleLimit } from '../display/fontScale';
 import { Icon, type IconName } from '../display/Icon';
 import { Text } from '../display/Text';
 import { themedStyles } from '../theme/palette';
@@ -55,26 +56,28 @@ export function ChipBar({ scroll = false, children }: { scroll?: boolean; childr
   const [isExpanded, setExpanded] = useState(false);
   if (!scroll) return <View style={styles.wrapping}>{children}</View>;
   return (
-    <View style={styles.expandable}>
-      {isExpanded ? (
-        <View style={[styles.wrapping, styles.expanded]}>{children}</View>
-      ) : (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          style={styles.scroller}
-          contentContainerStyle={styles.scrolled}
-        >
-          {children}
-        </ScrollView>
-      )}
-      <IconAction
-        icon={isExpanded ? 'chevron-up' : 'tune-variant'}
-        label={isExpanded ? 'Fewer filters' : 'All filters'}
-        onPress={() => setExpanded(!isExpanded)}
-      />
-    </View>
+    <FontScaleLimit>
+      <View style={styles.expandable}>
+        {isExpanded ? (
+          <View style={[styles.wrapping, styles.expanded]}>{children}</View>
+        ) : (
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            keyboardShouldPersistTaps="handled"
+            style={styles.scroller}
+            contentContainerStyle={styles.scrolled}
+          >
+            {children}
+          </ScrollView>
+        )}
+        <IconAction
+          icon={isExpanded ? 'chevron-up' : 'tune-variant'}
+          label={isExpanded ? 'Fewer filters' : 'All filters'}
+          onPress={() => setExpanded(!isExpanded)}
+        />
+      </View>
+    </FontScaleLimit>
   );
 }
 

@@ -6,6 +6,9 @@ import { Text } from '../display/Text';
 import { themedStyles } from '../theme/palette';
 import { Touchable, type Action } from './Touchable';
 
+/** Any larger, and the longest label leaves a small phone's header no room for its title. */
+const MAX_FONT_SCALE = 1.1;
+
 /** A slim outlined state for a page's header, inside a full-size touch area. */
 export function StatusCapsule({
   icon,
@@ -19,7 +22,7 @@ export function StatusCapsule({
     <Touchable label={label} onPress={onPress} style={styles.target}>
       <View style={[styles.capsule, alert && styles.alert]}>
         <Icon name={icon} size={18} tone={tone} />
-        <Text variant="badge" tone={tone} maxFontSizeMultiplier={1.3}>
+        <Text variant="badge" tone={tone} maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {label}
         </Text>
       </View>

@@ -25,7 +25,7 @@ interface Props {
   action?: ReactNode;
 }
 
-/** `trailing` wraps below text that it would leave narrower than this, at the default text size. */
+/** `trailing` and `action` wrap below text that they would leave narrower than this, at the default text size. */
 const MIN_TEXT_WIDTH = 112;
 
 /** One line of a list, over a hairline. */
@@ -44,13 +44,14 @@ export function ListLine({
   action,
 }: Props): ReactNode {
   const styles = useStyles();
-  const style = [styles.line, !!detail && styles.tall, action ? styles.beside : styles.ruled];
+  const flexibleText = [styles.words, { flexBasis: MIN_TEXT_WIDTH * PixelRatio.getFontScale() }];
+  const style = [styles.line, !!detail && styles.tall, action ? flexibleText : styles.ruled];
   const choiceRole = single ? 'radio' : 'checkbox';
   const content = (
     <>
       {icon ? <Icon name={icon} tone={alert ? 'alert' : 'ink'} /> : leading}
       <View style={styles.content}>
-        <View style={[styles.words, { flexBasis: MIN_TEXT_WIDTH * PixelRatio.getFontScale() }]}>
+        <View style={flexibleText}>
           <Text variant="item">{title}</Text>
           {detail ? (
             <Text variant="detail" tone={alert && !icon ? 'alert' : 'muted'}>
@@ -109,8 +110,7 @@ const useStyles = themedStyles((palette) => ({
   },
   tall: { minHeight: SIZE.line },
   ruled: { borderBottomWidth: 1, borderBottomColor: palette.hairline },
-  pair: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
-  beside: { flex: 1 },
+  pair: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
   content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
   words: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
-import { Text as NativeText, PixelRatio, StyleSheet, type TextProps } from 'react-native';
+import { use, type ReactNode } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { TYPE, TYPEFACE } from '@/constants/theme';
 import { themedStyles, toneColor, type Tone } from '../theme/palette';
+import { MaxFontScaleContext } from './fontScale';
 
 interface Props extends TextProps {
   variant?: keyof typeof TYPE;
@@ -18,17 +19,14 @@ const GROWTH_LIMIT: Partial<Record<keyof typeof TYPE, number>> = {
   axis: 1.2,
 };
 
-/** The size at which `variant` renders under the system's text size. */
-export function getScaledFontSize(variant: keyof typeof TYPE): number {
-  return TYPE[variant].fontSize * Math.min(PixelRatio.getFontScale(), GROWTH_LIMIT[variant] ?? Infinity);
-}
-
 /** Text in one of the theme's sizes and tones. */
 export function Text({ variant = 'body', tone = 'ink', align, style, ...rest }: Props): ReactNode {
   const tones = useTones();
+  const areaLimit = use(MaxFontScaleContext);
+  const variantLimit = GROWTH_LIMIT[variant];
   return (
     <NativeText
-      maxFontSizeMultiplier={GROWTH_LIMIT[variant]}
+      maxFontSizeMultiplier={areaLimit ? Math.min(areaLimit, variantLimit ?? Infinity) : variantLimit}
       style={[variants[variant], tones[tone], align && styles[align], style]}
       {...rest}
     />

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { IconAction } from '../controls/IconAction';
+import { PINNED_FONT_SCALE } from '../display/fontScale';
 import { TextBox, type TextBoxProps } from './TextBox';
 
 /** The grey search pill, with a button that clears it. */
@@ -14,6 +15,7 @@ export function SearchBox(
       autoCapitalize="none"
       autoComplete="off"
       enterKeyHint="search"
+      maxFontSizeMultiplier={PINNED_FONT_SCALE}
       action={
         props.value !== '' && <IconAction icon="close" label="Clear" onPress={() => props.onChange('')} />
       }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LAYOUT, SPACE } from '@/constants/theme';
+import { FontScaleLimit } from '../display/fontScale';
 import { themedStyles } from '../theme/palette';
 import { frame } from './frame';
 
@@ -21,7 +22,9 @@ export function Footer({ ruled = true, paddingBottom, children }: Props): ReactN
   const styles = useStyles();
   return (
     <View style={[styles.footer, ruled && styles.ruled, { paddingBottom }]}>
-      <View style={[frame.column, styles.actions]}>{children}</View>
+      <View style={[frame.column, styles.actions]}>
+        <FontScaleLimit>{children}</FontScaleLimit>
+      </View>
     </View>
   );
 }

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { SIZE, SPACE } from '@/constants/theme';
+import { PixelRatio, StyleSheet, View } from 'react-native';
+import { SIZE, SPACE, TYPE } from '@/constants/theme';
 import { IconAction } from '../controls/IconAction';
-import { getScaledFontSize, Text } from '../display/Text';
+import { FontScaleLimit, PINNED_FONT_SCALE } from '../display/fontScale';
+import { Text } from '../display/Text';
 import { frame } from './frame';
 
 export interface HeaderProps {
@@ -24,20 +25,23 @@ export function Header({ title, large, onBack, onClose, actions }: HeaderProps):
   const variant = large && (title ?? '').length <= MAX_LARGE_TITLE_LENGTH ? 'title' : 'heading';
   // The actions drop to a line of their own before a word of the title would have to break.
   const longestWord = Math.max(...(title ?? '').split(' ').map((word) => word.length));
-  const flexBasis = Math.min(MOST_TITLE_ROOM, longestWord * LETTER_WIDTH * getScaledFontSize(variant));
+  const fontSize = TYPE[variant].fontSize * Math.min(PixelRatio.getFontScale(), PINNED_FONT_SCALE);
+  const flexBasis = Math.min(MOST_TITLE_ROOM, longestWord * LETTER_WIDTH * fontSize);
   return (
-    <View style={[frame.column, styles.header]}>
-      {onBack && <IconAction icon="arrow-left" label="Back" onPress={onBack} />}
-      <View style={[styles.title, !onBack && styles.first, { flexBasis }]}>
-        {title ? (
-          <Text role="heading" variant={variant} numberOfLines={2}>
-            {title}
-          </Text>
-        ) : null}
+    <FontScaleLimit>
+      <View style={[frame.column, styles.header]}>
+        {onBack && <IconAction icon="arrow-left" label="Back" onPress={onBack} />}
+        <View style={[styles.title, !onBack && styles.first, { flexBasis }]}>
+          {title ? (
+            <Text role="heading" variant={variant} numberOfLines={2}>
+              {title}
+            </Text>
+          ) : null}
+        </View>
+        {actions}
+        {onClose && <IconAction icon="close" label="Close" onPress={onClose} />}
       </View>
-      {actions}
-      {onClose && <IconAction icon="close" label="Close" onPress={onClose} />}
-    </View>
+    </FontScaleLimit>
   );
 }
 

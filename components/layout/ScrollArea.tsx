@@ -1,6 +1,7 @@
 import { createContext, useRef, useState, type ReactNode, type RefObject } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { MaxFontScaleContext } from '../display/fontScale';
 import { frame } from './frame';
 
 interface ProblemFinder {
@@ -54,7 +55,10 @@ export function ScrollArea({ paddingBottom, keyboardGap, children }: Props): Rea
         collapsable={false}
         style={[frame.grow, frame.column, frame.content, { paddingBottom }]}
       >
-        <ProblemFinderContext value={finder}>{children}</ProblemFinderContext>
+        {/* A sheet that opens from a pinned area does not inherit its font scale limit. */}
+        <MaxFontScaleContext value={undefined}>
+          <ProblemFinderContext value={finder}>{children}</ProblemFinderContext>
+        </MaxFontScaleContext>
       </View>
     </KeyboardAwareScrollView>
   );

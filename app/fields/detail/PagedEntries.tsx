@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { ActionButton, Text } from '@/components';
+import { Text, TextLink } from '@/components';
 
 interface Props<Item> {
   items: readonly Item[];
@@ -19,8 +19,7 @@ export function PagedEntries<Item>({ items, emptyMessage, renderItem }: Props<It
     <>
       {items.slice(0, visibleCount).map((item, index) => renderItem(item, index === items.length - 1))}
       {items.length > visibleCount && (
-        <ActionButton
-          look="outline"
+        <TextLink
           label={`Show earlier (${items.length - visibleCount})`}
           onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
         />

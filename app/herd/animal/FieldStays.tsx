@@ -24,7 +24,7 @@ export function FieldStays({ ranch, animal }: SectionProps): ReactNode {
           title={field.name}
           detail={
             outDate
-              ? `${formatDay(inDate, today)} to ${formatDay(outDate, today)}`
+              ? `${formatDay(inDate, today)} – ${formatDay(outDate, today)}`
               : `Since ${formatDay(inDate, today)}`
           }
           trailing={counted(daysBetween(inDate, outDate ?? today), 'day')}

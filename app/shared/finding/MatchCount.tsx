@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text, TextLink } from '@/components';
+import { FontScaleLimit } from '@/components/display/fontScale';
 import { SIZE, SPACE } from '@/constants/theme';
 import type { Ranch } from '@/src/ranch/core';
 
@@ -12,15 +13,17 @@ export function MatchCount(props: { ranch: Ranch; listing: Listing; children?: R
   const { matches, total, hiddenMatches, clearFilter } = props.listing;
   const { figure } = props.ranch.measures.number;
   return (
-    <View style={styles.line}>
-      <Text variant="detail" tone="muted" style={styles.count}>
-        {matches.length < total ? `${figure(matches.length)} of ${figure(total)}` : `${figure(total)} head`}
-      </Text>
-      {hiddenMatches > 0 && (
-        <TextLink label={`Show ${figure(hiddenMatches)} hidden by filters`} onPress={clearFilter} />
-      )}
-      {props.children}
-    </View>
+    <FontScaleLimit>
+      <View style={styles.line}>
+        <Text variant="detail" tone="muted" style={styles.count}>
+          {matches.length < total ? `${figure(matches.length)} of ${figure(total)}` : `${figure(total)} head`}
+        </Text>
+        {hiddenMatches > 0 && (
+          <TextLink label={`Show ${figure(hiddenMatches)} hidden by filters`} onPress={clearFilter} />
+        )}
+        {props.children}
+      </View>
+    </FontScaleLimit>
   );
 }
 

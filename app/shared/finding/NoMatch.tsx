@@ -16,8 +16,12 @@ export function NoMatch(props: { ranch: Ranch; query: string; beforeAdding?(): v
   const text = props.query.trim();
   const externalId = readEid(text);
   const holder = tagHolder(ranch, text) ?? eidHolder(ranch, text);
+  const emptyListMessage =
+    ranch.animals().length === 0
+      ? 'No animals yet. Type a tag to add the first.'
+      : 'No animals pass these filters. Try others, or type a tag.';
   const obstacle = !text
-    ? 'No animals pass these filters. Try others, or type a tag.'
+    ? emptyListMessage
     : holder
       ? `${fullName(holder)} is in the herd, but not in this list.`
       : ruinedIdProblem(text);
