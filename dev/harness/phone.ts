@@ -4,9 +4,11 @@ import type {
   BrowserContextOptions,
   ConsoleMessage,
   FileChooser,
+  JSHandle,
   Locator,
   Page,
 } from '@playwright/test';
+import type { NavigationContainerRef, ParamListBase } from '@react-navigation/native';
 import type { Fault } from '@/dev/browser/controls';
 import { LOOPBACK, type EmulatorPorts } from '@/dev/emulators/project';
 import type { Login } from '@/dev/emulators/seed';
@@ -15,6 +17,12 @@ import { emulatorFor, startPhoneServer, type PhoneServer } from './phoneServer';
 import { settled } from './settled';
 
 type Permission = 'camera' | 'geolocation';
+type Navigation = NavigationContainerRef<ParamListBase>;
+
+export interface PhoneOptions extends BrowserContextOptions {
+  /** The system's text size, where 2 is 200%. It defaults to the FONT_SCALE environment variable. */
+  fontScale?: number;
+}
 
 /** An image that Firestore tries to load when a stream breaks. The browser is set to refuse it. */
 const FIRESTORE_NETWORK_PROBE = '/images/cleardot.gif';
@@ -143,6 +151,13 @@ export class Phone {
     return view;
   }
 
+  /** The navigation container that mounted last. */
+  getNavigation(): Promise<JSHandle<Navigation>> {
+    return this.page.evaluateHandle(
+      () => [...(REACT_NAVIGATION_DEVTOOLS as Map<Navigation, never>).keys()].at(-1) as Navigation,
+    );
+  }
+
   /** Saves `<name>-dark.png` and `<name>-light.png`. */
   async screenshots(name: string): Promise<void> {
     for (const colorScheme of ['dark', 'light'] as const) {
@@ -162,13 +177,19 @@ export class Phone {
 export async function createPhone(
   browser: Browser,
   ports: EmulatorPorts,
-  options?: BrowserContextOptions,
+  { fontScale = Number(process.env.FONT_SCALE) || undefined, ...options }: PhoneOptions = {},
 ): Promise<Phone> {
   const server = await startPhoneServer(ports);
   const context = await browser.newContext({ ...PHONE, ...options });
-  await context.addInitScript((port) => {
-    window.emulatorPorts = { auth: port, firestore: port, functions: port };
-  }, server.port);
+  await context.addInitScript(
+    ({ port, scale }) => {
+      window.emulatorPorts = { auth: port, firestore: port, functions: port };
+      window.fontScale = scale;
+      // React Navigation registers its containers here for developer tools. Its own WeakMap can't be listed.
+      globalThis.REACT_NAVIGATION_DEVTOOLS = new Map();
+    },
+    { port: server.port, scale: fontScale },
+  );
   return new Phone(await context.newPage(), server);
 }
 

@@ -1,8 +1,8 @@
 import path from 'node:path';
-import { test as base, expect, type BrowserContextOptions } from '@playwright/test';
+import { test as base, expect } from '@playwright/test';
 import { namedPorts } from '@/dev/emulators/forTests';
 import { seedRanch, type Login } from '@/dev/emulators/seed';
-import { startPhone, type Phone } from '@/dev/harness/phone';
+import { startPhone, type Phone, type PhoneOptions } from '@/dev/harness/phone';
 import { demoRanch, type DemoOptions } from '@/dev/sample/demo';
 import { createDraft, type Draft, type DraftOptions } from '@/dev/sample/draft';
 import { dayOf } from '@/src/records/days';
@@ -35,7 +35,7 @@ export async function shot(phone: Phone, name: string) {
 
 interface Fixtures {
   /** With a login, the phone is signed in and synced. Without one, it shows the sign-in screen. */
-  openPhone(login?: Login, options?: BrowserContextOptions): Promise<Phone>;
+  openPhone(login?: Login, options?: PhoneOptions): Promise<Phone>;
 }
 
 export const test = base.extend<Fixtures>({
