@@ -7,6 +7,7 @@ import { holdStop, type HoldStop } from '../health/withdrawal';
 import { isFinal, statusOn, type Animal } from './animal';
 import { animalsOf, checkEventDate, selectionProblem, type Checks } from './checks';
 import { afterWrites, eventWrites, type EntryInput } from './entries';
+import { getLaterRecordQuestions } from './laterRecords';
 import { draftReturn, type NewTags } from './retag';
 import { headLabel, nameList, STATUS_WORDS } from './words';
 
@@ -54,7 +55,10 @@ export function checkStatusChange(
   };
   return {
     problems: statusProblems(animals, status, date),
-    questions: overruled.length > 0 ? [question] : [],
+    questions: [
+      ...(overruled.length > 0 ? [question] : []),
+      ...(isFinal(status) ? getLaterRecordQuestions(ranch, animals, date) : []),
+    ],
   };
 }
 
