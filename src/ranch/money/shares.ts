@@ -4,7 +4,7 @@ import { sum } from '@/src/records/numbers';
 import type { ExpenseCategory } from '@/src/records/schemas/money';
 import { compareText } from '@/src/records/text';
 
-import { inOrder, memoOn, type Ranch } from '../core';
+import { inOrder, memoOn, memoOnInputs, type Ranch } from '../core';
 import { groupOn, statusOn, type Animal } from '../herd/animal';
 import type { Trade } from './trades';
 
@@ -30,7 +30,7 @@ interface Stay {
 const BEFORE_ANY_DAY = '0';
 const AFTER_ANY_DAY = '9';
 
-const staysOf = memoOn((animal: Animal): Stay[] => {
+export const staysOf = memoOn((animal: Animal): Stay[] => {
   const turns = [animal.enteredOn ?? BEFORE_ANY_DAY];
   for (const { date } of animal.groupShifts) turns.push(date);
   for (const { date } of animal.statusShifts) turns.push(date);
@@ -89,13 +89,20 @@ export type CategoryAmounts = Partial<Record<ExpenseCategory, number>>;
 function addGroupShares(ranch: Ranch, groupId: Id, shares: Map<Animal, CategoryAmounts>): void {
   const expenses = inOrder(ranch.where('expenses', 'groupId', groupId));
   if (expenses.length === 0) return;
-  const getSpans = (animal: Animal): ExpenseSpan[] =>
-    staysOf(animal)
-      .filter((stay) => stay.groupId === groupId)
-      .map(({ from, until }) => ({
-        start: countPrefix(expenses, ({ date }) => date < from),
-        end: countPrefix(expenses, ({ date }) => date < until),
-      }));
+  // Thousands of stays begin and end on the same few days.
+  const indexesByDay = new Map<Day, number>();
+  const getExpenseIndex = (day: Day): number => {
+    let index = indexesByDay.get(day);
+    if (index === undefined) {
+      index = countPrefix(expenses, ({ date }) => date < day);
+      indexesByDay.set(day, index);
+    }
+    return index;
+  };
+  const getSpan = ({ from, until }: Stay): ExpenseSpan => ({
+    start: getExpenseIndex(from),
+    end: getExpenseIndex(until),
+  });
   // `precedingSpans` holds the spans of the members from the previous target's id up to this one's.
   const targets = [...shares]
     .filter(([animal]) => wasEverIn(animal, groupId))
@@ -106,7 +113,9 @@ function addGroupShares(ranch: Ranch, groupId: Id, shares: Map<Animal, CategoryA
   for (const member of ranch.animals()) {
     if (!wasEverIn(member, groupId)) continue;
     const nextTarget = targets[countPrefix(targets, ({ animal }) => animal.id <= member.id)];
-    for (const span of getSpans(member)) {
+    for (const stay of staysOf(member)) {
+      if (stay.groupId !== groupId) continue;
+      const span = getSpan(stay);
       addSpan(headCountDifferences, span);
       nextTarget?.precedingSpans.push(span);
     }
@@ -115,7 +124,9 @@ function addGroupShares(ranch: Ranch, groupId: Id, shares: Map<Animal, CategoryA
   const shareIndexDifferences = new Int32Array(expenses.length + 1);
   for (const { animal, amounts, precedingSpans } of targets) {
     for (const span of precedingSpans) addSpan(shareIndexDifferences, span);
-    const spans = getSpans(animal);
+    const spans = staysOf(animal)
+      .filter((stay) => stay.groupId === groupId)
+      .map(getSpan);
     let headCount = 0;
     let shareIndex = 0;
     expenses.forEach(({ category, amount }, index) => {
@@ -134,4 +145,14 @@ export function calculateGroupShares(ranch: Ranch, animals: readonly Animal[]): 
   const groupIds = new Set(animals.flatMap(staysOf).map((stay) => stay.groupId));
   for (const groupId of groupIds) addGroupShares(ranch, groupId, shares);
   return shares;
+}
+
+const getShareCache = memoOnInputs(
+  (ranch: Ranch) => [ranch.animals(), ranch.all('expenses')],
+  (ranch) => memoOn((animal: Animal) => calculateGroupShares(ranch, [animal]).get(animal)),
+);
+
+/** `calculateGroupShares` for one animal, cached until an animal or an expense changes. */
+export function getGroupShares(ranch: Ranch, animal: Animal): CategoryAmounts | undefined {
+  return getShareCache(ranch)(animal);
 }
