@@ -1,0 +1,125 @@
+import { attachDriver } from '@/dev/bench/browser/driver';
+import { returnToTabs, searchHerd } from '@/dev/bench/browser/navigation';
+import { followSteps } from '@/dev/bench/browser/screenScenario';
+import { by } from '@/dev/bench/browser/targets';
+import { REPORT_DEFINITIONS, SCREEN_DEFINITIONS } from '@/dev/bench/scenarios/screens';
+import { namedPorts } from '@/dev/emulators/forTests';
+import { seedRanch } from '@/dev/emulators/seed';
+import { penCalves, startWorking } from '@/dev/sample/chuteDay';
+import { demoRanch } from '@/dev/sample/demo';
+import { addEdgeCases, LONGEST_TAG } from '@/dev/sample/edgeCases';
+
+import { expect, seed, test, today } from './support';
+import { auditScreen, tapButtons } from './support/actions';
+
+const { button, heading, tab } = by;
+
+const SMALLEST_PHONE = { viewport: { width: 320, height: 568 }, hasTouch: true };
+
+/** The benchmarks' visits, then the routes that they leave out. Most of those need `addEdgeCases`. */
+const VISITS: typeof SCREEN_DEFINITIONS = [
+  ...SCREEN_DEFINITIONS.filter(([name]) => !name.startsWith('list-') && !name.endsWith('-return')),
+  ...REPORT_DEFINITIONS.slice(0, 1),
+  [
+    'screen-duplicates',
+    [tab('Home'), button(/^\d+ more$/)],
+    button('3 duplicate tags'),
+    heading('Duplicate tags'),
+  ],
+  ['screen-disputes', [tab('Home')], button(/You deleted it/), button('Keep it')],
+  [
+    'screen-animal',
+    [({ driver }) => searchHerd(driver, LONGEST_TAG)],
+    button(LONGEST_TAG),
+    heading('History'),
+  ],
+  [
+    'screen-return-form',
+    [button(LONGEST_TAG), button('Retagged')],
+    button(/^Delete$/),
+    heading('Its tag is taken'),
+  ],
+  [
+    'screen-bulk-edit',
+    [button('Select'), button('Select all'), button('Actions for')],
+    button('Edit details'),
+    heading('Edit'),
+  ],
+];
+
+test('every route passes the audit on the smallest phone', async ({ openPhone }) => {
+  test.slow();
+  const { owner, draft } = await seedRanch(namedPorts(), (crew) =>
+    addEdgeCases(demoRanch({ today, animals: 60, ...crew })),
+  );
+  const phone = await openPhone(owner, SMALLEST_PHONE);
+  const driver = await attachDriver(phone);
+  await phone.cut();
+  await phone.restart();
+  await phone.button('Record').waitFor();
+  const navigation = await phone.getNavigation();
+  const visitedRoutes = new Set<string | undefined>(['Tabs']);
+
+  for (const [name, steps, trigger, ...expectedTargets] of VISITS) {
+    await test.step(name, async () => {
+      await followSteps({ driver, ranch: draft.ranch }, [...steps, trigger]);
+      for (const target of expectedTargets) await driver.waitFor(target);
+      visitedRoutes.add(await navigation.evaluate((container) => container.getCurrentRoute()?.name));
+      await auditScreen(phone, name);
+      await returnToTabs(driver);
+    });
+  }
+
+  const stack = await navigation.evaluate((container) => container.getRootState()!);
+  const routeNames = [...stack.routeNames, ...stack.routes[0]!.state!.routeNames!];
+  expect(
+    routeNames.filter((name) => !visitedRoutes.has(name)),
+    'routes without a visit',
+  ).toEqual([]);
+});
+
+test('a screen that throws offers a way back and keeps unsent records', async ({ openPhone }) => {
+  const ranch = await seed();
+  const phone = await openPhone(ranch.owner);
+  await phone.cut();
+  await phone.button('Log rain').click();
+  await phone.field('Amount').fill('0.15');
+  await phone.button('Save reading').click();
+  await expect(phone.text('Offline · 1 pending')).toBeVisible();
+
+  const navigation = await phone.getNavigation();
+  // The Animal screen throws without its params.
+  await navigation.evaluate((container) => container.navigate('Animal'));
+  await expect(phone.text('This screen hit a problem')).toBeVisible();
+  expect(phone.errors.splice(0)).toEqual([expect.stringContaining('TypeError')]);
+  await auditScreen(phone, 'crash');
+  await phone.button('Go back').click();
+
+  await expect(phone.text('Rain, last 7 days · 0.15 in')).toBeVisible();
+  await expect(phone.text('Offline · 1 pending')).toBeVisible();
+});
+
+test('opening a form dismisses the toast of the previous save', async ({ openPhone }) => {
+  const ranch = await seed();
+  const phone = await openPhone(ranch.owner);
+  await phone.button('Log rain').click();
+  await phone.field('Amount').fill('0.15');
+  await phone.button('Save reading').click();
+  await expect(phone.button('Undo')).toBeVisible();
+
+  await phone.button('Log rain').click();
+
+  // The timeout is shorter than the toast's own.
+  await expect(phone.button('Undo')).toBeHidden({ timeout: 4_000 });
+});
+
+test('the chute shows the typed weight at 200% text on the smallest phone', async ({ openPhone }) => {
+  const ranch = await seed((draft) => startWorking(draft, penCalves(draft, 1)));
+  const phone = await openPhone(ranch.owner, { ...SMALLEST_PHONE, fontScale: 2 });
+
+  await tapButtons(phone, /Fall working/, '6', /^601/);
+  await phone.button('Save and next').waitFor();
+  await tapButtons(phone, '5', '6', '2');
+
+  await expect(phone.text(/^562/)).toBeInViewport({ ratio: 1 });
+});
