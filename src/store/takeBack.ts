@@ -6,7 +6,7 @@ import type { Filed } from '@/src/offline/server';
 import type { Save } from '@/src/offline/types';
 import { fieldsOf, saySame, WITHDRAWN } from '@/src/offline/versions';
 import type { Ranch } from '@/src/ranch/core';
-import { releaseDependents } from '@/src/ranch/disputes/dependents';
+import { releaseDependents } from '@/src/ranch/core/dependents';
 import type { StoredDocument } from '@/src/records/documents';
 import type { Id } from '@/src/records/ids';
 import type { Kind } from '@/src/records/kinds';

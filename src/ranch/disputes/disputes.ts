@@ -4,7 +4,7 @@ import type { Kind } from '@/src/records/kinds';
 import { counted } from '@/src/records/text';
 
 import { memberName, propose, refuse, remove, update, type Outcome, type Ranch } from '../core';
-import { releaseDependents } from './dependents';
+import { releaseDependents } from '../core/dependents';
 import { findDifferences, type Difference } from './differences';
 import { nameRecord } from './words';
 

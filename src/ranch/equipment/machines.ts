@@ -15,7 +15,7 @@ import {
   type Question,
   type Ranch,
 } from '../core';
-import { releaseDependents } from '../disputes/dependents';
+import { releaseDependents } from '../core/dependents';
 import { METER_UNIT_LABELS } from './labels';
 import type { Machine } from './types';
 

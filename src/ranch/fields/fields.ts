@@ -16,7 +16,7 @@ import {
   type Outcome,
   type Ranch,
 } from '../core';
-import { releaseDependents } from '../disputes/dependents';
+import { releaseDependents } from '../core/dependents';
 import { calculateAreaHa, getInteriorSpan, isSketch, type Polygon } from './geometry';
 import { normalizePolygon, POLYGON_ERROR_MESSAGES, validatePolygon } from './polygonValidation';
 import { getFieldStays } from './stays';

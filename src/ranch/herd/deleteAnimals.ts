@@ -1,84 +1,58 @@
-import type { Saved } from '@/src/records/documents';
 import type { Id } from '@/src/records/ids';
+import type { Kind } from '@/src/records/kinds';
 import { counted } from '@/src/records/text';
 
-import { mayEdit, propose, remove, update, type Outcome, type Ranch, type Write } from '../core';
+import { groupBy, mayEdit, propose, remove, type Outcome, type Ranch, type Write } from '../core';
+import { releaseDependents } from '../core/dependents';
 import { animalsOf, selectionProblem } from './checks';
 import { headLabel } from './words';
 
-interface Fallout {
-  writes: Write[];
-  message: string;
-}
-
-const tally = (...counts: [items: readonly unknown[], one: string, many?: string][]): string =>
-  counts
-    .flatMap(([items, one, many]) => (items.length > 0 ? counted(items.length, one, many) : []))
-    .join(', ');
-
-function falloutOf(ranch: Ranch, ids: readonly Id[]): Fallout {
-  const gone = new Set<Id | undefined>(ids);
-  const linked = <Row>(rowsOf: (id: Id) => readonly Row[]): Row[] => [...new Set(ids.flatMap(rowsOf))];
-  const unlessGone = (id: Id | undefined): Id | undefined => (gone.has(id) ? undefined : id);
-
-  const events = linked((id) => ranch.where('events', 'animalId', id));
-  const weights = linked((id) => ranch.where('weights', 'animalId', id));
-  const photos = linked((id) => ranch.where('photos', 'animalId', id));
-  const trades = linked((id) => ranch.where('transactions', 'animalIds', id));
-  const expenses = linked((id) => ranch.where('expenses', 'animalId', id));
-  const offspring = linked((id): Saved<'animals'>[] => [
-    ...ranch.where('animals', 'damId', id),
-    ...ranch.where('animals', 'sireId', id),
-  ]).filter(({ id }) => !gone.has(id));
-
-  const lost = tally([events, 'event'], [weights, 'weight'], [photos, 'photo']);
-  const kept = tally(
-    [offspring, 'offspring', 'offspring'],
-    [trades, 'sale or purchase', 'sales and purchases'],
-    [expenses, 'expense'],
+function describeDeletion(dependentWrites: readonly Write[]): string {
+  const writesByKind = groupBy(dependentWrites, ({ kind }) => kind);
+  const formatCounts = (...nouns: [kind: Kind, singular: string, plural?: string][]): string =>
+    nouns
+      .flatMap(([kind, singular, plural]) => {
+        const writes = writesByKind.get(kind);
+        return writes ? counted(writes.length, singular, plural) : [];
+      })
+      .join(', ');
+  const deleted = formatCounts(['events', 'event'], ['weights', 'weight'], ['photos', 'photo']);
+  const unlinked = formatCounts(
+    ['animals', 'offspring', 'offspring'],
+    ['transactions', 'sale or purchase', 'sales and purchases'],
+    ['expenses', 'expense'],
   );
-  return {
-    writes: [
-      ...events.map((event) => remove('events', event)),
-      ...weights.map((weight) => remove('weights', weight)),
-      ...photos.map((photo) => remove('photos', photo)),
-      ...ranch.all('merges').flatMap((merge) => (gone.has(merge.animalId) ? remove('merges', merge) : [])),
-      ...offspring.map((child) =>
-        update('animals', child, { damId: unlessGone(child.damId), sireId: unlessGone(child.sireId) }),
-      ),
-      ...trades.map((trade) =>
-        update('transactions', trade, { animalIds: trade.animalIds.filter(unlessGone) }),
-      ),
-      ...expenses.map((expense) => update('expenses', expense, { animalId: undefined })),
-    ],
-    message: [
-      lost && `This also deletes ${lost}.`,
-      kept && `Kept, but no longer linked: ${kept}.`,
-      'For an animal that died or was sold, change its status instead.',
-    ]
-      .filter(Boolean)
-      .join(' '),
-  };
+  return [
+    deleted && `This also deletes ${deleted}.`,
+    unlinked && `Kept, but no longer linked: ${unlinked}.`,
+    'For an animal that died or was sold, change its status instead.',
+  ]
+    .filter(Boolean)
+    .join(' ');
 }
 
-const LEFT_TO_OWNER: Fallout = {
-  writes: [],
-  message: 'Other people’s entries depend on this, so everything stays in view until the owner decides.',
-};
-
-/** For animals entered by mistake. It says first what goes with them. */
+/** Deletes animals with their records. If the user may not edit all of those, the owner decides. */
 export function deleteAnimals(ranch: Ranch, { animalIds }: { animalIds: readonly Id[] }): Outcome {
   const animals = animalsOf(ranch, animalIds);
-  const ids = animals.flatMap((animal) => animal.ids);
-  const fallout = falloutOf(ranch, ids);
-  const isAllOwn = fallout.writes.every(({ kind, id }) => {
-    const record = ranch.get(kind, id);
-    return !record || mayEdit(ranch, record);
-  });
-  const { writes, message } = isAllOwn ? fallout : LEFT_TO_OWNER;
+  const ids = new Set(animals.flatMap((animal) => animal.ids));
+  const parents = Array.from(ids, (id) => ({ kind: 'animals' as const, id }));
+  const dependents = parents
+    .flatMap(({ kind, id }) => ranch.dependents(kind, id))
+    .map(({ record }) => record);
+  const merges = ranch.all('merges').filter(({ animalId }) => ids.has(animalId));
+  const canDeleteAll = [...dependents, ...merges].every((record) => mayEdit(ranch, record));
+  const dependentWrites = canDeleteAll
+    ? [
+        ...releaseDependents(ranch, parents).filter(({ id }) => !ids.has(id)),
+        ...merges.map((merge) => remove('merges', merge)),
+      ]
+    : [];
+  const message = canDeleteAll
+    ? describeDeletion(dependentWrites)
+    : 'Other people’s entries depend on this, so everything stays in view until the owner decides.';
   return propose(ranch, {
-    label: `${headLabel(animals)} ${isAllOwn ? 'deleted' : 'left for the owner to delete'}`,
-    writes: [...writes, ...ids.map((id) => remove('animals', { id }))],
+    label: `${headLabel(animals)} ${canDeleteAll ? 'deleted' : 'left for the owner to delete'}`,
+    writes: [...dependentWrites, ...parents.map((parent) => remove('animals', parent))],
     problems: { form: selectionProblem(animals) },
     questions: [{ title: `Delete ${headLabel(animals)}?`, message, confirm: 'Delete', danger: true }],
   });
