@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { ListLine, ResultsBox, Section } from '@/components';
-import { costOf } from '@/src/ranch/money/cost';
+import { calculateAnimalCost } from '@/src/ranch/money/cost';
 
 import type { SectionProps } from '../herd/animal/section';
 import { useNavigator } from '../navigation/routes';
@@ -12,7 +12,7 @@ export function CostSection({ ranch, animal }: SectionProps): ReactNode {
   const navigator = useNavigator();
   if (ranch.role !== 'owner') return null;
   const { money } = ranch.measures;
-  const { total, parts, purchase, sale } = costOf(ranch, animal);
+  const { total, parts, purchase, sale } = calculateAnimalCost(ranch, animal);
   if (total === undefined && !sale) return null;
   return (
     <Section title="Costs">

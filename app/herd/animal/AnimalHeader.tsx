@@ -21,18 +21,18 @@ export function AnimalHeader({ ranch, animal }: SectionProps): ReactNode {
   const { name, record, groupId, externalId } = animal;
   const isActive = animal.status === 'active';
   const kind = record.breed ? `${record.breed} ${classWord(animal).toLowerCase()}` : classWord(animal);
-  const what = dotted(kind, ageOrYear(animal, ranch.today)?.replaceAll(' ', NO_BREAK_SPACE));
-  const where = isActive && dotted(groupName(ranch, groupId), getCurrentField(ranch, groupId)?.name);
+  const classLine = dotted(kind, ageOrYear(animal, ranch.today)?.replaceAll(' ', NO_BREAK_SPACE));
+  const locationLine = isActive && dotted(groupName(ranch, groupId), getCurrentField(ranch, groupId)?.name);
   const idLine = externalId && `ID ${formatExternalId(externalId)}`;
   const dam = ranch.animal(record.damId);
   return (
     <View style={styles.header}>
       <EarTag tag={animal.tag} size="large" filled={isActive} />
-      <View style={[styles.words, { flexBasis: MIN_TEXT_WIDTH * PixelRatio.getFontScale() }]}>
+      <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * PixelRatio.getFontScale() }]}>
         <Text role="heading" aria-level={1} variant="heading">
-          {name ?? what}
+          {name ?? classLine}
         </Text>
-        {[name && what, where, idLine].filter(Boolean).map((line, index) => (
+        {[name && classLine, locationLine, idLine].filter(Boolean).map((line, index) => (
           <Text key={index} variant="detail" tone="muted">
             {line}
           </Text>
@@ -52,7 +52,7 @@ export function AnimalHeader({ ranch, animal }: SectionProps): ReactNode {
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: LAYOUT.inset },
-  words: { flexGrow: 1, flexShrink: 1 },
+  text: { flexGrow: 1, flexShrink: 1 },
   // The link keeps its full touch area, and takes up one line.
   dam: {
     flexDirection: 'row',

@@ -8,7 +8,7 @@ import { canBeGrafted } from '@/src/ranch/breeding/graft';
 import { mayEdit } from '@/src/ranch/core';
 import { fullName } from '@/src/ranch/herd/words';
 import { tradesOf } from '@/src/ranch/money/trades';
-import { animalRecord } from '@/src/ranch/reports/animalRecord';
+import { buildAnimalRecord } from '@/src/ranch/reports/animalRecord';
 
 import { useHerdActions } from '../useHerdActions';
 import type { SectionProps } from './section';
@@ -69,7 +69,7 @@ export function AnimalMenu({ ranch, animal }: SectionProps): ReactNode {
           ranch.loaded && {
             label: 'Share as PDF',
             icon: 'share-variant-outline',
-            onPress: () => pdf.share(animalRecord(ranch, animal)),
+            onPress: () => pdf.share(buildAnimalRecord(ranch, animal)),
           },
           isOwner && {
             label: 'Merge with a duplicate',

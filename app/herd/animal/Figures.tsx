@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { FigureStrip, FigureTile } from '@/components';
 import { dailyGain } from '@/src/ranch/herd/gain';
-import { costOf } from '@/src/ranch/money/cost';
+import { calculateAnimalCost } from '@/src/ranch/money/cost';
 import { daysBetween, formatDay, type DayRange } from '@/src/records/days';
 
 import type { SectionProps } from './section';
@@ -18,7 +18,8 @@ export function Figures({ ranch, animal, gainRange }: SectionProps & { gainRange
   const last = weights.at(-1);
   const isStale = last && daysBetween(last.date, ranch.today) > STALE_WEIGHT_DAYS;
   const weightText = weight.figure(last?.weightKg);
-  const costText = ranch.role === 'owner' ? money.format(costOf(ranch, animal).total) : undefined;
+  const costText =
+    ranch.role === 'owner' ? money.format(calculateAnimalCost(ranch, animal).total) : undefined;
   const isCompact = !!costText && Math.max(weightText.length, costText.length) > MAX_FULL_SIZE_LENGTH;
   return (
     <FigureStrip compact={isCompact}>

@@ -47,10 +47,10 @@ const HINTS: Partial<Record<Values['status'], string>> = {
   toCull: 'Only a mark: it stays in the herd.',
 };
 
-function save(ranch: Ranch, { status, scope, ...values }: Values, id: Id | undefined): Outcome {
+function saveValues(ranch: Ranch, { status, scope, ...values }: Values, id: Id | undefined): Outcome {
   if (scope === 'batch') {
     return editEntryBatch(ranch, id, ({ id: eventId, animalIds }) =>
-      save(ranch, { ...values, status, animalIds, scope: 'one' }, eventId),
+      saveValues(ranch, { ...values, status, animalIds, scope: 'one' }, eventId),
     );
   }
   if (!status) return refuse({ status: 'Choose what happened.' });
@@ -95,7 +95,7 @@ export function StatusForm({ route: { params }, navigation }: ScreenProps<'Statu
       saveLabel={
         word && !id && animalIds.length > 0 ? `Mark ${animalIds.length} head ${word}` : 'Save status'
       }
-      action={(now, values) => save(now, values, id)}
+      action={(now, values) => saveValues(now, values, id)}
     >
       <form.AppField name="animalIds">
         {() => <AnimalsField ranch={ranch} disabled={!!id} anyStatus={status === 'active'} />}

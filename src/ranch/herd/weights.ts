@@ -6,7 +6,7 @@ import { LIMITS } from '@/src/records/limits';
 import type { Species } from '@/src/records/schemas/herd';
 import { counted, dotted } from '@/src/records/text';
 
-import { create, propose, refuse, update, type Outcome, type Question, type Ranch } from '../core';
+import { propose, refuse, upsert, type Outcome, type Question, type Ranch } from '../core';
 import type { Animal } from './animal';
 import { checkEventDate, type Checks } from './checks';
 import { callName, classWord } from './words';
@@ -144,11 +144,10 @@ export function saveWeight(ranch: Ranch, input: WeightInput): Outcome {
   const { id, animalId, weightKg = NaN, method = 'scale', ...rest } = input;
   const animal = ranch.animal(animalId);
   if (!animal) return refuse({ animalId: 'Choose an animal.' });
-  const existing = ranch.get('weights', id);
   const fields = { ...rest, animalId: animal.id, weightKg, method };
   return propose(ranch, {
     label: `${callName(animal)} weighed ${ranch.measures.weight.format(weightKg)}`,
-    writes: [existing ? update('weights', existing, fields) : create('weights', ranch.newId(), fields)],
+    writes: [upsert(ranch, 'weights', id, fields)],
     ...checkWeight(ranch, animal, input),
   });
 }

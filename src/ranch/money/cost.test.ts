@@ -5,7 +5,7 @@ import { createDraft } from '@/dev/sample/draft';
 import { addDays } from '@/src/records/days';
 import { sum } from '@/src/records/numbers';
 
-import { calculateCosts, costOf } from './cost';
+import { calculateCosts, calculateAnimalCost } from './cost';
 import { saveExpense } from './expenses';
 import { saveTrade } from './saveTrade';
 import { findLastOccupiedDay, shareOf } from './shares';
@@ -34,7 +34,7 @@ it('adds an animal’s purchase, events, expenses and group shares, and gives it
   const groupId = draft.add('groups', { name: 'Stockers' }).id;
   const animalIds = ['1', '2'].map((tag) => draft.addAnimal(tag, { groupId }));
   const animalId = animalIds[0]!;
-  const cost = () => costOf(draft.ranch, draft.animal(animalId));
+  const cost = () => calculateAnimalCost(draft.ranch, draft.animal(animalId));
   const load = { animalIds, priceBasis: 'total' } as const;
   const date = '2026-05-01';
 
@@ -107,7 +107,9 @@ it('splits a group expense over those active in the group on its date, whatever 
         for (let cent = 0; members.length > 0 && cent < bill.amount; cent++)
           members[cent % members.length]!.owed++;
       }
-      const costs = herd.map(({ animalId }) => costOf(draft.ranch, draft.animal(animalId)).total ?? 0);
+      const costs = herd.map(
+        ({ animalId }) => calculateAnimalCost(draft.ranch, draft.animal(animalId)).total ?? 0,
+      );
       expect(costs).toEqual(herd.map(({ owed }) => owed));
       const subset = herd.filter(({ lived }) => lived % 3 > 0);
       const batch = calculateCosts(

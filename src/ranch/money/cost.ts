@@ -56,11 +56,11 @@ function calculateCost(ranch: Ranch, animal: Animal, groupShares: CategoryAmount
 }
 
 /** Its share of its purchase, its events' costs, its own expenses and its share of its groups'. */
-export function costOf(ranch: Ranch, animal: Animal): Cost {
+export function calculateAnimalCost(ranch: Ranch, animal: Animal): Cost {
   return calculateCost(ranch, animal, calculateGroupShares(ranch, [animal]).get(animal));
 }
 
-/** `costOf` for each of `animals`, with one pass over the herd for each group instead of each animal. */
+/** `calculateAnimalCost` for each of `animals`, with one pass over the herd for each group instead of each animal. */
 export function calculateCosts(ranch: Ranch, animals: readonly Animal[]): { animal: Animal; cost: Cost }[] {
   const shares = calculateGroupShares(ranch, animals);
   return animals.map((animal) => ({ animal, cost: calculateCost(ranch, animal, shares.get(animal)) }));

@@ -57,7 +57,7 @@ function entryCells(ranch: Ranch, animal: Animal, entry: Entry): string[] {
 }
 
 /** Everything on record about one animal, for a buyer or a vet. It holds no cost, price or buyer. */
-export function animalRecord(ranch: Ranch, animal: Animal): Report {
+export function buildAnimalRecord(ranch: Ranch, animal: Animal): Report {
   const { weight, gain } = ranch.measures;
   const { breed, color, notes } = animal.record;
   const weights = ranch.weights(animal);

@@ -63,7 +63,7 @@ function birthsIn(ranch: Ranch, scope: ReportScope): Birth[] {
   );
 }
 
-function birthRow(ranch: Ranch, birth: Birth, weightColumns: readonly WeightColumn[]): ReportRow {
+function buildBirthRow(ranch: Ranch, birth: Birth, weightColumns: readonly WeightColumn[]): ReportRow {
   const { date, calf, dam, event } = birth;
   const { id: animalId, species = 'other' } = calf ?? dam ?? {};
   const sex = calf ? calf.record.sex : event?.calfSex;
@@ -105,7 +105,7 @@ function getBirthFacts({ measures: { number, style } }: Ranch, births: readonly 
   ].filter((fact) => !!fact);
 }
 
-export function birthingReport(ranch: Ranch, scope: ReportScope): ReportBody {
+export function buildBirthingReport(ranch: Ranch, scope: ReportScope): ReportBody {
   const { weight, number } = ranch.measures;
   const births = birthsIn(ranch, scope);
   const live = births.filter(({ calf }) => calf);
@@ -138,7 +138,7 @@ export function birthingReport(ranch: Ranch, scope: ReportScope): ReportBody {
       { title: 'Sire' },
       { title: 'Status' },
     ],
-    rows: births.map((birth) => birthRow(ranch, birth, weightColumns)),
+    rows: births.map((birth) => buildBirthRow(ranch, birth, weightColumns)),
     totals: ['Average', undefined, undefined, undefined, ...averages.map((kg) => shown(weight, kg))],
     note: `Averages leave out weights that were not recorded.${hasCattle ? ' The 205-day weight is adjusted for the dam’s age.' : ''}`,
   };

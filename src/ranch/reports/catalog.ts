@@ -6,15 +6,15 @@ import { memoOn, type Ranch } from '../core';
 import type { Animal } from '../herd/animal';
 import { groupName } from '../herd/groups';
 import { SPECIES_WORDS } from '../herd/words';
-import { birthingReport } from './birthing';
+import { buildBirthingReport } from './birthing';
 import { buildCloseoutReport } from './closeout';
-import { financialReport } from './financial';
-import { inventoryReport } from './inventory';
+import { buildFinancialReport } from './financial';
+import { buildInventoryReport } from './inventory';
 import { formatRange } from './ranges';
 import type { Report, ReportBody, ReportScope } from './report';
-import { tradesReport } from './trades';
-import { treatmentsReport } from './treatments';
-import { weightGainReport } from './weightGain';
+import { buildTradesReport } from './trades';
+import { buildTreatmentsReport } from './treatments';
+import { buildWeightGainReport } from './weightGain';
 
 interface ReportKind {
   title: string;
@@ -33,25 +33,25 @@ const KINDS = {
     title: 'Cattle inventory',
     about: 'Head by class and group, reconciled',
     needs: 'No animals were in the herd',
-    build: inventoryReport,
+    build: buildInventoryReport,
   },
   weightGain: {
     title: 'Weight gain',
     about: 'Daily gain of each animal',
     needs: 'No animal was weighed on two days',
-    build: weightGainReport,
+    build: buildWeightGainReport,
   },
   birthing: {
     title: 'Birthing',
     about: 'Births, losses and weaning weights',
     needs: 'No births were recorded',
-    build: birthingReport,
+    build: buildBirthingReport,
   },
   treatments: {
     title: 'Treatment record',
     about: 'Every dose, with its lot and clear date',
     needs: 'No vaccinations or treatments were recorded',
-    build: treatmentsReport,
+    build: buildTreatmentsReport,
   },
   sales: {
     title: 'Sales',
@@ -59,7 +59,7 @@ const KINDS = {
     needs: 'No sales were recorded',
     isFinancial: true,
     isRanchWide: true,
-    build: (ranch, scope) => tradesReport(ranch, scope, 'sale'),
+    build: (ranch, scope) => buildTradesReport(ranch, scope, 'sale'),
   },
   purchases: {
     title: 'Purchases',
@@ -67,7 +67,7 @@ const KINDS = {
     needs: 'No purchases were recorded',
     isFinancial: true,
     isRanchWide: true,
-    build: (ranch, scope) => tradesReport(ranch, scope, 'purchase'),
+    build: (ranch, scope) => buildTradesReport(ranch, scope, 'purchase'),
   },
   closeout: {
     title: 'Cost and margin',
@@ -82,7 +82,7 @@ const KINDS = {
     needs: 'No sales or costs were recorded',
     isFinancial: true,
     isRanchWide: true,
-    build: financialReport,
+    build: buildFinancialReport,
   },
 } satisfies Record<string, ReportKind>;
 

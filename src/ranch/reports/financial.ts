@@ -17,7 +17,7 @@ function sumAmounts(entries: readonly Entry[]): number {
   return sum(entries.map(({ amount }) => amount));
 }
 
-export function financialReport(ranch: Ranch, { range }: ReportScope): ReportBody {
+export function buildFinancialReport(ranch: Ranch, { range }: ReportScope): ReportBody {
   const { money } = ranch.measures;
   const filterByRange = <Item extends { date: Day }>(records: readonly Item[]): Item[] =>
     records.filter(({ date }) => isWithin(date, range));

@@ -35,7 +35,7 @@ function classOn(animal: Animal, day: Day): string {
   return `${classWord({ species, sex: sex === 'female' ? 'heifer' : sex })} calf`;
 }
 
-export function inventoryReport(ranch: Ranch, { range, groupId, species }: ReportScope): ReportBody {
+export function buildInventoryReport(ranch: Ranch, { range, groupId, species }: ReportScope): ReportBody {
   const { number } = ranch.measures;
   const eve = addDays(range.from, -1);
   const animals = ranch

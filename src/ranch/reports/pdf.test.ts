@@ -4,7 +4,7 @@ import { createDraft } from '@/dev/sample/draft';
 
 import { saveExpense } from '../money/expenses';
 import { saveTrade } from '../money/saveTrade';
-import { animalRecord } from './animalRecord';
+import { buildAnimalRecord } from './animalRecord';
 import { buildReport } from './catalog';
 import { printReport } from './pdf';
 import { wrapText } from './pdfLayout';
@@ -44,7 +44,7 @@ it('prints an animal’s whole record as text, with no money on it', async () =>
   const sale = { animalIds: [animalId], price: 4_44, counterparty: 'Valley Auction' };
   draft.run(saveTrade, { ...sale, kind: 'sale', date: today, priceBasis: 'total' });
 
-  const { html } = await printReport(draft.ranch, animalRecord(draft.ranch, draft.animal(animalId)));
+  const { html } = await printReport(draft.ranch, buildAnimalRecord(draft.ranch, draft.animal(animalId)));
   expect(html).toContain('Lot C2291 · Clear on Mar 30, 2026');
   expect(html).toContain('&#60;img src=x&#62;');
   expect(html).not.toMatch(/<img|\$|4\.44|expense|Valley/);

@@ -28,11 +28,11 @@ function figureList(kind: 'figures' | 'facts', figures: readonly Figure[]): stri
   return items.length > 0 ? `<dl class="${kind}">${items.join('')}</dl>` : '';
 }
 
-function chartHtml({ title, columns }: Chart, style: NumberStyle): string {
-  const most = Math.max(...columns.map(({ value }) => value)) || 1;
+function renderChart({ title, columns }: Chart, style: NumberStyle): string {
+  const maxValue = Math.max(...columns.map(({ value }) => value)) || 1;
   const bars = columns.map(
     ({ label, value }) =>
-      `<div>${formatNumber(value, style, 0)}<i style="border-top-width:${(HEIGHT.bar * value) / most}pt"></i>${escaped(label)}</div>`,
+      `<div>${formatNumber(value, style, 0)}<i style="border-top-width:${(HEIGHT.bar * value) / maxValue}pt"></i>${escaped(label)}</div>`,
   );
   return `<figure><figcaption>${escaped(title)}</figcaption><div class="bars">${bars.join('')}</div></figure>`;
 }
@@ -56,43 +56,46 @@ export async function printReport(ranch: Ranch, report: Report): Promise<{ html:
   const { style } = ranch.measures;
   const sheet = planSheet(ranch, { ...report, columns });
 
-  const line = (tag: 'td' | 'th', texts: readonly string[]): TableRow => {
+  const renderRow = (tag: 'td' | 'th', texts: readonly string[]): TableRow => {
     const cells = texts.map(
       (text, index) => `<${tag}${columns[index]?.decimals ? ' class="n"' : ''}>${escaped(text)}</${tag}>`,
     );
-    const lines = Math.max(...texts.map((text, index) => wrapText(text, sheet.letters[index] ?? 1).length));
-    return { html: `<tr>${cells.join('')}</tr>`, height: lines * HEIGHT.line + HEIGHT.rowPadding };
+    const lineCount = Math.max(
+      ...texts.map((text, index) => wrapText(text, sheet.letters[index] ?? 1).length),
+    );
+    return { html: `<tr>${cells.join('')}</tr>`, height: lineCount * HEIGHT.line + HEIGHT.rowPadding };
   };
-  // Thousands of rows share a few dates and products, so each is put into words once.
-  const wordings = columns.map((column) => {
+  // Thousands of rows share a few dates and products, so each value is formatted once.
+  const formatters = columns.map((column) => {
     const known = new Map<Cell, string>();
     return (cell: Cell): string =>
       known.get(cell) ?? (known.set(cell, cellText(cell, column, style)).get(cell) as string);
   });
-  const heading = line(
+  const heading = renderRow(
     'th',
     columns.map((column) => column.title),
   );
   const footing =
     totals &&
-    line(
+    renderRow(
       'td',
-      wordings.map((word, index) => word(totals[index] ?? '')),
+      formatters.map((format, index) => format(totals[index] ?? '')),
     );
   const body = await mapInSlices(rows, ({ cells }) => [
-    line(
+    renderRow(
       'td',
-      wordings.map((word, index) => word(cells[index])),
+      formatters.map((format, index) => format(cells[index])),
     ),
     ...renderLongText(report, cells, sheet),
   ]);
 
-  const room = sheet.height - sum([HEIGHT.header, heading.height, footing?.height ?? 0, HEIGHT.footer]);
+  const availableHeight =
+    sheet.height - sum([HEIGHT.header, heading.height, footing?.height ?? 0, HEIGHT.footer]);
   const summary =
-    figureList('figures', figures) + figureList('facts', facts) + (chart ? chartHtml(chart, style) : '');
+    figureList('figures', figures) + figureList('facts', facts) + (chart ? renderChart(chart, style) : '');
   const summaryHeight =
     HEIGHT.figures + Math.ceil(facts.length / FACTS_ACROSS) * HEIGHT.fact + (chart ? HEIGHT.chart : 0);
-  const pages = paginate(body.flat(), room - summaryHeight, room);
+  const pages = paginate(body.flat(), availableHeight - summaryHeight, availableHeight);
 
   const widths = sheet.widths.map((width) => `<col style="width:${width.toFixed(2)}%">`).join('');
   const sections = pages.map(

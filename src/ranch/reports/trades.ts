@@ -36,7 +36,7 @@ function getAverageFacts({ measures, settings }: Ranch, trades: readonly Trade[]
   ];
 }
 
-export function tradesReport(ranch: Ranch, { range }: ReportScope, kind: TradeKind): ReportBody {
+export function buildTradesReport(ranch: Ranch, { range }: ReportScope, kind: TradeKind): ReportBody {
   const { money, weight, number } = ranch.measures;
   const trades = inOrder(ranch.all('transactions')).filter(
     (trade) => trade.kind === kind && isWithin(trade.date, range),

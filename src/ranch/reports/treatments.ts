@@ -18,7 +18,7 @@ function isDose({ type, product, withdrawalDays }: Saved<'events'>): boolean {
   return type === 'vaccination' || type === 'treatment' || !!product || !!withdrawalDays;
 }
 
-export function treatmentsReport(ranch: Ranch, scope: ReportScope): ReportBody {
+export function buildTreatmentsReport(ranch: Ranch, scope: ReportScope): ReportBody {
   const { number } = ranch.measures;
   const doses = byDay(
     ranch.animals().flatMap((animal) =>

@@ -16,7 +16,7 @@ import {
 } from './report';
 import { groupNameOn, isInScope } from './scope';
 
-export function weightGainReport(ranch: Ranch, scope: ReportScope): ReportBody {
+export function buildWeightGainReport(ranch: Ranch, scope: ReportScope): ReportBody {
   const { weight, gain: rate, number, style } = ranch.measures;
   const gains = ranch.animals().flatMap((animal) => {
     const gain = dailyGain(ranch.weights(animal), scope.range);
