@@ -12,6 +12,7 @@ export { RECORD_CLEARANCE, RecordButton } from './controls/RecordButton';
 export { StatusCapsule } from './controls/StatusCapsule';
 export { TextLink } from './controls/TextLink';
 export { Touchable, type Action } from './controls/Touchable';
+export { TouchDownDetector } from './controls/TouchDownDetector';
 
 export { EarTag } from './display/EarTag';
 export { EmptyState } from './display/EmptyState';

@@ -1,8 +1,8 @@
 import { useRef, useState, type ComponentProps, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { ActionButton, Keypad, LetterPad, useFeedback } from '@/components';
+import { ActionButton, Keypad, LetterPad, TouchDownDetector, useFeedback } from '@/components';
 import type { Chute } from '@/src/ranch/chute/entry';
 
 import type { ChuteDesk } from './chuteDesk';
@@ -69,23 +69,24 @@ export function ChuteButton({ desk, ...chute }: Chute & { desk: ChuteDesk }): Re
   }
 
   // Keys act as they are touched, so Save must too: the other thumb may start the next tag before this one lifts.
-  function saveAtTouch(): void {
+  function saveAtTouch({ isMouse }: { isMouse: boolean }): void {
     const now = state.getState();
     touchHasActed.current =
-      !!now.flow.entry && !now.flow.stop && !now.flow.failure && now.shielded !== 'button';
+      !isMouse && !!now.flow.entry && !now.flow.stop && !now.flow.failure && now.shielded !== 'button';
     if (touchHasActed.current) send({ type: 'save' });
   }
 
   const button = action();
   return (
-    <View onTouchStart={saveAtTouch} style={shielded === 'button' && styles.shielded}>
+    <TouchDownDetector onTouchDown={saveAtTouch} style={shielded === 'button' && styles.shielded}>
       <ActionButton
         {...button}
         onPress={() => {
           if (!touchHasActed.current && state.getState().shielded !== 'button') button.onPress();
+          touchHasActed.current = false;
         }}
       />
-    </View>
+    </TouchDownDetector>
   );
 }
 

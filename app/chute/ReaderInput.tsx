@@ -30,6 +30,8 @@ function FocusedField({ onScan }: Pick<Props, 'onScan'>): ReactNode {
     <TextInput
       ref={field}
       aria-label="EID reader"
+      // The effect can run before the native screen is attached. autoFocus applies when it is.
+      autoFocus
       showSoftInputOnFocus={false}
       autoCapitalize="none"
       autoComplete="off"

@@ -5,6 +5,7 @@ import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
 import { themedStyles } from '../theme/palette';
 import { Touchable, type Action } from './Touchable';
+import { TouchDownDetector } from './TouchDownDetector';
 
 interface Props {
   /** Gets a digit or ".". Two can arrive between renders, so append with a state updater. */
@@ -89,26 +90,33 @@ export function LetterPad({ onKey, onDelete, corner }: Required<Props>): ReactNo
   );
 }
 
-// Only one press can be under way at a time, so a second thumb landing early would be lost. Every
-// touch is reported, though. The press is left to a mouse, a keyboard and a screen reader.
+// Only one press can be in progress at a time, so a key acts on touch down, which is reported for
+// every finger. The press handler is for a keyboard or a screen reader.
 function Key({ label, onPress, children }: Action & { children: ReactNode }): ReactNode {
   const styles = useStyles();
-  const touched = useRef(false);
+  const isTouchPress = useRef(false);
+
+  function markTouchPress(): void {
+    isTouchPress.current = true;
+  }
+
+  function handleTouchDown(): void {
+    markTouchPress();
+    onPress();
+  }
+
+  function handlePress(): void {
+    if (!isTouchPress.current) onPress();
+    isTouchPress.current = false;
+  }
+
   return (
-    <Touchable
-      label={label}
-      onTouchStart={() => {
-        touched.current = true;
-        onPress();
-      }}
-      onPress={() => {
-        if (!touched.current) onPress();
-        touched.current = false;
-      }}
-      style={styles.key}
-    >
-      {children}
-    </Touchable>
+    <TouchDownDetector onTouchDown={handleTouchDown} style={styles.keyCell}>
+      {/* Gesture events have their own queue. Only onTouchStart is sure to precede the press. */}
+      <Touchable label={label} onTouchStart={markTouchPress} onPress={handlePress} style={styles.key}>
+        {children}
+      </Touchable>
+    </TouchDownDetector>
   );
 }
 
@@ -121,6 +129,7 @@ const useStyles = themedStyles((palette) => ({
   letters: { flexDirection: 'row', flexWrap: 'wrap', margin: -2 },
   // Its gap is a border, so that six still take a whole fingertip each on the narrowest phone.
   smallKey: { flexBasis: '16%', borderWidth: 2, borderColor: palette.background },
+  keyCell: { flex: 1, flexDirection: 'row' },
   key: {
     flexGrow: 1,
     flexBasis: 0,
