@@ -1,9 +1,10 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { use, useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { Chip, ChipBar } from '../controls/Chip';
 import { IconAction } from '../controls/IconAction';
 import { Icon, type IconName } from '../display/Icon';
 import { Text } from '../display/Text';
+import { WindowFocusContext } from '../overlays/SheetWindow';
 import { usePalette } from '../theme/palette';
 import { useBoxStyles } from './boxStyles';
 import { FieldFrame, type FieldWords } from './FieldFrame';
@@ -38,6 +39,7 @@ export function TextBox({
   suffix,
   action,
   suggestions,
+  autoFocus,
   onFocus,
   onBlur,
   style,
@@ -47,6 +49,8 @@ export function TextBox({
   const styles = useBoxStyles();
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
+  const hasWindowFocus = use(WindowFocusContext);
+  const isFocusDeferred = !!autoFocus && !hasWindowFocus;
   const pill = look === 'pill';
   // Lines that scroll would run through the label.
   const underLabel = !pill && !input.multiline;
@@ -72,6 +76,9 @@ export function TextBox({
               </Text>
             ) : null}
             <TextInput
+              // autoFocus takes effect only on mount.
+              key={String(isFocusDeferred)}
+              autoFocus={autoFocus && hasWindowFocus}
               aria-label={label}
               aria-invalid={!!error}
               placeholder={pill ? label : undefined}
@@ -81,6 +88,7 @@ export function TextBox({
               selectionColor={palette.idle}
               secureTextEntry={secure && !revealed}
               autoCapitalize={secure ? 'none' : undefined}
+              autoComplete="off"
               autoCorrect={!!input.multiline}
               onChangeText={onChange}
               onFocus={(event) => {

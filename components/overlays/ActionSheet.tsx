@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 import type { Action } from '../controls/Touchable';
 import { ListLine } from '../display/ListLine';
 import { Sheet } from './Sheet';
@@ -17,15 +17,11 @@ interface Props {
   onClose: () => void;
 }
 
-/** iOS will not present a camera, a share sheet or another modal while this one is still leaving. */
-const IOS_DISMISSAL_MS = 150;
-
 /** The "⋮" menu. It closes itself before running the chosen action, and skips empty entries. */
 export function ActionSheet({ actions, ...sheet }: Props): ReactNode {
   function choose({ onPress }: MenuAction): void {
     sheet.onClose();
-    if (Platform.OS === 'ios') setTimeout(onPress, IOS_DISMISSAL_MS);
-    else onPress();
+    onPress();
   }
   return (
     <Sheet {...sheet}>

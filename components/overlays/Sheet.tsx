@@ -1,5 +1,5 @@
 import { useContext, type ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import Animated from 'react-native-reanimated';
@@ -12,6 +12,7 @@ import { ScrollArea } from '../layout/ScrollArea';
 import { themedStyles } from '../theme/palette';
 import { FeedbackContext, useSheetLayer } from './feedback';
 import { QuestionOutlet } from './QuestionOutlet';
+import { SheetWindow } from './SheetWindow';
 import { ToastOutlet } from './ToastOutlet';
 
 interface Props {
@@ -51,13 +52,7 @@ function OpenSheet({ title, onClose, footer, tall, children }: Omit<Props, 'visi
   }
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={goBack}
-    >
+    <SheetWindow label={title} onRequestClose={goBack}>
       <Portal.Host>
         <Pressable
           aria-hidden
@@ -89,7 +84,7 @@ function OpenSheet({ title, onClose, footer, tall, children }: Omit<Props, 'visi
         </KeyboardAvoidingView>
         <QuestionOutlet sheet={sheet} />
       </Portal.Host>
-    </Modal>
+    </SheetWindow>
   );
 }
 
