@@ -1,4 +1,10 @@
-import { AndroidConfig, withGradleProperties, type ConfigPlugin } from 'expo/config-plugins';
+import type { ExpoConfig } from 'expo/config';
+import {
+  AndroidConfig,
+  withAndroidManifest,
+  withGradleProperties,
+  type ConfigPlugin,
+} from 'expo/config-plugins';
 import { version } from './package.json';
 
 /** Android's default of 6 MB holds about 18,000 events. This is a ceiling, not space set aside. */
@@ -16,14 +22,28 @@ const withLargeStorage: ConfigPlugin = (config) =>
     return gradle;
   });
 
+/**
+ * A Bluetooth EID reader that connects or sleeps changes Android's `navigation` configuration. Unless
+ * the activity declares that change, Android recreates it, and the entry in progress is lost.
+ */
+const withNavigationConfigChange: ConfigPlugin = (config) =>
+  withAndroidManifest(config, (manifest) => {
+    const activity = AndroidConfig.Manifest.getMainActivityOrThrow(manifest.modResults).$;
+    const configChanges = new Set(activity['android:configChanges']?.split('|')).add('navigation');
+    activity['android:configChanges'] = [...configChanges].join('|');
+    return manifest;
+  });
+
 const identifier = process.env.APP_IDENTIFIER || 'app.headgate.ranch';
 const androidGoogleMapsApiKey = process.env.ANDROID_MAPS_API_KEY;
 
-export default withLargeStorage({
+const appConfig: ExpoConfig = {
   name: 'Headgate',
   slug: 'headgate',
   version,
   platforms: ['android', 'ios'],
+  // The chute's keypad does not fit a phone in landscape. An iPad rotates regardless.
+  orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   ios: {
@@ -75,8 +95,12 @@ export default withLargeStorage({
         motionUsagePermission: false,
       },
     ],
+    // The app is in English, so a right-to-left system language must not mirror its keypad or maps.
+    ['expo-localization', { supportsRTL: false }],
     ['react-native-maps', { androidGoogleMapsApiKey }],
   ],
   extra: { hasAndroidMapsKey: Boolean(androidGoogleMapsApiKey) },
   experiments: { reactCompiler: true },
-});
+};
+
+export default withNavigationConfigChange(withLargeStorage(appConfig));

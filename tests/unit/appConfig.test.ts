@@ -85,6 +85,27 @@ test('Android’s storage cap is lifted', () => {
   });
 });
 
+test('Android keeps the activity when a hardware keyboard connects', () => {
+  const configChanges = build.application.activity![0]!.$['android:configChanges']!.split('|');
+  expect(configChanges).toEqual(expect.arrayContaining(['keyboard', 'keyboardHidden', 'navigation']));
+});
+
+test('phones are locked to portrait', () => {
+  expect(build.application.activity![0]!.$['android:screenOrientation']).toBe('portrait');
+  expect(build.infoPlist.UISupportedInterfaceOrientations).toEqual([
+    'UIInterfaceOrientationPortrait',
+    'UIInterfaceOrientationPortraitUpsideDown',
+  ]);
+});
+
+test('an iPad supports all four orientations, as multitasking requires', () => {
+  expect(build.infoPlist['UISupportedInterfaceOrientations~ipad']).toHaveLength(4);
+});
+
+test('right-to-left layout is disabled', () => {
+  expect(build.infoPlist.ExpoLocalization_supportsRTL).toBe(false);
+});
+
 test('the maps key and the identifier come from settings', async () => {
   expect(build).toMatchObject({ mapsKey: undefined, config: { extra: { hasAndroidMapsKey: false } } });
   expect(await resolve({ ANDROID_MAPS_API_KEY: 'key-1', APP_IDENTIFIER: 'com.example.herd' })).toMatchObject({
