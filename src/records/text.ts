@@ -1,9 +1,14 @@
 const BEYOND_ASCII = /[^ -~]/;
 
-/** For matching: case, accents and outer spaces don't count. */
+/** For matching: ignores case, accents, outer spaces and the curl that iOS adds to quotes. */
 export function fold(text: string): string {
   const lower = text.trim().toLowerCase();
-  return BEYOND_ASCII.test(lower) ? lower.normalize('NFD').replace(/[\u0300-\u036f]/g, '') : lower;
+  if (!BEYOND_ASCII.test(lower)) return lower;
+  return lower
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[‘’]/g, "'")
+    .replace(/[“”]/g, '"');
 }
 
 /** Sorts as people count (2, 10, R2, R10) when compared as plain text, the same on every phone. */
