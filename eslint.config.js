@@ -22,6 +22,27 @@ const ALSO_CLOSED = {
   'src/records': [...REACT, ...under('src/devices')],
 };
 
+const MISSING_FROM_HERMES = 'Hermes does not implement it.';
+const SLOW_IN_HERMES = 'On Android, each call crosses into Java. Use the helpers in src/records.';
+
+/** The `lib` in tsconfig.json excludes the other built-ins that Hermes lacks. */
+const HERMES_RULES = {
+  'no-restricted-properties': [
+    'error',
+    { property: 'toSorted', message: MISSING_FROM_HERMES },
+    { object: 'crypto', message: MISSING_FROM_HERMES },
+    { object: 'Intl', message: SLOW_IN_HERMES },
+    ...[
+      'localeCompare',
+      'toLocaleString',
+      'toLocaleDateString',
+      'toLocaleTimeString',
+      'toLocaleLowerCase',
+      'toLocaleUpperCase',
+    ].map((property) => ({ property, message: SLOW_IN_HERMES })),
+  ],
+};
+
 const closedImports = (files, group) => ({
   files,
   ignores: TESTS,
@@ -72,6 +93,7 @@ module.exports = defineConfig([
       '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
     },
   },
+  { files: ['app/**', 'components/**', 'src/**'], ignores: TESTS, rules: HERMES_RULES },
   closedImports(['index.tsx', 'constants/**', 'src/**'], []),
   ...LAYERS.flatMap((layer, depth) =>
     layer.map((folder) =>
