@@ -19,7 +19,7 @@ export function useThemeChoice(): [ThemeChoice, (choice: ThemeChoice) => void] {
 
 /** Dresses the app in this phone's choice of theme. It draws nothing until that has been read. */
 export function Appearance({ children }: { children: ReactNode }): ReactNode {
-  const { storage } = useDevices();
+  const { storage, setColorScheme } = useDevices();
   const [choice, setChoice] = useState<ThemeChoice>();
   const system = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = choice && choice !== 'system' ? choice : system;
@@ -30,6 +30,7 @@ export function Appearance({ children }: { children: ReactNode }): ReactNode {
       () => setChoice('system'),
     );
   }, [storage]);
+  useEffect(() => setColorScheme(choice ?? 'system'), [choice, setColorScheme]);
   useEffect(() => void setBackgroundColorAsync(PALETTES[scheme].background), [scheme]);
 
   function choose(chosen: ThemeChoice): void {

@@ -16,6 +16,8 @@ export const EMAIL_INPUT = {
   keyboardType: 'email-address',
   autoCapitalize: 'none',
   autoComplete: 'email',
+  // iOS Password AutoFill takes the account name from the field of this type.
+  textContentType: 'username',
 } as const;
 
 export const NAME_INPUT = {

@@ -34,6 +34,8 @@ export function RanchShell({ store }: { store: RanchStore }): ReactNode {
           <Stack.Navigator
             screenOptions={({ route }) => ({
               headerShown: false,
+              // By default, iOS 26 goes back on a swipe anywhere, even one across the keypad or a map.
+              fullScreenGestureEnabled: false,
               animation: route.name === 'Record' ? 'slide_from_bottom' : 'default',
             })}
             screenLayout={({ route, children }) => <ScreenGuard name={route.name}>{children}</ScreenGuard>}

@@ -1,5 +1,5 @@
 import { useContext, useEffect, useRef, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/theme';
 import { Text } from '../display/Text';
 import { ProblemFinderContext } from '../layout/ScrollArea';
@@ -40,6 +40,11 @@ function Problem({ message }: { message: string }): ReactNode {
   const finder = useContext(ProblemFinderContext);
   const place = useRef<View>(null);
   useEffect(() => finder?.track(place), [finder]);
+  useEffect(() => {
+    // iOS ignores aria-live.
+    if (Platform.OS === 'ios')
+      AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+  }, [message]);
   return (
     <View ref={place} role="alert" aria-live="assertive" collapsable={false} style={styles.note}>
       <Text variant="label" tone="alert">

@@ -1,11 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { KeyboardAvoidingView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZE, SPACE } from '@/constants/theme';
 import { RECORD_CLEARANCE } from '../controls/RecordButton';
 import { useToastFloor } from '../overlays/feedback';
 import { themedStyles } from '../theme/palette';
+import { AboveKeyboard } from './AboveKeyboard';
 import { Footer, useHomeBarRoom } from './Footer';
 import { frame } from './frame';
 import { Header, type HeaderProps } from './Header';
@@ -71,14 +72,11 @@ export function Page({
         </KeyboardAvoidingView>
       )}
       {footer ? (
-        <KeyboardStickyView
-          offset={{ opened: underFooter }}
-          onLayout={(event) => setFooterBox(event.nativeEvent.layout)}
-        >
+        <AboveKeyboard clearance={underFooter} onLayout={(event) => setFooterBox(event.nativeEvent.layout)}>
           <Footer ruled={footerRule} paddingBottom={footerPadding}>
             {footer}
           </Footer>
-        </KeyboardStickyView>
+        </AboveKeyboard>
       ) : null}
     </View>
   );

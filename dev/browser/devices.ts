@@ -39,6 +39,7 @@ export const browserDevices: Devices = {
   numberStyle,
   region,
   haptics: { tick() {}, warn() {} },
+  setColorScheme() {},
   keepAwake: () => () => {},
   camera: {
     async take() {

@@ -31,6 +31,8 @@ export interface Devices extends DayPicker {
   numberStyle: NumberStyle;
   region: Region;
   haptics: Haptics;
+  /** Themes the system's own UI: the keyboard, the navigation bar, dialogs and pickers. */
+  setColorScheme(scheme: 'light' | 'dark' | 'system'): void;
   /** Keeps the screen on until the returned function is called. */
   keepAwake(): () => void;
   camera: Camera;

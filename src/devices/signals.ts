@@ -2,7 +2,6 @@ export type Unsubscribe = () => void;
 
 /** Only a hint: a phone reports "connected" on one dead bar. */
 export interface Network {
-  /** Calls back at each change of network, so a value can repeat. */
   /** Calls back when the phone gains, loses or changes its connection. */
   subscribe(listener: (connected: boolean) => void): Unsubscribe;
 }

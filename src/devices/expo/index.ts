@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getRandomValues } from 'expo-crypto';
+import { Appearance } from 'react-native';
 import type { Devices } from '..';
 import { camera } from './camera';
 import { dayPicker } from './dayPicker';
@@ -25,6 +26,7 @@ export const phoneDevices: Devices = {
   numberStyle,
   region,
   haptics,
+  setColorScheme: (scheme) => Appearance.setColorScheme(scheme === 'system' ? 'unspecified' : scheme),
   keepAwake,
   camera,
   photoFiles: photoFilesIn('photos'),
