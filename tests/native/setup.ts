@@ -29,3 +29,11 @@ jest.mock('react-native-maps', () => ({
   Polygon: 'Polygon',
   Polyline: 'Polyline',
 }));
+
+// FlashList renders no row until it has a size. Its own jestSetup replaces the list with a missing export.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual<object>('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 358, height: 600 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 358, height: 600 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 358, height: 200 }),
+}));
