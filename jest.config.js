@@ -6,6 +6,7 @@ const COMPILED = [
   '@?firebase',
   '@shopify',
   'gifted-charts',
+  'saxen',
   'standard-navigation',
 ];
 
