@@ -2,7 +2,7 @@ import { registerRootComponent } from 'expo';
 import { App } from '@/app/App';
 import { MissingSettings } from '@/app/MissingSettings';
 import { phoneDevices } from '@/src/devices/expo';
-import { connectFirebase, firebaseBackend } from '@/src/firebase/connect';
+import { connectFirebase, createFirebaseBackend } from '@/src/firebase/connect';
 import { phonePersistence } from '@/src/firebase/phonePersistence';
 
 // Expo fills in a setting only where it is spelled out in full.
@@ -20,6 +20,6 @@ if (missing.length > 0) {
   registerRootComponent(() => <MissingSettings names={missing} />);
 } else {
   const services = connectFirebase({ options: { apiKey, projectId, appId }, persistence: phonePersistence });
-  const backend = firebaseBackend(services);
+  const backend = createFirebaseBackend(services);
   registerRootComponent(() => <App devices={phoneDevices} backend={backend} />);
 }

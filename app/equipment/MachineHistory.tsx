@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { HistoryEntry, Section, Text, TextLink, type Action } from '@/components';
-import { compareDated, mayEdit, memberName, type Ranch } from '@/src/ranch/core';
+import { compareDated, formatAuthor, mayEdit, type Ranch } from '@/src/ranch/core';
 import { formatMeter, getMaintenanceTitle } from '@/src/ranch/equipment/labels';
 import type { Machine, Maintenance, MeterReading } from '@/src/ranch/equipment/types';
 import { formatNearDay } from '@/src/records/days';
@@ -20,7 +20,7 @@ function isMaintenance(entry: Entry): entry is Maintenance {
 
 function describeEntry(ranch: Ranch, machine: Machine, entry: Entry): { title: string; detail: string } {
   const meter = entry.meterReading !== undefined && formatMeter(ranch, machine, entry.meterReading);
-  const author = dotted(`by ${memberName(ranch, entry.createdBy)}`, entry.correctedBy && 'corrected');
+  const author = formatAuthor(ranch, entry);
   if (!isMaintenance(entry)) return { title: `Meter read ${meter}`, detail: author };
   const cost = entry.cost !== undefined && ranch.measures.money.format(entry.cost);
   return { title: getMaintenanceTitle(ranch, entry), detail: dotted(meter, cost, entry.notes, author) };

@@ -1,6 +1,6 @@
 import type { Ranch } from '@/src/ranch/core';
 import { herdOnHold } from '@/src/ranch/health/withdrawal';
-import { formatDay } from '@/src/records/days';
+import { findLatestDay, formatDay } from '@/src/records/days';
 
 import { useNavigator } from '../navigation/routes';
 import type { AttentionItem } from '../shared/attention';
@@ -11,16 +11,16 @@ export function useHealthAttention(ranch: Ranch): AttentionItem[] {
   const clearDays = held.flatMap(({ hold }) => hold.clearOn ?? []);
   const unrecorded = held.filter(({ hold }) => hold.unrecorded.length > 0).length;
   const items: AttentionItem[] = [];
-  if (clearDays.length > 0) {
-    const last = formatDay(
-      clearDays.reduce((a, b) => (a > b ? a : b)),
-      ranch.today,
-    );
+  const lastClearDay = findLatestDay(clearDays);
+  if (lastClearDay) {
     items.push({
       key: 'withdrawal',
       icon: 'timer-sand',
       title: `${clearDays.length} head in withdrawal`,
-      detail: clearDays.length === 1 ? `Clears ${last}` : `Last one clears ${last}`,
+      detail:
+        clearDays.length === 1
+          ? `Clears ${formatDay(lastClearDay, ranch.today)}`
+          : `Last one clears ${formatDay(lastClearDay, ranch.today)}`,
       alert: true,
       onPress: () => navigator.navigate('Tabs', { screen: 'Herd', params: { flag: 'hold' } }),
     });

@@ -1,13 +1,13 @@
 import { registerRootComponent } from 'expo';
 import { browserLocalPersistence } from 'firebase/auth';
 import { App } from '@/app/App';
-import { emulatedBackend } from '@/dev/emulators/backend';
+import { createEmulatedBackend } from '@/dev/emulators/backend';
 import { DEV_PORTS, LOOPBACK } from '@/dev/emulators/project';
 import { preserveCoveredScreenLayout } from './coveredScreens';
 import { browserDevices } from './devices';
 import { emulateFontScale } from './fontScale';
 
-const backend = emulatedBackend(LOOPBACK, window.emulatorPorts ?? DEV_PORTS, browserLocalPersistence);
+const backend = createEmulatedBackend(LOOPBACK, window.emulatorPorts ?? DEV_PORTS, browserLocalPersistence);
 
 preserveCoveredScreenLayout();
 if (window.fontScale) emulateFontScale(window.fontScale);

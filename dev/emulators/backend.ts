@@ -2,15 +2,15 @@ import { connectAuthEmulator, type Persistence } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
 import * as firestoreLite from 'firebase/firestore/lite';
 import { connectFunctionsEmulator } from 'firebase/functions';
-import { connectFirebase, firebaseBackend } from '@/src/firebase/connect';
+import { connectFirebase, createFirebaseBackend } from '@/src/firebase/connect';
 import { DEMO_PROJECT, type EmulatorPorts } from './project';
 
 /** The release's own backend, pointed at the emulators. */
-export function emulatedBackend(
+export function createEmulatedBackend(
   host: string,
   ports: EmulatorPorts,
   persistence: Persistence,
-): ReturnType<typeof firebaseBackend> {
+): ReturnType<typeof createFirebaseBackend> {
   const services = connectFirebase({ options: DEMO_PROJECT, persistence });
   connectAuthEmulator(services.auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
   connectFirestoreEmulator(services.firestore, host, ports.firestore);
@@ -20,5 +20,5 @@ export function emulatedBackend(
     ports.firestore,
   );
   connectFunctionsEmulator(services.functions, host, ports.functions);
-  return firebaseBackend(services);
+  return createFirebaseBackend(services);
 }

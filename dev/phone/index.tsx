@@ -1,7 +1,7 @@
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { App } from '@/app/App';
-import { emulatedBackend } from '@/dev/emulators/backend';
+import { createEmulatedBackend } from '@/dev/emulators/backend';
 import { DEV_PORTS } from '@/dev/emulators/project';
 import { localMediaStore } from '@/dev/localMediaStore';
 import { phoneDevices } from '@/src/devices/expo';
@@ -10,7 +10,7 @@ import { phonePersistence } from '@/src/firebase/phonePersistence';
 
 // The emulators run on the computer that serves this bundle.
 const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri}`);
-const backend = emulatedBackend(hostname, DEV_PORTS, phonePersistence);
+const backend = createEmulatedBackend(hostname, DEV_PORTS, phonePersistence);
 const devices = { ...phoneDevices, mediaStore: localMediaStore(photoFilesIn('media')) };
 
 registerRootComponent(() => <App devices={devices} backend={backend} />);

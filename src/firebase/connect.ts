@@ -58,7 +58,7 @@ function accountOf({ user }: { user: User }): Account {
   return { userId: user.uid, email: user.email ?? '' };
 }
 
-export function firebaseBackend({ auth, firestore, functions }: FirebaseServices): Backend {
+export function createFirebaseBackend({ auth, firestore, functions }: FirebaseServices): Backend {
   let isListenerOffline = false;
 
   function watch<Data>(path: string, listener: (data: Data | undefined) => void): Unsubscribe {

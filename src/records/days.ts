@@ -45,6 +45,20 @@ export function wholeMonthsBetween(from: Day, to: Day): number {
   return to.slice(8) < from.slice(8) ? months - 1 : months;
 }
 
+/** Ignores undefined elements. Returns undefined if there are no others. */
+export function findEarliestDay(days: readonly (Day | undefined)[]): Day | undefined {
+  let earliest: Day | undefined;
+  for (const day of days) if (day && (!earliest || day < earliest)) earliest = day;
+  return earliest;
+}
+
+/** Ignores undefined elements. Returns undefined if there are no others. */
+export function findLatestDay(days: readonly (Day | undefined)[]): Day | undefined {
+  let latest: Day | undefined;
+  for (const day of days) if (day && (!latest || day > latest)) latest = day;
+  return latest;
+}
+
 export function isWithin(day: Day, { from, to }: DayRange): boolean {
   return day >= from && day <= to;
 }

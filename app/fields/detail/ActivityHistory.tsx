@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useNavigator } from '@/app/navigation/routes';
 import { HistoryEntry, Section } from '@/components';
-import { mayEdit, memberName, type Ranch } from '@/src/ranch/core';
+import { formatAuthor, mayEdit, type Ranch } from '@/src/ranch/core';
 import { listFieldActivities, sumActivityCosts } from '@/src/ranch/fields/activities';
 import { formatActivityQuantities } from '@/src/ranch/fields/labels';
 import { formatNearDay } from '@/src/records/days';
@@ -27,8 +27,7 @@ export function ActivityHistory({ ranch, fieldId }: { ranch: Ranch; fieldId: Id 
             detail={dotted(
               formatActivityQuantities(ranch, activity),
               activity.notes,
-              `by ${memberName(ranch, activity.createdBy)}`,
-              activity.correctedBy && 'corrected',
+              formatAuthor(ranch, activity),
             )}
             when={formatNearDay(activity.date, ranch.today)}
             last={isLast}

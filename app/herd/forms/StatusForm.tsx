@@ -14,7 +14,7 @@ import { animalsOf } from '@/src/ranch/herd/checks';
 import { editEntryBatch } from '@/src/ranch/herd/entryBatch';
 import { unweanedCalves } from '@/src/ranch/herd/family';
 import type { NewTags } from '@/src/ranch/herd/retag';
-import { changeStatus, cullStop, markToCull, returningWith } from '@/src/ranch/herd/status';
+import { changeStatus, findBlockingHolds, markToCull, returningWith } from '@/src/ranch/herd/status';
 import { usualReasons } from '@/src/ranch/herd/usual';
 import { nameList } from '@/src/ranch/herd/words';
 import type { Id } from '@/src/records/ids';
@@ -75,7 +75,7 @@ export function StatusForm({ route: { params }, navigation }: ScreenProps<'Statu
   const { animalIds, status, date } = useFormValues(form);
   const animals = animalsOf(ranch, animalIds);
   const change = status && status !== 'toCull' ? { id, animalIds, status, date } : undefined;
-  const stop = change && cullStop(ranch, change);
+  const stop = change && findBlockingHolds(ranch, change);
   const orphans = status === 'dead' || status === 'culled' ? unweanedCalves(ranch, animals, date) : [];
   const word = CHOICES.find(({ value }) => value === status)?.label.toLowerCase();
 

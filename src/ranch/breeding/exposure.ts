@@ -1,4 +1,4 @@
-import { addDays, type Day } from '@/src/records/days';
+import { addDays, findEarliestDay, type Day } from '@/src/records/days';
 import type { Saved } from '@/src/records/documents';
 import type { Id } from '@/src/records/ids';
 import { compareText } from '@/src/records/text';
@@ -22,17 +22,13 @@ export interface Exposure {
   to: Day;
 }
 
-function earliest(days: (Day | undefined)[]): Day | undefined {
-  return days.filter((day) => day !== undefined).sort()[0];
-}
-
 /** He is also out once he leaves the herd, is moved from the group, or is cut. */
 function turnoutsOf(bull: Animal, events: Saved<'events'>[]): Turnout[] {
   return events.sort(compareDated).flatMap((event, index) => {
     const { type, groupId, date } = event;
     if (type !== 'bullIn' || !groupId) return [];
     const isLater = (shift: { event: Saved<'events'> }): boolean => compareDated(shift.event, event) > 0;
-    const to = earliest([
+    const to = findEarliestDay([
       events.slice(index + 1).find((next) => next.type === 'bullIn' || (next.groupId ?? groupId) === groupId)
         ?.date,
       bull.statusShifts.find((shift) => shift.from === 'active' && shift.date >= date)?.date,

@@ -1,4 +1,4 @@
-import type { Day } from '@/src/records/days';
+import { findLatestDay, type Day } from '@/src/records/days';
 import type { Saved } from '@/src/records/documents';
 import { mean, sum } from '@/src/records/numbers';
 
@@ -89,10 +89,7 @@ export function summarize(ranch: Ranch, working: Working): WorkingSummary {
     checked: checks.length,
     bred: checks.filter(({ result }) => result === 'bred').length,
     products: productUses(events),
-    lastClearDate: events
-      .flatMap((event) => clearDay(event) ?? [])
-      .sort()
-      .at(-1),
+    lastClearDate: findLatestDay(events.map(clearDay)),
     hasUnrecordedWithdrawal: events.some(lacksWithdrawal),
     tasks: working.tasks.map((task) => ({
       name: taskName(task),

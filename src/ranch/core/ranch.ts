@@ -3,6 +3,7 @@ import type { Saved } from '@/src/records/documents';
 import type { Id } from '@/src/records/ids';
 import type { Measures } from '@/src/records/measures';
 import type { Member, RanchSettings, Role } from '@/src/records/ranch';
+import { dotted } from '@/src/records/text';
 
 import { HerdIndex, type HerdReader } from '../herd/herdIndex';
 import { Survey, type Finder } from './survey';
@@ -76,4 +77,9 @@ export class RanchIndex {
 
 export function memberName(ranch: Ranch, userId: Id): string {
   return ranch.members.find((member) => member.userId === userId)?.displayName ?? 'A crew member';
+}
+
+/** "by Hand", or "by Hand · corrected" once the owner has corrected the record. */
+export function formatAuthor(ranch: Ranch, record: { createdBy: Id; correctedBy?: Id }): string {
+  return dotted(`by ${memberName(ranch, record.createdBy)}`, record.correctedBy && 'corrected');
 }

@@ -1,4 +1,4 @@
-import { daysBetween, type Day } from '@/src/records/days';
+import { daysBetween, findLatestDay } from '@/src/records/days';
 import type { Id } from '@/src/records/ids';
 import { sum } from '@/src/records/numbers';
 
@@ -24,17 +24,11 @@ export function getCurrentHeadCount(ranch: Ranch, { groupId, moveIn }: Stay): nu
   return hasAnimalRecords ? activeCount : moveIn.headCount;
 }
 
-function findLastOutDate(stays: readonly Stay[]): Day | undefined {
-  return stays
-    .flatMap((stay) => stay.moveOut?.date ?? [])
-    .sort()
-    .at(-1);
-}
-
 export function getGrazingStatus(ranch: Ranch, fieldId: Id): GrazingStatus {
   const stays = getFieldStays(ranch, fieldId);
   const openStays = sortStaysNewestFirst(stays.filter((stay) => !stay.moveOut));
-  const restStart = openStays.length === 0 ? findLastOutDate(stays) : undefined;
+  const restStart =
+    openStays.length === 0 ? findLatestDay(stays.map(({ moveOut }) => moveOut?.date)) : undefined;
   return {
     openStays,
     headCount: sum(openStays.map((stay) => getCurrentHeadCount(ranch, stay))),

@@ -1,3 +1,4 @@
+import { findEarliestDay } from '@/src/records/days';
 import { contentOf, type Saved } from '@/src/records/documents';
 import type { Id } from '@/src/records/ids';
 import type { Fields } from '@/src/records/kinds';
@@ -176,7 +177,7 @@ export function correctEvent(ranch: Ranch, correction: Correction): Outcome {
   const dated = 'date' in changes ? checkEventDate(ranch, animals, changes.date) : undefined;
   if (dated?.problems.date) return refuse(dated.problems);
   const results = correctedEvents(ranch, correction);
-  const [dueDate] = results.flatMap(({ fields }) => fields.dueDate ?? []).sort();
+  const dueDate = findEarliestDay(results.map(({ fields }) => fields.dueDate));
   return propose(ranch, {
     label: `${getEventName(opened.type, animals[0]?.species)} corrected, ${headLabel(animals)}`,
     writes: results.flatMap(({ event, fields }) => [

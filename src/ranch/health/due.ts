@@ -1,4 +1,4 @@
-import { daysBetween, formatNearDay, type Day } from '@/src/records/days';
+import { daysBetween, findLatestDay, formatNearDay, type Day } from '@/src/records/days';
 import type { Id } from '@/src/records/ids';
 import { LIMITS } from '@/src/records/limits';
 import { compareText, counted, dotted } from '@/src/records/text';
@@ -112,10 +112,7 @@ export function dueSoon(ranch: Ranch): { followUps: DueItem[]; births: DueItem[]
   );
   const births = [...alike.values()].flatMap((items) => {
     const [first] = items;
-    const to = items
-      .map(({ due }) => due.to)
-      .sort()
-      .at(-1);
+    const to = findLatestDay(items.map(({ due }) => due.to));
     return first && to
       ? { ...first, due: { from: first.due.from, to }, animals: items.flatMap(({ animals }) => animals) }
       : [];

@@ -50,7 +50,7 @@ export function animalsTagged(ranch: Ranch, tag: string): readonly Animal[] {
 const byExternalId = memoOn((animals: readonly Animal[]) => groupBy(animals, ({ keys }) => keys.externalId));
 
 /** Whatever their status. */
-export function animalsWithId(ranch: Ranch, externalId: string): readonly Animal[] {
+function animalsWithId(ranch: Ranch, externalId: string): readonly Animal[] {
   const key = fold(cleanExternalId(externalId));
   return (key && byExternalId(ranch.animals()).get(key)) || NONE;
 }

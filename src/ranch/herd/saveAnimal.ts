@@ -1,4 +1,4 @@
-import { formatDay } from '@/src/records/days';
+import { findEarliestDay, formatDay } from '@/src/records/days';
 import type { Id } from '@/src/records/ids';
 import type { Fields } from '@/src/records/kinds';
 import type { Problems } from '@/src/records/problems';
@@ -131,10 +131,10 @@ function birthProblem(ranch: Ranch, animal: Animal, fields: AnimalFields): strin
   if (!born) return undefined;
   const older = offspringOf(ranch, animal).find((child) => isTooYoungFor(fields, child.record));
   if (older) return `It can’t be younger than its own offspring, ${callName(older)}.`;
-  const [first] = [
+  const first = findEarliestDay([
     ranch.events(animal).find((event) => event.type !== 'birth')?.date,
     ranch.weights(animal).find((weight) => weight.occasion !== 'birth')?.date,
-  ].sort();
+  ]);
   return first && first < born
     ? `Its history starts on ${formatDay(first)}. Pick that day or earlier.`
     : undefined;

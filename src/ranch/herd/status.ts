@@ -78,7 +78,10 @@ export function returningWith(ranch: Ranch, input: StatusInput): Animal[] {
 }
 
 /** The withdrawal holds that block a cull or sale. Skipped when an edit keeps the saved status and date. */
-export function cullStop(ranch: Ranch, { id, animalIds, status, date }: StatusInput): HoldStop | undefined {
+export function findBlockingHolds(
+  ranch: Ranch,
+  { id, animalIds, status, date }: StatusInput,
+): HoldStop | undefined {
   const saved = ranch.get('events', id);
   const needsHoldCheck = status === 'culled' || status === 'sold';
   if (!needsHoldCheck || (saved?.status === status && saved.date === date)) return undefined;
@@ -98,7 +101,7 @@ export function changeStatus(ranch: Ranch, input: StatusInput): Outcome {
     ? animals.map((animal) => afterWrites(ranch, animal, [remove('events', { id })]))
     : animals;
   const { problems, questions } = checkStatusChange(ranch, before, status, date);
-  const stop = cullStop(ranch, input);
+  const stop = findBlockingHolds(ranch, input);
   const holdReason = stop && input.holdReason?.trim();
   const notes = holdReason
     ? `${STATUS_WORDS[status]} while on hold: ${holdReason}\n${input.notes ?? ''}`
