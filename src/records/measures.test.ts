@@ -66,6 +66,19 @@ describe('units', () => {
     expect(imperial.weight.typed(edited)).toBe('562');
   });
 
+  test('a weight of 100 or more converted from the other unit system is a whole number', () => {
+    expect(imperial.weight.format(metric.weight.parse('250'))).toBe('551 lb');
+    expect(metric.weight.format(imperial.weight.parse('562'))).toBe('255 kg');
+  });
+
+  test('a converted weight under 100 keeps its decimal', () => {
+    expect(imperial.weight.format(metric.weight.parse('36'))).toBe('79.4 lb');
+  });
+
+  test('a weight under 10 keeps two decimals', () => {
+    expect(metric.weight.format(metric.weight.parse('3,85'))).toBe('3,85 kg');
+  });
+
   test('gain has one decimal, or two when under 1', () => {
     expect([1, 0.481203, -0.25].map(metric.gain.format)).toEqual([
       '1,0 kg/day',

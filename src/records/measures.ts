@@ -91,13 +91,29 @@ function moneyMeasure(style: NumberStyle, currency: CurrencyCode, finerDigits = 
   };
 }
 
+/** A lighter animal, such as a newborn lamb, is weighed to hundredths. */
+const MIN_TENTHS_WEIGHT = 10;
+/** From this shown weight up, a tenth that comes from unit conversion is false precision. */
+const MIN_WHOLE_WEIGHT = 100;
+
+function isInTenths(value: number): boolean {
+  return roundTo(value, 4) === roundTo(value, 1);
+}
+
+/** A weight that was entered in the other unit system shows no decimal: 250 kg is 551 lb. */
+function getWeightDecimals(shown: number, units: UnitSystem): number {
+  if (Math.abs(shown) < MIN_TENTHS_WEIGHT) return 2;
+  if (shown < MIN_WHOLE_WEIGHT || isInTenths(shown)) return 1;
+  return isInTenths(units === 'imperial' ? shown / LB_PER_KG : shown * LB_PER_KG) ? 0 : 1;
+}
+
 export function createMeasures(units: UnitSystem, currency: CurrencyCode, style: NumberStyle): Measures {
   const imperial = units === 'imperial';
   const weight = imperial ? { unit: 'lb', factor: LB_PER_KG } : { unit: 'kg' };
   return {
     style,
     number: measure(style, { unit: '', decimals: () => [4] }),
-    weight: measure(style, { ...weight, decimals: () => [1] }),
+    weight: measure(style, { ...weight, decimals: (shown) => [getWeightDecimals(shown, units)] }),
     gain: measure(style, {
       ...weight,
       unit: `${weight.unit}/day`,

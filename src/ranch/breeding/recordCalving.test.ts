@@ -105,7 +105,7 @@ describe('a calving', () => {
   it('questions a second calving too soon, and a weight that no newborn has', () => {
     const { plan, calve } = shed();
     expect(plan({ calves: [{ ...HEIFER, weightKg: 360 }] })).toMatchObject({
-      questions: [{ title: 'Is 793.7 lb right?' }],
+      questions: [{ title: 'Is 794 lb right?' }],
     });
     calve({ date: '2027-02-01' });
     const calves = [{ ...HEIFER, tag: '41-27B' }];

@@ -60,7 +60,7 @@ describe('keys at the chute', () => {
     desk.send({ type: 'stay' }, keys(0), SAVE, { type: 'save', confirmed: true });
     expect(desk.flow.stop).toEqual({
       why: 'problem',
-      message: expect.stringContaining('at most 4,409.2 lb'),
+      message: expect.stringContaining('at most 4,409 lb'),
     });
     expect(desk.sent()).toEqual([]);
   });

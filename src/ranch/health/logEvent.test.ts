@@ -103,9 +103,7 @@ describe('logging an event', () => {
     expect(problems({ type: 'pregCheck', result: 'bred', daysBred: 350 })?.daysBred).toContain('283 days');
     expect(problems({ type: 'breeding', sireId: cow })?.sireId).toContain("41 can't be a sire");
     expect(problems({ type: 'bullIn', animalIds: [calf] })?.groupId).toContain('Choose the group');
-    expect(problems({ type: 'weaning', animalIds: [calf], weightKg: 2001 })?.weightKg).toContain(
-      '4,409.2 lb',
-    );
+    expect(problems({ type: 'weaning', animalIds: [calf], weightKg: 2001 })?.weightKg).toContain('4,409 lb');
   });
 
   it('survives any number that can be typed', () => {

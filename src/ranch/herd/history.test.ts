@@ -178,7 +178,7 @@ test('the timeline holds everything, newest first, and no expense for a hand', (
   const timeline = () => timelineOf(draft.ranch, draft.animal(cow));
   expect(timeline().map((entry) => describeEntry(draft.ranch, entry).title)).toEqual([
     'Photo',
-    'Weighed 1,102.3 lb',
+    'Weighed 1,102 lb',
     'Note',
     'Calving',
     'Vet expense',

@@ -24,7 +24,7 @@ const gain = (range?: { from: string; to: string }) =>
 test('a weight is over 0 and at most 2,000 kg, said in the ranch’s units', () => {
   for (const weightKg of [0, -5, 2000.1]) {
     expect(problemsIn(weigh('2027-03-01', weightKg))).toEqual({
-      weightKg: 'Enter more than 0 and at most 4,409.2 lb.',
+      weightKg: 'Enter more than 0 and at most 4,409 lb.',
     });
   }
   expect(weigh('2027-03-01', draft.ranch.measures.weight.parse('4,409.2')).ok).toBe(true);
