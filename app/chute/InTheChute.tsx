@@ -26,9 +26,15 @@ export interface EntryProps extends Chute {
   send: Send;
 }
 
-function titleOf(animal: Animal): string {
+/** A longer breed is omitted, so that truncation never hides the class. */
+const MAX_LEADING_BREED_LENGTH = 9;
+
+function formatTitle(animal: Animal): string {
+  if (animal.name) return animal.name;
   const { breed } = animal.record;
-  return animal.name ?? (breed ? `${breed} ${classWord(animal).toLowerCase()}` : classWord(animal));
+  return breed && breed.length <= MAX_LEADING_BREED_LENGTH
+    ? `${breed} ${classWord(animal).toLowerCase()}`
+    : classWord(animal);
 }
 
 /** Within ten months the year goes without saying, and there is little room for it. */
@@ -62,7 +68,7 @@ export function AnimalHeading(props: EntryProps): ReactNode {
       <EarTag filled tag={animal.tag} size={compact ? 'small' : 'medium'} />
       <View style={styles.share}>
         <Text variant={compact ? 'strong' : 'heading'} numberOfLines={1}>
-          {entry.isNew ? `New ${classWord(animal).toLowerCase()}` : titleOf(animal)}
+          {entry.isNew ? `New ${classWord(animal).toLowerCase()}` : formatTitle(animal)}
         </Text>
         <Text variant={compact ? 'caption' : 'detail'} tone="muted">
           {last

@@ -31,6 +31,8 @@ import { script } from './script';
 
 const OUTPUT_PATH = path.join(ROOT, 'docs/images/screens.png');
 const DEVICE_SCALE_FACTOR = 2;
+/** Rounding each colour channel to this many levels is invisible, and makes the PNG much smaller. */
+const LEVEL_COUNT = 26;
 const DAILY_GAIN_LB = 2.2;
 
 interface Screenshot {
@@ -75,7 +77,7 @@ async function captureScreens(driver: Driver, ranch: Ranch): Promise<Screenshot[
 
   await driver.waitFor(LOADED_HOME);
   const home = await captureScreen(driver);
-  await searchHerd(driver, calf.tag.slice(0, 2));
+  await searchHerd(driver, '41');
   const herd = await captureScreen(driver);
   await openAnimal(driver, calf.tag);
   const animal = await captureScreen(driver);
@@ -91,15 +93,28 @@ function renderFrame({ png, colorScheme }: Screenshot): string {
   const { background, border } = PALETTES[colorScheme];
   return `<img
     srcset="data:image/png;base64,${png.toString('base64')} ${DEVICE_SCALE_FACTOR}x"
-    style="padding: 20px 4px 12px; border: 2px solid ${border}; border-radius: 36px; background: ${background}"
+    style="padding: 20px 4px 12px; border: 2px solid ${border}; border-radius: 36px; background: ${background}; filter: url(#posterize)"
   >`;
+}
+
+function renderPosterizeFilter(): string {
+  const levels = Array.from({ length: LEVEL_COUNT }, (_, index) => index / (LEVEL_COUNT - 1)).join(' ');
+  const channels = ['R', 'G', 'B'].map(
+    (channel) => `<feFunc${channel} type="discrete" tableValues="${levels}" />`,
+  );
+  return `<svg>
+    <filter id="posterize" color-interpolation-filters="sRGB">
+      <feComponentTransfer>${channels.join('')}</feComponentTransfer>
+    </filter>
+  </svg>`;
 }
 
 /** The background is transparent, to suit a light or a dark page. */
 async function writeStrip(browser: Browser, screenshots: Screenshot[]): Promise<void> {
   const page = await browser.newPage({ deviceScaleFactor: DEVICE_SCALE_FACTOR });
   await page.setContent(
-    `<main style="display: flex; gap: 20px; width: max-content">${screenshots.map(renderFrame).join('')}</main>`,
+    `<main style="display: flex; gap: 20px; width: max-content">${screenshots.map(renderFrame).join('')}</main>
+    ${renderPosterizeFilter()}`,
   );
   await page.locator('main').screenshot({ path: OUTPUT_PATH, omitBackground: true });
 }
