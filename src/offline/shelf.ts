@@ -2,6 +2,11 @@ import type { Devices } from '@/src/devices';
 import type { Id } from '@/src/records/ids';
 
 const FORMAT = 1;
+/**
+ * Notes are rewritten in place. iOS replaces a value of this length atomically, but can lose one that
+ * shrinks below it, so notes are padded with spaces.
+ */
+const MIN_NOTE_LENGTH = 1_025;
 
 export type Disks = Pick<Devices, 'storage' | 'spares'>;
 
@@ -80,7 +85,7 @@ export class Shelf {
   writeNote(name: string, value: unknown): Promise<void> {
     return value === undefined
       ? this.remove([`note/${name}`])
-      : this.write(`note/${name}`, encode({ value }));
+      : this.write(`note/${name}`, encode({ value }).padEnd(MIN_NOTE_LENGTH));
   }
 
   async wipe(): Promise<void> {
