@@ -24,6 +24,7 @@ export function App({ devices, backend }: { devices: Devices; backend: Backend }
   const [hasFonts, fontError] = useFonts(FONT_ASSETS);
   const isInRanch = useStore(session.stage, (stage) => stage.name === 'inRanch');
   useEffect(() => session.start(), [session]);
+  useEffect(() => void devices.clearTemporaryFiles(), [devices]);
 
   return (
     <GestureHandlerRootView>

@@ -69,6 +69,7 @@ export const browserDevices: Devices = {
     },
   },
   share,
+  clearTemporaryFiles: async () => {},
   location,
   appVersion,
 };

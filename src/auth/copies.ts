@@ -22,6 +22,9 @@ export function phoneCopies(devices: Devices, backend: Backend): RanchCopies {
         devices,
       });
     },
-    wipe: (seat) => wipeRanch(devices, seat),
+    async wipe(seat) {
+      await wipeRanch(devices, seat);
+      await devices.clearTemporaryFiles();
+    },
   };
 }

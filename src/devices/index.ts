@@ -41,6 +41,8 @@ export interface Devices extends DayPicker {
   mediaStore?: MediaStore;
   documents: Documents;
   share: Share;
+  /** Deletes the cached copies of picked files, and of files shared more than an hour ago. */
+  clearTemporaryFiles(): Promise<void>;
   location: Location;
   /** If undefined, fields are drawn on the app's SVG plan. */
   TileMap?: TileMap;

@@ -2,7 +2,7 @@ import { afterEach, describe, expect, jest, test } from '@jest/globals';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import NetInfo from '@react-native-community/netinfo';
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 import { getCurrentPositionAsync, requestForegroundPermissionsAsync } from 'expo-location';
@@ -10,6 +10,9 @@ import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
+import type { Backend } from '@/src/auth/backend';
+import { phoneCopies } from '@/src/auth/copies';
+import type { Seat } from '@/src/auth/remembered';
 import { phoneDevices } from '@/src/devices/expo';
 
 jest.mock('expo-image-manipulator', () => ({ ImageManipulator: { manipulate: jest.fn() }, SaveFormat: {} }));
@@ -69,6 +72,30 @@ describe('files', () => {
       ['Bar-7 sales.csv', 'a,b', 'text/csv'],
       ['Sales.pdf', '%PDF', 'application/pdf'],
     ]);
+  });
+});
+
+describe('temporary files', () => {
+  test.each(['DocumentPicker', 'ImagePicker', 'ImageManipulator'])(
+    'a ranch wipe empties %s',
+    async (name) => {
+      const directory = new Directory(Paths.cache, name);
+      directory.create();
+      new File(directory, 'picked').write('abc');
+      await phoneCopies(phoneDevices, {} as Backend).wipe({ userId: 'user', ranchId: 'ranch' } as Seat);
+      expect(directory.list()).toEqual([]);
+    },
+  );
+
+  test.each([
+    { ageMinutes: 59, isRetained: true },
+    { ageMinutes: 61, isRetained: false },
+  ])('a file shared $ageMinutes minutes ago is retained: $isRetained', async ({ ageMinutes, isRetained }) => {
+    await share.file({ name: 'export.csv', mimeType: 'text/csv', content: 'a,b' });
+    const file = new File(jest.mocked(shareAsync).mock.lastCall![0]);
+    jest.useFakeTimers({ now: file.lastModified! + ageMinutes * 60_000 });
+    await phoneDevices.clearTemporaryFiles();
+    expect(file.exists).toBe(isRetained);
   });
 });
 

@@ -39,6 +39,8 @@ export function PhotoImage({ photo, fit, otherwise }: Props): ReactNode {
     <Image
       source={{ uri: found.uri }}
       recyclingKey={photo.id}
+      // A disk cache entry for a local file would outlive the photo's deletion.
+      cachePolicy={found.uri.startsWith('file:') ? 'memory' : 'disk'}
       contentFit={fit}
       accessibilityLabel="Photo of this animal"
       style={StyleSheet.absoluteFill}

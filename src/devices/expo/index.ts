@@ -13,6 +13,7 @@ import { location } from './location';
 import { network } from './network';
 import { appVersion, numberStyle, region } from './settings';
 import { share } from './share';
+import { clearTemporaryFiles } from './temporaryFiles';
 import { getTileMap } from './tileMap';
 
 export const phoneDevices: Devices = {
@@ -32,6 +33,8 @@ export const phoneDevices: Devices = {
   photoFiles: photoFilesIn('photos'),
   documents,
   share,
+  // A failure must not block a launch or a wipe. The next launch retries.
+  clearTemporaryFiles: () => clearTemporaryFiles().catch(() => {}),
   location,
   TileMap: getTileMap(),
   appVersion,

@@ -4,12 +4,13 @@ import { shareAsync } from 'expo-sharing';
 import { Share as TextSheet } from 'react-native';
 import { PAGE_MARGIN, type ChunkedContent, type Share } from '../share';
 import { ensureFolder } from './files';
+import { OUTGOING_DIRECTORY } from './temporaryFiles';
 
 const IOS_MARGINS = { top: PAGE_MARGIN, right: PAGE_MARGIN, bottom: PAGE_MARGIN, left: PAGE_MARGIN };
 
-/** Left for the system to clear, since the receiving app may read it long after the sheet closes. */
+/** Outlives the share sheet. `clearTemporaryFiles` deletes it. */
 function outgoingFile(name: string): File {
-  return new File(ensureFolder(Paths.cache, 'outgoing'), name.replace(/[\\/:*?"<>|[\]^]/g, '-'));
+  return new File(ensureFolder(Paths.cache, OUTGOING_DIRECTORY), name.replace(/[\\/:*?"<>|[\]^]/g, '-'));
 }
 
 async function writeChunks(file: File, produceChunks: ChunkedContent): Promise<void> {
