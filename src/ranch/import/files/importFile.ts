@@ -12,7 +12,7 @@ import {
   type SheetSource,
 } from './sheet';
 import { readWorkbook, WORKBOOK_ENTRY_NAME } from './workbook';
-import { inflateEntries, isZip, readEntrySizes } from './zip';
+import { inflateEntry, isZip, readZipEntries, type ZipEntry } from './zip';
 
 const MAX_FILE_BYTES = IMPORT_LIMITS.megabytes * BYTES_PER_MEGABYTE;
 const IMPORTABLE_EXPORT_ENTRY = /^(animals|weights)(-\d+)?\.csv$/;
@@ -31,16 +31,12 @@ export interface ImportFile {
   sheet: Sheet;
 }
 
-function createZipEntrySource(bytes: Uint8Array, name: string): SheetSource {
+function createZipEntrySource(name: string, entry: ZipEntry): SheetSource {
   return {
     name,
     async readSheet(onProgress) {
       const chunks: Uint8Array[] = [];
-      await inflateEntries(
-        bytes,
-        (entryName) => (entryName === name ? (chunk) => chunks.push(chunk) : undefined),
-        scaleProgress(onProgress, 0, 0.3),
-      );
+      await inflateEntry(entry, (chunk) => chunks.push(chunk), scaleProgress(onProgress, 0, 0.3));
       return parseDelimitedText(
         await decodeText(concatenateBytes(chunks)),
         scaleProgress(onProgress, 0.3, 1),
@@ -50,11 +46,11 @@ function createZipEntrySource(bytes: Uint8Array, name: string): SheetSource {
 }
 
 async function listZipSources(bytes: Uint8Array, onProgress: ProgressCallback): Promise<SheetSource[]> {
-  const names = [...readEntrySizes(bytes).keys()];
-  if (names.includes(WORKBOOK_ENTRY_NAME)) return readWorkbook(bytes, onProgress);
-  const csvNames = names.filter((name) => IMPORTABLE_EXPORT_ENTRY.test(name));
-  if (csvNames.length === 0) throw new ImportFileError('unsupportedZip');
-  return csvNames.map((name) => createZipEntrySource(bytes, name));
+  const entries = await readZipEntries(bytes, scaleProgress(onProgress, 0, 0.2));
+  if (entries.has(WORKBOOK_ENTRY_NAME)) return readWorkbook(entries, scaleProgress(onProgress, 0.2, 1));
+  const csvEntries = [...entries].filter(([name]) => IMPORTABLE_EXPORT_ENTRY.test(name));
+  if (csvEntries.length === 0) throw new ImportFileError('unsupportedZip');
+  return csvEntries.map(([name, entry]) => createZipEntrySource(name, entry));
 }
 
 /** Selects the first sheet with known headers, or else the longest: workbooks often start with a cover sheet. */
@@ -89,8 +85,8 @@ export async function openFile(input: FileInput, onProgress = ignoreProgress): P
   if (size > MAX_FILE_BYTES) throw new ImportFileError(/\.zip$/i.test(name) ? 'zipTooLarge' : 'tooLarge');
   const bytes = await input.bytes();
   if (!isZip(bytes)) return openText(name, await decodeText(bytes), onProgress);
-  const sources = await listZipSources(bytes, scaleProgress(onProgress, 0, 0.7));
-  return selectDefaultSheet(name, sources, scaleProgress(onProgress, 0.7, 1));
+  const sources = await listZipSources(bytes, scaleProgress(onProgress, 0, 0.2));
+  return selectDefaultSheet(name, sources, scaleProgress(onProgress, 0.2, 1));
 }
 
 export async function selectSheet(

@@ -21,8 +21,6 @@ export interface Sheet {
   rows: SheetRow[];
   /** Undefined for a workbook. */
   delimiter?: string;
-  /** The widths of a workbook's zero-padding number formats: 3 for `000`. */
-  paddingWidths?: readonly number[];
 }
 
 export interface SheetSource {

@@ -1,99 +1,106 @@
-import { Zip, ZipPassThrough } from 'fflate';
-import readXlsxFile, { type SheetData } from 'read-excel-file/universal';
+import type { ProgressCallback } from '@/src/ranch/core/slices';
 
-import { concatenateBytes } from '@/src/ranch/core/chunks';
-import { mapInSlices, type ProgressCallback } from '@/src/ranch/core/slices';
-
-import { convertDateToSerial, convertSerialToDay } from '../parsing/dates';
-import { appendRow, ImportFileError, MAX_SHEET_ROWS, type SheetRow, type SheetSource } from './sheet';
-import { inflateEntries } from './zip';
+import { ImportFileError, type SheetRow, type SheetSource } from './sheet';
+import {
+  createSharedStringHandler,
+  createWorksheetHandler,
+  type CellContext,
+  type NumberFormat,
+} from './worksheet';
+import { decodeEntities, getLocalName, parseXmlEntry } from './xml';
+import type { ZipEntries, ZipEntry } from './zip';
 
 export const WORKBOOK_ENTRY_NAME = 'xl/workbook.xml';
 
-const REQUIRED_ENTRY = /^xl\/(worksheets\/|_rels\/)?[^/]+\.(xml|rels)$/;
-/** A cell with content, at or past column AAA or row 10,000. */
-const DISTANT_CELL = /c\s[^<>]{0,80}?\br=["']([A-Z]{3,}\d+|[A-Z]+\d{5,})["'][^<>/]{0,80}><(?!\/)/g;
-/** A row number beyond what any spreadsheet writes. */
-const INVALID_ROW = /row\s[^<>]{0,80}?\br=["'](?!1?\d{1,6}["'])[^"']{1,80}["']/;
-const ZERO_PADDING_FORMAT = /formatCode="(0{2,10})"/g;
-/** Longer than any match of the patterns above, so that none is missed at a chunk boundary. */
-const CHUNK_OVERLAP = 256;
-const SPREADSHEET_PRECISION = 15;
+const RELATIONSHIPS_ENTRY_NAME = 'xl/_rels/workbook.xml.rels';
+const DAYS_FROM_1900_TO_1904 = 1_462;
+/** The ids of the built-in date and time formats, East Asian ones included (ECMA-376 part 1, 18.8.30). */
+const BUILT_IN_DATE_ID = /^(1[4-9]|2[0-27-9]|3[0-6]|4[5-7]|5[0-8])$/;
+/** Quoted text, escaped and padding characters, colors and locales. */
+const FORMAT_LITERAL = /"[^"]*"|[\\_*].|\[[^[\]]*\]/g;
 
-/** read-excel-file allocates every row and column up to the last cell, so the limits are checked first. */
-function validateDimensions(xml: string): void {
-  if (INVALID_ROW.test(xml)) throw new ImportFileError('corrupt');
-  for (const [, address = ''] of xml.matchAll(DISTANT_CELL)) {
-    if (Number(address.replace(/\D+/, '')) > MAX_SHEET_ROWS) throw new ImportFileError('tooManyRows');
-    if (/^[A-Z]{3}/.test(address)) throw new ImportFileError('tooManyColumns');
-  }
+interface Relationship {
+  /** The last segment of the type's URI, such as `worksheet` or `styles`. */
+  type: string;
+  entry: ZipEntry | undefined;
 }
 
-/** read-excel-file inflates entries over 512 KB in a Worker, which Hermes lacks. Stored entries need none. */
-async function repackUncompressed(
-  bytes: Uint8Array,
-  inspectXml: (xml: string) => void,
-  onProgress: ProgressCallback,
-): Promise<Uint8Array> {
-  const outputChunks: Uint8Array[] = [];
-  const zip = new Zip((error, chunk) => {
-    if (error) throw new ImportFileError('corrupt', { cause: error });
-    outputChunks.push(chunk);
-  });
-  await inflateEntries(
-    bytes,
-    (name) => {
-      if (!REQUIRED_ENTRY.test(name)) return undefined;
-      const entry = new ZipPassThrough(name);
-      const decoder = new TextDecoder();
-      let xml = '';
-      zip.add(entry);
-      return (chunk, isLast) => {
-        xml = xml.slice(-CHUNK_OVERLAP) + decoder.decode(chunk, { stream: true });
-        inspectXml(xml);
-        entry.push(chunk, isLast);
-      };
+async function readRelationships(entries: ZipEntries): Promise<Map<string | undefined, Relationship>> {
+  const relationships = new Map<string | undefined, Relationship>();
+  await parseXmlEntry(entries.get(RELATIONSHIPS_ENTRY_NAME), {
+    onOpenTag(name, getAttributes) {
+      if (name !== 'Relationship') return;
+      const { Id: id, Type: typeUri = '', Target: target = '' } = getAttributes();
+      relationships.set(id, {
+        type: typeUri.slice(typeUri.lastIndexOf('/') + 1),
+        entry: entries.get(target.startsWith('/') ? target.slice(1) : `xl/${target}`),
+      });
     },
-    onProgress,
-  );
-  zip.end();
-  return concatenateBytes(outputChunks);
-}
-
-function formatCellValue(value: SheetData[number][number]): string {
-  if (typeof value === 'boolean') return value ? 'Yes' : 'No';
-  if (typeof value === 'number') return String(Number(value.toPrecision(SPREADSHEET_PRECISION)));
-  if (!(value instanceof Date)) return value ?? '';
-  // A year typed into a date column arrives as a day in 1905, and is converted back to the year.
-  const serial = convertDateToSerial(value);
-  return convertSerialToDay(serial) ?? String(serial);
-}
-
-async function convertRows(data: SheetData, onProgress: ProgressCallback): Promise<SheetRow[]> {
-  const rows: SheetRow[] = [];
-  await mapInSlices(
-    data,
-    (values, index) => appendRow(rows, { line: index + 1, cells: values.map(formatCellValue) }),
-    (rowCount) => onProgress(rowCount / data.length),
-  );
-  return rows;
-}
-
-export async function readWorkbook(bytes: Uint8Array, onProgress: ProgressCallback): Promise<SheetSource[]> {
-  const paddingWidths = new Set<number>();
-  const inspectXml = (xml: string): void => {
-    validateDimensions(xml);
-    for (const [, zeros = ''] of xml.matchAll(ZERO_PADDING_FORMAT)) paddingWidths.add(zeros.length);
-  };
-  const uncompressed = await repackUncompressed(bytes, inspectXml, onProgress);
-  const sheets = await readXlsxFile(uncompressed).catch((cause: unknown) => {
-    throw new ImportFileError('corrupt', { cause });
   });
-  return sheets.map(({ sheet: name, data }) => ({
-    name,
-    readSheet: async (onSheetProgress) => ({
-      rows: await convertRows(data, onSheetProgress),
-      paddingWidths: [...paddingWidths],
-    }),
-  }));
+  return relationships;
+}
+
+function parseNumberFormat(id: string, code: string | undefined): NumberFormat {
+  if (code === undefined) return { isDate: BUILT_IN_DATE_ID.test(id), paddingWidth: 0 };
+  return {
+    isDate: /[dhmy]/i.test(code.replace(FORMAT_LITERAL, '')),
+    paddingWidth: /^0{2,20}$/.test(code) ? code.length : 0,
+  };
+}
+
+async function readNumberFormats(entry: ZipEntry | undefined): Promise<NumberFormat[]> {
+  const codesById = new Map<string, string>();
+  const formats: NumberFormat[] = [];
+  let section: string | undefined;
+  await parseXmlEntry(entry, {
+    onOpenTag(name, getAttributes) {
+      if (name === 'numFmts' || name === 'cellXfs') section = name;
+      if (!section) return;
+      const { numFmtId: id = '0', formatCode = '' } = getAttributes();
+      if (name === 'numFmt') codesById.set(id, decodeEntities(formatCode));
+      if (name === 'xf') formats.push(parseNumberFormat(id, codesById.get(id)));
+    },
+    onCloseTag(name) {
+      if (name === section) section = undefined;
+    },
+  });
+  return formats;
+}
+
+/** Lists the worksheets of an .xlsx file. Each is parsed only when it is read. */
+export async function readWorkbook(
+  entries: ZipEntries,
+  onProgress: ProgressCallback,
+): Promise<SheetSource[]> {
+  const relationships = await readRelationships(entries);
+  const findEntry = (type: string): ZipEntry | undefined =>
+    [...relationships.values()].find((each) => each.type === type)?.entry ?? entries.get(`xl/${type}.xml`);
+  const sharedStrings: string[] = [];
+  await parseXmlEntry(findEntry('sharedStrings'), createSharedStringHandler(sharedStrings), onProgress);
+  const numberFormats = await readNumberFormats(findEntry('styles'));
+  const context: CellContext = { sharedStrings, numberFormats, serialOffset: 0 };
+
+  const sources: SheetSource[] = [];
+  await parseXmlEntry(entries.get(WORKBOOK_ENTRY_NAME), {
+    onOpenTag(name, getAttributes) {
+      const attributes = getAttributes();
+      if (name === 'workbookPr' && ['1', 'true'].includes(attributes.date1904 ?? '')) {
+        context.serialOffset = DAYS_FROM_1900_TO_1904;
+      }
+      if (name !== 'sheet') return;
+      const [, relationshipId] = Object.entries(attributes).find(([key]) => getLocalName(key) === 'id') ?? [];
+      const { type, entry } = relationships.get(relationshipId) ?? {};
+      if (!entry) throw new ImportFileError('corrupt');
+      if (type !== 'worksheet') return;
+      sources.push({
+        name: decodeEntities(attributes.name ?? ''),
+        async readSheet(onSheetProgress) {
+          const rows: SheetRow[] = [];
+          await parseXmlEntry(entry, createWorksheetHandler(rows, context), onSheetProgress);
+          return { rows };
+        },
+      });
+    },
+  });
+  return sources;
 }

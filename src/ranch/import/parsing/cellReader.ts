@@ -86,17 +86,7 @@ export class CellReader {
     const column = this.getColumn(field);
     const text = column && this.readColumnText(column);
     if (!text || this.isExported) return text;
-    const tag = this.conventions.floatTagColumns.has(column) ? text.replace(/^(\d+)\.0$/, '$1') : text;
-    const { paddingWidths } = this.table;
-    if (!paddingWidths?.some((width) => width > tag.length) || !/^[1-9]\d*$/.test(tag)) return tag;
-    const width = this.questions.getAnswer('tagWidth', () => ({
-      message: `This workbook shows some numbers with zeros in front. How does tag ${tag} read?`,
-      choices: [0, ...paddingWidths.filter((each) => each > tag.length)].map((each) => ({
-        value: String(each),
-        label: tag.padStart(each, '0'),
-      })),
-    }));
-    return tag.padStart(Number(width ?? 0), '0');
+    return this.conventions.floatTagColumns.has(column) ? text.replace(/^(\d+)\.0$/, '$1') : text;
   }
 
   readDay(field: Field, text = this.readText(field)): Day | undefined {

@@ -1,6 +1,5 @@
 import type { Birth } from '@/src/ranch/herd/checks';
 import { addDays, type Day } from '@/src/records/days';
-import { roundTo } from '@/src/records/numbers';
 
 export type DateOrder = 'dmy' | 'mdy';
 
@@ -22,16 +21,11 @@ const CENTURY_PIVOT = 70;
 const SERIAL_EPOCH = '1899-12-30';
 /** 1954 to 2064. The narrow range keeps a year from being taken for a serial date. */
 const SERIAL_RANGE = { min: 20_000, max: 60_000 };
-const MS_PER_DAY = 86_400_000;
 
 /** Converts a spreadsheet's serial date. Returns undefined outside `SERIAL_RANGE`. */
 export function convertSerialToDay(serial: number): Day | undefined {
   const isInRange = serial >= SERIAL_RANGE.min && serial < SERIAL_RANGE.max;
   return isInRange ? addDays(SERIAL_EPOCH, Math.floor(serial)) : undefined;
-}
-
-export function convertDateToSerial(date: Date): number {
-  return roundTo((date.getTime() - Date.parse(SERIAL_EPOCH)) / MS_PER_DAY, 6);
 }
 
 function parseMonth(token: string): string {
