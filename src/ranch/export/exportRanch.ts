@@ -12,7 +12,7 @@ import { ignoreProgress, mapInSlices, scaleProgress, type ProgressCallback } fro
 import { getMachineStatus } from '../equipment/status';
 import { photoFileName } from '../herd/photos';
 import { callName } from '../herd/words';
-import { CSV_CHUNK_ROWS, formatCsvHeader, formatCsvRows, type Cell } from '../reports/csv';
+import { CSV_CHUNK_ROWS, formatCsvHeader, formatCsvRows } from '../reports/csv';
 import { createTable, type ExportTable } from './exportTable';
 import { createAnimalTables, createWeightTables } from './herdTables';
 import { createRecordColumns } from './recordColumns';
@@ -40,13 +40,23 @@ const FILE_NAMES: Record<GenericKind, string> = {
   schedules: 'maintenance-schedules',
   rainReadings: 'rain',
 };
-const PHOTO_CHUNK_BYTES = 131_072;
+const CHUNK_BYTES = 65_536;
 
 export interface ExportIo {
   /** Resolves to undefined when this phone does not hold the photo. */
   readPhoto(fileName: string): Promise<Uint8Array | undefined>;
   /** Receives the zip file's bytes in order. */
   appendChunk(chunk: Uint8Array): void;
+}
+
+async function addEntry(
+  zip: Zip,
+  entry: ZipDeflate | ZipPassThrough,
+  chunks: Iterable<Uint8Array>,
+): Promise<void> {
+  zip.add(entry);
+  await mapInSlices(chunks, (chunk) => entry.push(chunk));
+  entry.push(new Uint8Array(), true);
 }
 
 function getPhotoPath(ranch: Ranch, { id, animalId }: Saved<'photos'>): string {
@@ -72,9 +82,7 @@ async function addPhotos(
     if (!bytes) continue;
     // JPEG data is already compressed.
     const entry = new ZipPassThrough(getPhotoPath(ranch, photo));
-    zip.add(entry);
-    await mapInSlices(splitIntoChunks(bytes, PHOTO_CHUNK_BYTES), (chunk) => entry.push(chunk));
-    entry.push(new Uint8Array(), true);
+    await addEntry(zip, entry, splitIntoChunks(bytes, CHUNK_BYTES));
     paths.set(photo.id, entry.filename);
   }
   return paths;
@@ -119,27 +127,19 @@ async function createGenericTables(
   return tables;
 }
 
-function* readRowChunks({ rowCount, getRow }: ExportTable): Generator<Cell[][]> {
-  for (let startIndex = 0; startIndex < rowCount; startIndex += CSV_CHUNK_ROWS) {
-    const length = Math.min(CSV_CHUNK_ROWS, rowCount - startIndex);
-    yield Array.from({ length }, (_, offset) => getRow(startIndex + offset));
-  }
-}
-
-async function addTable(
-  zip: Zip,
-  table: ExportTable,
+/** Yields the CSV in chunks of bounded size: a sale's row can list 500 animals. */
+function* encodeTable(
+  { columns, rowCount, getRow }: ExportTable,
   style: NumberStyle,
   onRowsWritten: (rowCount: number) => void,
-): Promise<void> {
-  const entry = new ZipDeflate(`${table.name}.csv`, { level: 1 });
-  zip.add(entry);
-  entry.push(strToU8(formatCsvHeader(table.columns, style)));
-  await mapInSlices(readRowChunks(table), (rows) => {
-    entry.push(strToU8(formatCsvRows(table.columns, rows, style)));
-    onRowsWritten(rows.length);
-  });
-  entry.push(new Uint8Array(), true);
+): Generator<Uint8Array> {
+  yield strToU8(formatCsvHeader(columns, style));
+  for (let startIndex = 0; startIndex < rowCount; startIndex += CSV_CHUNK_ROWS) {
+    const length = Math.min(CSV_CHUNK_ROWS, rowCount - startIndex);
+    const rows = Array.from({ length }, (_, offset) => getRow(startIndex + offset));
+    yield* splitIntoChunks(strToU8(formatCsvRows(columns, rows, style)), CHUNK_BYTES);
+    onRowsWritten(length);
+  }
 }
 
 /** Streams a zip with a CSV for each kind of record, and the photos on this phone, to `io.appendChunk`. */
@@ -166,10 +166,11 @@ export async function exportRanch(
   const totalRowCount = sum(tables.map(({ rowCount }) => rowCount));
   let writtenRowCount = 0;
   for (const table of tables) {
-    await addTable(zip, table, ranch.measures.style, (rowCount) => {
+    const chunks = encodeTable(table, ranch.measures.style, (rowCount) => {
       writtenRowCount += rowCount;
       onRowProgress(writtenRowCount / totalRowCount);
     });
+    await addEntry(zip, new ZipDeflate(`${table.name}.csv`, { level: 1 }), chunks);
   }
   zip.end();
   return { missingPhotoCount: photoCount - photoPaths.size };
