@@ -4,8 +4,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { useDevices } from '@/src/hooks/useDevices';
 import type { ProgressCallback } from '@/src/ranch/core/slices';
 
-/** Progress is rounded to this many steps, to limit re-renders. */
-const PROGRESS_STEPS = 25;
+/** Limits re-renders, which take their time from the task. */
+const PROGRESS_INTERVAL_MS = 200;
 
 /** `onProgress` throws once the task is cancelled. */
 export type Task = (onProgress: ProgressCallback, signal: AbortSignal) => Promise<void>;
@@ -48,9 +48,12 @@ export function useTaskRunner(): TaskRunner {
     activeController.current = controller;
     setRunningTask({ label, progress });
 
+    let lastUpdateTime = Date.now();
     const onProgress: ProgressCallback = (fraction) => {
       if (signal.aborted) throw new Error(`Task "${label}" was cancelled.`);
-      progress.setState(Math.round(fraction * PROGRESS_STEPS) / PROGRESS_STEPS);
+      if (Math.abs(Date.now() - lastUpdateTime) < PROGRESS_INTERVAL_MS) return;
+      lastUpdateTime = Date.now();
+      progress.setState(fraction);
     };
     await task(onProgress, signal).catch((error: Error) => {
       if (signal.aborted) return;

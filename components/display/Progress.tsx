@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator, ProgressBar } from 'react-native-paper';
+import { ActivityIndicator } from 'react-native-paper';
 import { CORNER, SPACE } from '@/constants/theme';
 import { clamp } from '@/src/records/numbers';
 import { usePalette } from '../theme/palette';
@@ -15,16 +15,20 @@ interface ProgressLineProps {
 /** A thin bar filled to `progress`, from 0 to 1. Its label is spoken, not shown. */
 export function ProgressLine({ label, progress, alert }: ProgressLineProps): ReactNode {
   const palette = usePalette();
-  const fraction = clamp(progress || 0, 0, 1);
+  const percent = Math.round(clamp(progress || 0, 0, 1) * 100);
+  // Not animated, because an animation would compete for the thread with the task that it reports.
   return (
-    <View style={styles.bar}>
-      <ProgressBar
-        aria-label={label}
-        aria-valuenow={Math.round(fraction * 100)}
-        progress={fraction}
-        color={alert ? palette.alert : palette.ink}
-        style={styles.bar}
-        fillStyle={styles.bar}
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={[styles.bar, { backgroundColor: palette.hairline }]}
+    >
+      <View
+        style={[styles.bar, { width: `${percent}%`, backgroundColor: alert ? palette.alert : palette.ink }]}
       />
     </View>
   );
