@@ -19,7 +19,8 @@ export const share: Share = {
   text: (content) => download({ name: 'message.txt', mimeType: 'text/plain', content }),
   file: download,
   async pdf({ html }) {
-    const view = window.open(createBlobUrl([html], 'text/html;charset=utf-8'));
-    if (!view) throw new Error('The browser blocked the print view.');
+    const url = createBlobUrl([html], 'text/html;charset=utf-8');
+    // A phone prints outside the app's thread. With an opener, the tab would be laid out on this one.
+    window.open(url, '_blank', 'noopener');
   },
 };
