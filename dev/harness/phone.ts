@@ -26,6 +26,8 @@ export interface PhoneOptions extends BrowserContextOptions {
 
 /** An image that Firestore tries to load when a stream breaks. The browser is set to refuse it. */
 const FIRESTORE_NETWORK_PROBE = '/images/cleardot.gif';
+/** What the full SDK and Firestore Lite log when a request gets no response. */
+const FIRESTORE_OFFLINE_ERROR = /Could not reach Cloud Firestore backend|HTTP error has no status/;
 const PERMISSIONS: Permission[] = ['camera', 'geolocation'];
 const PHONE: BrowserContextOptions = {
   viewport: { width: 390, height: 844 },
@@ -54,7 +56,7 @@ export class Phone {
   private isNetworkNoise(message: ConsoleMessage): boolean {
     const { url } = message.location();
     if (emulatorFor(url) || url.includes(FIRESTORE_NETWORK_PROBE)) return true;
-    return this.hasLostSignal && message.text().includes('Could not reach Cloud Firestore backend');
+    return this.hasLostSignal && FIRESTORE_OFFLINE_ERROR.test(message.text());
   }
 
   private async setSignal(signal: Signal, hint?: 'online' | 'offline'): Promise<void> {

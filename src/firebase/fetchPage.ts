@@ -14,7 +14,8 @@ import {
 
 import type { Position } from '@/src/offline/server';
 
-const PAGE_SIZE = 500;
+/** A page is decoded and indexed in one task. */
+const PAGE_SIZE = 250;
 /** Neither Firestore Lite nor Android's `fetch` has a timeout of its own. */
 const TIMEOUT_MS = 120_000;
 

@@ -6,7 +6,8 @@ export const SIZES = {
   journalRecords: 3_000,
   /** Small unsent saves are joined into one value when there are this many. */
   looseSaves: 40,
-  batchRecords: 100,
+  /** The SDK caches a batch, and later its acknowledgement, in one task each. */
+  batchRecords: 50,
   batchesInFlight: 5,
 };
 
