@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { ActionButton, Keypad, LetterPad, TouchDownDetector, useFeedback } from '@/components';
+import { useDevices } from '@/src/hooks/useDevices';
 import type { Chute } from '@/src/ranch/chute/entry';
 
 import type { ChuteDesk } from './chuteDesk';
@@ -10,6 +11,7 @@ import { nameOfEntry } from './StopPanel';
 
 /** The app's own letters, since a phone hides its keyboard while a reader is paired. */
 export function ChuteKeys({ desk: { state, send } }: { desk: ChuteDesk }): ReactNode {
+  const { numberStyle } = useDevices();
   const isForTag = useStore(state, ({ flow }) => !flow.entry);
   const [wantsLetters, setWantsLetters] = useState(false);
   const onDelete = (): void => send({ type: 'backspace' });
@@ -31,6 +33,7 @@ export function ChuteKeys({ desk: { state, send } }: { desk: ChuteDesk }): React
   return (
     <Keypad
       {...{ onKey, onDelete }}
+      decimalSeparator={numberStyle.decimal}
       corner={isForTag ? { label: 'ABC', onPress: () => setWantsLetters(true) } : undefined}
     />
   );

@@ -15,6 +15,11 @@ interface Props {
   corner?: Action;
 }
 
+interface KeypadProps extends Props {
+  /** The character drawn on the decimal key. */
+  decimalSeparator?: string;
+}
+
 const DIGIT_ROWS = [
   ['1', '2', '3'],
   ['4', '5', '6'],
@@ -25,7 +30,7 @@ const TALL_SCREEN = 800;
 const SHORT_SCREEN = 650;
 
 /** Big number keys for gloved hands. Keep it out of scrolling content: a key acts as it is touched. */
-export function Keypad({ onKey, onDelete, corner }: Props): ReactNode {
+export function Keypad({ onKey, onDelete, corner, decimalSeparator = '.' }: KeypadProps): ReactNode {
   const styles = useStyles();
   const { height } = useWindowDimensions();
   const isShort = height < SHORT_SCREEN;
@@ -37,7 +42,7 @@ export function Keypad({ onKey, onDelete, corner }: Props): ReactNode {
       onPress={() => onKey(character)}
     >
       <Text variant="title" style={styles.digit}>
-        {character}
+        {character === '.' ? decimalSeparator : character}
       </Text>
     </Key>
   );

@@ -238,7 +238,7 @@ test('voiding a sale requires a new tag when the old one is in use', async ({ op
     draft.addAnimal('7');
   });
   const phone = await openPhone(ranch.owner);
-  await openTab(phone, 'More', /^Sales and purchases/, /^Sale of 7/, /^Void sale/);
+  await openTab(phone, 'More', /^Sales and purchases/, /^Sale of cow 7/, /^Void sale/);
   await phone.field('New tag for 7').fill('7B');
   await shot(phone, 'void-sale');
   await phone.button('Retag and void the sale').click();

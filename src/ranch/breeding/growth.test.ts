@@ -14,15 +14,16 @@ interface Case {
   age?: number;
   birthLb?: number;
   atChute?: boolean;
+  method?: Fields<'weights'>['method'];
 }
 
-function adjusted({ dam, calf, age = 190, birthLb = 80, atChute }: Case = {}) {
+function adjusted({ dam, calf, age = 190, birthLb = 80, atChute, method = 'scale' }: Case = {}) {
   const draft = createDraft({ today: '2027-01-01' });
   const { weight } = draft.ranch.measures;
   const damId = draft.addAnimal('41', { birthDate: '2024-03-10', ...dam });
   const animalId = draft.addAnimal('41-26', { origin: 'born', sex: 'male', birthDate: BORN, damId, ...calf });
   const weigh = (date: string, lb: number, occasion?: 'birth' | 'weaning') =>
-    draft.add('weights', { animalId, date, weightKg: weight.toStored(lb), method: 'scale', occasion });
+    draft.add('weights', { animalId, date, weightKg: weight.toStored(lb), method, occasion });
   if (birthLb) weigh(BORN, birthLb, 'birth');
   draft.add('events', { animalId, type: 'weaning', date: addDays(BORN, age) });
   weigh(addDays(BORN, age), 550, atChute ? undefined : 'weaning');
@@ -73,6 +74,10 @@ describe('the adjusted 205-day weight', () => {
     expect(adjusted({ dam: { birthDate: undefined } })).toBe('the dam’s birth year');
     expect(adjusted({ calf: { birthAccuracy: 'estimated' } })).toBe('an exact birth date');
     expect(adjusted({ calf: { sex: undefined } })).toBe('the calf’s sex');
+  });
+
+  it('is not calculated from an estimated weaning weight', () => {
+    expect(adjusted({ method: 'estimate' })).toBe('a weaning weight from a scale');
   });
 
   it('is for cattle only', () => {

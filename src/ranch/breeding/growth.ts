@@ -54,6 +54,8 @@ export type AdjustedWeight =
 export function adjustedWeaningWeight(ranch: Ranch, calf: Animal): AdjustedWeight | undefined {
   const weaning = calf.species === 'cattle' && weaningWeightOf(ranch, calf);
   if (!weaning) return undefined;
+  // A group's average would rank its calves by age instead of by growth.
+  if (weaning.method !== 'scale') return { lacks: 'a weaning weight from a scale' };
   const { birthDate, birthAccuracy, damId } = calf.record;
   if (!birthDate || birthAccuracy) return { lacks: 'an exact birth date' };
   const age = daysBetween(birthDate, weaning.date);

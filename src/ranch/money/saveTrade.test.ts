@@ -36,6 +36,10 @@ const treat = (animalId: string, withdrawalDays?: number) =>
   draft.add('events', { animalId, type: 'treatment', date: '2026-03-01', product: 'Oxy', withdrawalDays });
 
 describe('a sale', () => {
+  it('names a single animal by class and tag', () => {
+    expect(draft.run(saveTrade, sale()).label).toBe('Sale of cow A');
+  });
+
   it('marks its animals sold, by events that hold no price or buyer', () => {
     record({ counterparty: 'Valley Auction' });
     expect(statuses()).toEqual(['sold', 'active']);

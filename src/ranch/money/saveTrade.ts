@@ -68,6 +68,8 @@ export function voidTrade(ranch: Ranch, { id, newTags }: { id: Id; newTags?: New
     returning.length > 0
       ? ` ${counted(returning.length, 'animal goes', 'animals go')} back in the herd.`
       : '';
+  const purchaseNote =
+    kind === 'purchase' && trade.animalIds.length > 0 ? ' Its animals stay on record.' : '';
   return propose(ranch, {
     label: `${TRADE_WORDS[kind].one} voided`,
     writes: [
@@ -77,6 +79,8 @@ export function voidTrade(ranch: Ranch, { id, newTags }: { id: Id; newTags?: New
       ...retags.writes,
     ],
     problems: retags.problems,
-    questions: [{ title: `Void this ${kind}?`, message: struck + back, confirm: 'Void', danger: true }],
+    questions: [
+      { title: `Void this ${kind}?`, message: struck + back + purchaseNote, confirm: 'Void', danger: true },
+    ],
   });
 }

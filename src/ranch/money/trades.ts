@@ -5,7 +5,7 @@ import type { Id } from '@/src/records/ids';
 import { compareDated, inOrder, type Ranch } from '../core';
 import type { Animal } from '../herd/animal';
 import type { NewTags } from '../herd/retag';
-import { callName } from '../herd/words';
+import { callName, classWord } from '../herd/words';
 import type { Terms } from './price';
 import { TRADE_WORDS } from './words';
 
@@ -38,11 +38,12 @@ export function recentParties(ranch: Ranch, kind: TradeKind): string[] {
   return [...new Set(trades.flatMap(({ counterparty }) => counterparty ?? []).reverse())];
 }
 
-/** "Sale of 641", "Purchase of 84 head". */
+/** "Sale of steer 641", "Purchase of 84 head". A bare tag would read as a head count. */
 export function tradeTitle(
   ranch: Ranch,
   { kind, head, animalIds }: Pick<Trade, 'kind' | 'head' | 'animalIds'>,
 ): string {
   const only = head === 1 && ranch.animal(animalIds[0]);
-  return `${TRADE_WORDS[kind].one} of ${only ? callName(only) : `${head} head`}`;
+  const subject = only ? `${classWord(only).toLowerCase()} ${callName(only)}` : `${head} head`;
+  return `${TRADE_WORDS[kind].one} of ${subject}`;
 }
