@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { HistoryEntry, Section, Text, TextLink, type Action } from '@/components';
+import { HistoryEntry, Section, type Action } from '@/components';
 import { compareDated, formatAuthor, mayEdit, type Ranch } from '@/src/ranch/core';
 import { formatMeter, getMaintenanceTitle } from '@/src/ranch/equipment/labels';
 import type { Machine, Maintenance, MeterReading } from '@/src/ranch/equipment/types';
@@ -8,9 +8,9 @@ import { formatNearDay } from '@/src/records/days';
 import { dotted } from '@/src/records/text';
 
 import { useNavigator } from '../navigation/routes';
+import { PagedList } from '../shared/PagedList';
 
 const INITIAL_COUNT = 6;
-const PAGE_SIZE = 40;
 
 type Entry = Maintenance | MeterReading;
 
@@ -30,7 +30,6 @@ function describeEntry(ranch: Ranch, machine: Machine, entry: Entry): { title: s
 export function MachineHistory({ ranch, machine }: { ranch: Ranch; machine: Machine }): ReactNode {
   const navigator = useNavigator();
   const [isFiltered, setFiltered] = useState(false);
-  const [visibleCount, setVisibleCount] = useState(INITIAL_COUNT);
   const services = ranch.where('maintenance', 'equipmentId', machine.id);
   const readings = ranch.where('meterReadings', 'equipmentId', machine.id);
   const canFilter = services.length > 0 && readings.length > 0;
@@ -51,24 +50,20 @@ export function MachineHistory({ ranch, machine }: { ranch: Ranch; machine: Mach
 
   return (
     <Section title="History" action={canFilter ? filterAction : undefined}>
-      {entries.slice(0, visibleCount).map((entry, index) => (
-        <HistoryEntry
-          key={entry.id}
-          {...describeEntry(ranch, machine, entry)}
-          when={formatNearDay(entry.date, ranch.today)}
-          last={index === entries.length - 1}
-          onPress={mayEdit(ranch, entry) ? () => openEntry(entry) : undefined}
-        />
-      ))}
-      {entries.length === 0 && (
-        <Text tone="muted">Nothing logged yet. Start with a service or the meter.</Text>
-      )}
-      {entries.length > visibleCount && (
-        <TextLink
-          label={`Show earlier (${entries.length - visibleCount})`}
-          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
-        />
-      )}
+      <PagedList
+        items={entries}
+        initialCount={INITIAL_COUNT}
+        emptyMessage="Nothing logged yet. Start with a service or the meter."
+        renderItem={(entry, isLast) => (
+          <HistoryEntry
+            key={entry.id}
+            {...describeEntry(ranch, machine, entry)}
+            when={formatNearDay(entry.date, ranch.today)}
+            last={isLast}
+            onPress={mayEdit(ranch, entry) ? () => openEntry(entry) : undefined}
+          />
+        )}
+      />
     </Section>
   );
 }

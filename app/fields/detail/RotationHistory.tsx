@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { useNavigator, type Navigator } from '@/app/navigation/routes';
+import { PagedList } from '@/app/shared/PagedList';
 import { ActionSheet, HistoryEntry, Section, type MenuAction } from '@/components';
 import { mayEdit, memberName, type Ranch } from '@/src/ranch/core';
 import { formatStayDates } from '@/src/ranch/fields/labels';
@@ -15,8 +16,6 @@ import { groupName } from '@/src/ranch/herd/groups';
 import { formatDay } from '@/src/records/days';
 import type { Id } from '@/src/records/ids';
 import { counted, dotted } from '@/src/records/text';
-
-import { PagedEntries } from './PagedEntries';
 
 function listStayActions(ranch: Ranch, navigator: Navigator, stay: Stay): MenuAction[] {
   const { moveIn, duplicateMoves, moveOut } = stay;
@@ -50,7 +49,7 @@ export function RotationHistory({ ranch, fieldId }: { ranch: Ranch; fieldId: Id 
   const selectedStay = stays.find((stay) => stay.moveIn.id === selectedMoveInId);
   return (
     <Section title="Rotations">
-      <PagedEntries
+      <PagedList
         items={stays}
         emptyMessage="No group has grazed here yet."
         renderItem={(stay, isLast) => {
@@ -63,7 +62,7 @@ export function RotationHistory({ ranch, fieldId }: { ranch: Ranch; fieldId: Id 
                 groupName(ranch, stay.groupId),
                 `${ranch.measures.number.format(headCount)} head`,
               )}
-              detail={formatStayDates(stay, ranch.today)}
+              detail={formatStayDates(stay.moveIn.date, stay.moveOut?.date, ranch.today)}
               when={stay.moveOut ? counted(countStayDays(stay, ranch.today), 'day') : 'Now'}
               last={isLast}
               onPress={hasActions ? () => setSelectedMoveInId(id) : undefined}

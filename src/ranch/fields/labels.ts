@@ -35,9 +35,9 @@ export function formatShortStatus(ranch: Ranch, status: GrazingStatus): string |
 }
 
 /** "May 1 – May 10" or "Since May 10". */
-export function formatStayDates({ moveIn, moveOut }: Stay, today: Day): string {
-  const inDate = formatDay(moveIn.date, today);
-  return moveOut ? `${inDate} – ${formatDay(moveOut.date, today)}` : `Since ${inDate}`;
+export function formatStayDates(inDate: Day, outDate: Day | undefined, today: Day): string {
+  const start = formatDay(inDate, today);
+  return outDate ? `${start} – ${formatDay(outDate, today)}` : `Since ${start}`;
 }
 
 /** "2 pt/ac · 320 pt · $1,240.00", omitting what was not recorded. */
