@@ -2,7 +2,7 @@ import type { KeyValueStore, PhotoFiles, SpareFiles } from '@/src/devices';
 import { failIfAsked } from './controls';
 
 interface Table<Value> {
-  get(keys: readonly string[]): Promise<(Value | undefined)[]>;
+  get(key: string): Promise<Value | undefined>;
   put(key: string, value: Value): Promise<void>;
   remove(keys: readonly string[]): Promise<void>;
   keys(): Promise<string[]>;
@@ -30,7 +30,7 @@ function openTable<Value>(name: string): Table<Value> {
   }
 
   return {
-    get: (keys) => transact('readonly', (store) => keys.map((key) => store.get(key))),
+    get: async (key) => (await transact<Value | undefined>('readonly', (store) => [store.get(key)]))[0],
     async put(key, value) {
       failIfAsked('storage');
       await transact('readwrite', (store) => [store.put(value, key)]);
@@ -45,12 +45,8 @@ function openTable<Value>(name: string): Table<Value> {
 export function keyValueStore(): KeyValueStore {
   const table = openTable<string>('storage');
   return {
-    getItem: async (key) => (await table.get([key]))[0] ?? null,
+    getItem: async (key) => (await table.get(key)) ?? null,
     setItem: table.put,
-    async multiGet(keys) {
-      const values = await table.get(keys);
-      return keys.map((key, at) => [key, values[at] ?? null] as const);
-    },
     multiRemove: table.remove,
     getAllKeys: table.keys,
   };
@@ -61,7 +57,7 @@ export function spareFiles(): SpareFiles {
   return {
     write: table.put,
     async read(name) {
-      const [text] = await table.get([name]);
+      const text = await table.get(name);
       if (text === undefined) throw new Error(`There is no spare named ${name}.`);
       return text;
     },
@@ -72,11 +68,10 @@ export function spareFiles(): SpareFiles {
 
 export function photoBlobs(tableName: string): PhotoFiles {
   const table = openTable<Blob>(tableName);
-  const blobOf = async (name: string): Promise<Blob | undefined> => (await table.get([name]))[0];
   return {
     keep: async (name, pickedUri) => table.put(name, await (await fetch(pickedUri)).blob()),
-    uri: (name) => blobOf(name).then((blob) => blob && URL.createObjectURL(blob)),
-    bytes: (name) => blobOf(name).then(async (blob) => blob && new Uint8Array(await blob.arrayBuffer())),
+    uri: (name) => table.get(name).then((blob) => blob && URL.createObjectURL(blob)),
+    bytes: (name) => table.get(name).then(async (blob) => blob && new Uint8Array(await blob.arrayBuffer())),
     remove: (name) => table.remove([name]),
   };
 }

@@ -63,7 +63,6 @@ export class Disk {
     return {
       storage: {
         getItem: (key) => slowly(() => get(key)),
-        multiGet: (keys) => slowly(() => keys.map((key) => [key, get(key)] as const)),
         getAllKeys: () => slowly(() => [...values.keys()].sort()),
         setItem: (key, text) =>
           slowly(

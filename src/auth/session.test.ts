@@ -52,7 +52,6 @@ class TestPhone {
     const storage: KeyValueStore = {
       getItem: async (key) => this.values.get(key) ?? null,
       setItem: async (key, value) => void this.unless('write').values.set(key, value),
-      multiGet: async (keys) => keys.map((key) => [key, this.values.get(key) ?? null]),
       multiRemove: async (keys) => keys.forEach((key) => this.values.delete(key)),
       getAllKeys: async () => [...this.values.keys()],
     };
