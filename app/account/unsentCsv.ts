@@ -1,12 +1,7 @@
 import type { Ranch } from '@/src/ranch/core';
-import {
-  formatFieldText,
-  getFieldLabel,
-  getFieldMeasure,
-  INTERNAL_FIELDS,
-  isDayField,
-} from '@/src/ranch/disputes/recordFields';
+import { formatFieldText } from '@/src/ranch/disputes/recordFields';
 import { writeCsv, type Cell, type CsvColumn } from '@/src/ranch/reports/csv';
+import { getFieldLabel, getFieldMeasure, INTERNAL_FIELDS, isDayField } from '@/src/records/fieldMetadata';
 import type { UnsentSave } from '@/src/store/types';
 
 function createColumn({ measures }: Ranch, field: string): CsvColumn {

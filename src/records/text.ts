@@ -37,6 +37,16 @@ export function counted(count: number, one: string, many = `${one}s`): string {
   return `${count} ${count === 1 ? one : many}`;
 }
 
+/** "41, 52, 60 and 3 more". Calls `formatItem` only for the first `maxCount` items. */
+export function formatTruncatedList<Item>(
+  items: readonly Item[],
+  maxCount: number,
+  formatItem: (item: Item) => string,
+): string {
+  const listed = items.slice(0, maxCount).map(formatItem).join(', ');
+  return items.length > maxCount ? `${listed} and ${items.length - maxCount} more` : listed;
+}
+
 export function capitalized(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }

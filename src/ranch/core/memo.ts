@@ -28,3 +28,12 @@ export function memoOnInputs<Source, Value>(
     return value;
   };
 }
+
+/** Caches `compute` by a primitive argument. The cache is unbounded, so create one for each task. */
+export function memoizeByValue<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
+  const cache = new Map<Key, Value>();
+  return (key) => {
+    if (!cache.has(key)) cache.set(key, compute(key));
+    return cache.get(key) as Value;
+  };
+}

@@ -1,8 +1,9 @@
 import { formatDay } from '@/src/records/days';
+import { getFieldLabel, getFieldMeasure, INTERNAL_FIELDS, isDayField } from '@/src/records/fieldMetadata';
 import { counted } from '@/src/records/text';
 
 import type { Ranch } from '../core';
-import { formatFieldText, getFieldLabel, getFieldMeasure, INTERNAL_FIELDS, isDayField } from './recordFields';
+import { formatFieldText } from './recordFields';
 
 export interface Difference {
   label: string;

@@ -1,37 +1,10 @@
+import { formatIdentifier } from '@/src/records/fieldMetadata';
 import type { Kind } from '@/src/records/kinds';
-import type { Measure, Measures } from '@/src/records/measures';
 import type { Route } from '@/src/records/schemas/health';
-import { capitalized } from '@/src/records/text';
 
 import type { Ranch } from '../core';
 import { ROUTE_WORDS } from '../health/doses';
 import { callName } from '../herd/words';
-
-/** Other labels are derived from the field name: `withdrawalDays` is "Withdrawal days". */
-const FIELD_LABELS: Record<string, string> = {
-  externalId: 'ID',
-  birthAccuracy: 'Birth date is',
-  dueDate: 'Follow-up',
-  dosePerKg: 'Dose is for each',
-  estimateKg: 'Estimated weight',
-  doseCount: 'Doses',
-  repeatDays: 'Days between doses',
-  ease: 'Calving ease',
-  polygon: 'Boundary',
-  lat: 'Latitude',
-  lng: 'Longitude',
-};
-
-const FIELD_MEASURES: Record<string, Exclude<keyof Measures, 'style'>> = {
-  weightKg: 'weight',
-  dosePerKg: 'weight',
-  estimateKg: 'weight',
-  temperatureC: 'temperature',
-  amountMm: 'rain',
-  areaHa: 'area',
-  cost: 'money',
-  unitPrice: 'unitPrice',
-};
 
 /** Any other reference is to an animal. */
 const REFERENCED_KINDS: Record<string, Kind> = {
@@ -55,40 +28,6 @@ const ENUM_FIELDS = new Set([
   'origin',
   'birthAccuracy',
 ]);
-
-/** Fields that are never displayed. */
-export const INTERNAL_FIELDS = new Set([
-  'id',
-  'createdBy',
-  'createdAt',
-  'updatedAt',
-  'takenAt',
-  'storageKey',
-  'batchId',
-  'completes',
-  'productId',
-  'transactionId',
-  'amends',
-  'revision',
-]);
-
-function formatIdentifier(identifier: string): string {
-  return capitalized(identifier.replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`));
-}
-
-export function getFieldLabel(field: string): string {
-  return FIELD_LABELS[field] ?? formatIdentifier(field.replace(/(Id|Kg|Mm|Ha|C)$/, ''));
-}
-
-/** Undefined for a field that is stored as typed. */
-export function getFieldMeasure(measures: Measures, field: string): Measure | undefined {
-  const measureName = FIELD_MEASURES[field];
-  return measureName && measures[measureName];
-}
-
-export function isDayField(field: string): boolean {
-  return /^date$|Date$|Expiry$/.test(field);
-}
 
 function getReferencedName(ranch: Ranch, field: string, id: string): string {
   const animal = ranch.animal(id);

@@ -1,9 +1,9 @@
 import { dayOf } from '@/src/records/days';
 import type { Stamp, StoredDocument } from '@/src/records/documents';
+import { formatIdentifier, getFieldLabel, getFieldMeasure, isDayField } from '@/src/records/fieldMetadata';
 import type { Id } from '@/src/records/ids';
 import { SCHEMAS, type Fields, type Kind } from '@/src/records/kinds';
 import type { Point } from '@/src/records/schemas/land';
-import { capitalized } from '@/src/records/text';
 
 import { memberName, type Ranch } from '../core';
 import { ROUTE_WORDS } from '../health/doses';
@@ -20,10 +20,9 @@ interface FieldFormat extends Pick<CsvColumn, 'decimals'> {
 
 const OMITTED_FIELDS = ['batchId', 'productId', 'storageKey'];
 const LEADING_FIELDS = ['date', 'animalId', 'name'];
-const DAY_FIELDS = ['date', 'dueDate', 'lastDoneDate', 'lotExpiry', 'takenAt'];
 const ENUM_FIELDS = ['use', 'result', 'calfSex', 'status', 'kind', 'category'];
 
-/** Overrides the title derived from the field name, by `kind.field` or by `field`. */
+/** Overrides `getFieldLabel`, by `kind.field` or by `field`. */
 const TITLES: Record<string, string> = {
   animalIds: 'Animals',
   tag: 'New tag',
@@ -34,23 +33,15 @@ const TITLES: Record<string, string> = {
   completes: 'Completes record',
   amends: 'Amends record',
   transactionId: 'Sale or purchase record',
-  dosePerKg: 'Dose is for each',
-  estimateKg: 'Estimated weight',
-  ease: 'Calving ease',
+  doseCount: 'Dose count',
+  repeatDays: 'Repeat days',
   counterparty: 'Buyer or seller',
   polygon: 'Boundary (latitude longitude)',
   takenAt: 'Date taken',
-  lat: 'Latitude',
-  lng: 'Longitude',
   'equipment.meter': 'Starting meter',
   'schedules.lastDoneDate': 'Starting date',
   'schedules.lastDoneMeter': 'Starting meter',
 };
-
-/** Converts `oilChange` to "Oil change". */
-function formatIdentifier(identifier: string): string {
-  return capitalized(identifier.replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`));
-}
 
 function formatPrimitive(value: string | number | boolean): Cell {
   if (typeof value !== 'boolean') return value;
@@ -59,32 +50,20 @@ function formatPrimitive(value: string | number | boolean): Cell {
 
 const joinDefined = (...parts: (string | undefined)[]): string => parts.filter(Boolean).join(' ');
 
-function createQuantityFormats({ measures, settings }: Ranch, kind: Kind): Record<string, FieldFormat> {
-  const createFormat = (name: 'weight' | 'temperature' | 'area' | 'rain'): FieldFormat => ({
-    unit: measures[name].unit,
-    decimals: [3],
-    formatValue: measures[name].toShown,
-  });
-  const { digits, toShown } = measures.money;
-  const money: FieldFormat = {
-    unit: settings.currency,
-    decimals: [digits + 3, digits],
-    formatValue: toShown,
-  };
-  return {
-    cost: money,
-    price: money,
-    unitPrice: money,
-    deductions: money,
-    // A field activity's amount is a quantity of product.
-    ...(kind !== 'fieldActivities' && { amount: money }),
-    dosePerKg: createFormat('weight'),
-    estimateKg: createFormat('weight'),
-    totalWeightKg: createFormat('weight'),
-    temperatureC: createFormat('temperature'),
-    areaHa: createFormat('area'),
-    amountMm: createFormat('rain'),
-  };
+/** Undefined for a field that has no measure. */
+function createQuantityFormat(
+  { measures, settings }: Ranch,
+  kind: Kind,
+  field: string,
+): FieldFormat | undefined {
+  // A field activity's amount is a quantity of product.
+  const isMoneyAmount = field === 'amount' && kind !== 'fieldActivities';
+  const measure = isMoneyAmount ? measures.money : getFieldMeasure(measures, field);
+  if (measure === measures.money || measure === measures.unitPrice) {
+    const { digits, toShown } = measures.money;
+    return { unit: settings.currency, decimals: [digits + 3, digits], formatValue: toShown };
+  }
+  return measure && { unit: measure.unit, decimals: [3], formatValue: measure.toShown };
 }
 
 function createTextFormatters(ranch: Ranch, kind: Kind): Record<string, FieldFormat['formatValue']> {
@@ -146,18 +125,16 @@ export function createRecordColumns(ranch: Ranch, kind: Kind): ExportColumn<Stam
   const fields = [
     ...new Set([...LEADING_FIELDS.filter((field) => schemaFields.includes(field)), ...schemaFields]),
   ];
-  const quantityFormats = createQuantityFormats(ranch, kind);
   const textFormatters = createTextFormatters(ranch, kind);
 
   const fieldColumns = fields.map((field): ExportColumn<Stamp> => {
-    const { unit, decimals, formatValue } = quantityFormats[field] ?? {
+    const { unit, decimals, formatValue } = createQuantityFormat(ranch, kind, field) ?? {
       formatValue: textFormatters[field] ?? formatPrimitive,
     };
-    const title =
-      TITLES[`${kind}.${field}`] ?? TITLES[field] ?? formatIdentifier(field.replace(/(Id|Kg|Mm|Ha|C)$/, ''));
+    const title = TITLES[`${kind}.${field}`] ?? TITLES[field] ?? getFieldLabel(field);
     return {
       title: unit ? `${title} (${unit})` : title,
-      isDay: DAY_FIELDS.includes(field),
+      isDay: isDayField(field) || field === 'takenAt',
       decimals,
       getCell(record) {
         const value = getFieldValue(record, field);

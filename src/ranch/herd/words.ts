@@ -1,5 +1,6 @@
 import { daysBetween, wholeMonthsBetween, yearOf, type Day } from '@/src/records/days';
 import type { Sex, Species, Status } from '@/src/records/schemas/herd';
+import { formatTruncatedList } from '@/src/records/text';
 
 import type { Animal } from './animal';
 
@@ -102,9 +103,8 @@ export function headLabel(animals: readonly Animal[]): string {
 }
 
 /** "41, 52, 60 and 3 more". */
-export function nameList(animals: readonly Animal[], most = 6): string {
-  const named = animals.slice(0, most).map(callName).join(', ');
-  return animals.length > most ? `${named} and ${animals.length - most} more` : named;
+export function nameList(animals: readonly Animal[], maxCount = 6): string {
+  return formatTruncatedList(animals, maxCount, callName);
 }
 
 /** "12 d", "7 mo" or "6 yr", after a tilde when the birth date is not exact. */

@@ -1,3 +1,5 @@
+import { formatTruncatedList } from '@/src/records/text';
+
 export interface Choice<Value extends string = string> {
   value: Value;
   label: string;
@@ -69,6 +71,5 @@ const MAX_LISTED_NAMES = 3;
 
 /** Returns "41, 52, 60 and 3 more". */
 export function formatNameList(names: readonly string[]): string {
-  const listed = names.slice(0, MAX_LISTED_NAMES).map(truncateCell).join(', ');
-  return names.length > MAX_LISTED_NAMES ? `${listed} and ${names.length - MAX_LISTED_NAMES} more` : listed;
+  return formatTruncatedList(names, MAX_LISTED_NAMES, truncateCell);
 }

@@ -1,7 +1,7 @@
 import { formatDay } from '@/src/records/days';
 import { formatNumber, sum, type NumberStyle } from '@/src/records/numbers';
 
-import type { Ranch } from '../core';
+import { memoizeByValue, type Ranch } from '../core';
 import { mapInSlices } from '../core/slices';
 import type { Cell } from './csv';
 import { paginate, planSheet, wrapText, type Paper, type SheetPlan } from './pdfLayout';
@@ -66,11 +66,7 @@ export async function printReport(ranch: Ranch, report: Report): Promise<{ html:
     return { html: `<tr>${cells.join('')}</tr>`, height: lineCount * HEIGHT.line + HEIGHT.rowPadding };
   };
   // Thousands of rows share a few dates and products, so each value is formatted once.
-  const formatters = columns.map((column) => {
-    const known = new Map<Cell, string>();
-    return (cell: Cell): string =>
-      known.get(cell) ?? (known.set(cell, cellText(cell, column, style)).get(cell) as string);
-  });
+  const formatters = columns.map((column) => memoizeByValue((cell: Cell) => cellText(cell, column, style)));
   const heading = renderRow(
     'th',
     columns.map((column) => column.title),

@@ -1,4 +1,4 @@
-import { groupBy, NONE } from '@/src/ranch/core';
+import { groupBy, memoizeByValue, NONE } from '@/src/ranch/core';
 import { formatDay, type Day } from '@/src/records/days';
 
 import type { SheetRow } from '../files/sheet';
@@ -7,7 +7,6 @@ import type { Column } from './columns';
 import type { Conventions } from './conventions';
 import type { DateOrder } from './dates';
 import { FIELDS, type Field } from './fields';
-import { memoizeByText } from './memoize';
 import type { Table } from './table';
 import { inferSpecies, isPlaceholder, normalizeWord, UNSPECIFIED, type Vocabulary } from './vocabulary';
 import {
@@ -32,12 +31,12 @@ export class CellReader {
   problem: string | undefined;
   /** Whether the current row comes from an export. Its text is then literal: a cow may be named None. */
   isExported = false;
-  readonly inferSpecies = memoizeByText(inferSpecies);
+  readonly inferSpecies = memoizeByValue(inferSpecies);
   private cells: readonly string[] = NONE;
   private readonly columnsByField: Map<Field | undefined, Column[]>;
   private readonly unknownWordsByField = new Map<Field, Set<string>>();
-  private readonly normalizeWord = memoizeByText(normalizeWord);
-  private readonly splitWeight = memoizeByText(splitWeight);
+  private readonly normalizeWord = memoizeByValue(normalizeWord);
+  private readonly splitWeight = memoizeByValue(splitWeight);
 
   constructor(
     readonly table: Table,

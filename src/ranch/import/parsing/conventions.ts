@@ -1,10 +1,10 @@
+import { memoizeByValue } from '@/src/ranch/core';
 import { forEachInSlices, scaleProgress, type ProgressCallback } from '@/src/ranch/core/slices';
 import type { Species } from '@/src/records/schemas/herd';
 
 import type { Column } from './columns';
 import { ESTIMATE_PREFIX, parseDate, type DateCandidates, type DateOrder } from './dates';
 import { FIELDS, TAG_FIELDS } from './fields';
-import { memoizeByText } from './memoize';
 import type { Table } from './table';
 import { inferSpecies } from './vocabulary';
 import { inferDecimalMark, splitWeight, type DecimalMark } from './weights';
@@ -41,7 +41,7 @@ export async function inferConventions(
   { columns, rows }: Table,
   onProgress: ProgressCallback,
 ): Promise<Conventions> {
-  const parseCachedDate = memoizeByText(parseDate);
+  const parseCachedDate = memoizeByValue(parseDate);
   const dateOrders = new Set<DateOrder | undefined>();
   const decimalMarks = new Set<DecimalMark | undefined>();
   const species = new Set<Species | undefined>();
@@ -68,7 +68,7 @@ export async function inferConventions(
     if (!inspectCell) continue;
     dateOrders.add(findDateOrderHint(column.title));
     if (column.headerDate) dateOrders.add(inferDateOrder(parseCachedDate(column.headerDate)));
-    const inspectOnce = memoizeByText(inspectCell);
+    const inspectOnce = memoizeByValue(inspectCell);
     const onColumnProgress = scaleProgress(onProgress, index / columns.length, (index + 1) / columns.length);
     await forEachInSlices(rows, onColumnProgress, ({ cells, syntaxError }) => {
       if (!syntaxError) inspectOnce(cells[column.index] ?? '');
