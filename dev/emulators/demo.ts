@@ -3,7 +3,7 @@ import { mkdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 import dayjs from 'dayjs';
 import { ROOT } from '@/dev/processes';
-import { demoRanch } from '@/dev/sample/demo';
+import { createDemoRanch } from '@/dev/sample/demo';
 import { DEV_PORTS } from './project';
 import { seedRanch } from './seed';
 import { startEmulators } from './start';
@@ -37,7 +37,7 @@ export async function startDemoEmulators(
       if (seeded) return;
       console.log('Filling the demo ranch…');
       const today = dayjs().format('YYYY-MM-DD');
-      await seedRanch(DEV_PORTS, (crew) => demoRanch({ ...crew, today }), DEMO_LOGINS);
+      await seedRanch(DEV_PORTS, (crew) => createDemoRanch({ ...crew, today }), DEMO_LOGINS);
       seeded = true;
     },
     async stop() {

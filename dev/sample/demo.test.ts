@@ -8,14 +8,14 @@ import { findClashes } from '@/src/ranch/herd/duplicates';
 import { salesInWithdrawal, unpricedLots } from '@/src/ranch/money/looseEnds';
 import { addDays, yearOf } from '@/src/records/days';
 
-import { DEMO_SIZES, demoRanch } from './demo';
+import { DEMO_SIZES, createDemoRanch } from './demo';
 import { countOtherRecords } from './demo/padding';
 
 const TODAY = '2027-01-09';
 const DAYS_ACROSS_A_YEAR = Array.from({ length: 12 }, (_, index) => addDays(TODAY, index * 31));
 
 describe.each(DAYS_ACROSS_A_YEAR)('a small demo ranch on %s', (today) => {
-  const { ranch } = demoRanch({ today, animals: 60 });
+  const { ranch } = createDemoRanch({ today, animals: 60 });
 
   test('has three animals in withdrawal', () => {
     expect(herdOnHold(ranch).map(({ hold }) => hold.unrecorded.length)).toEqual([0, 0, 0]);
@@ -38,11 +38,11 @@ describe.each(DAYS_ACROSS_A_YEAR)('a small demo ranch on %s', (today) => {
 
 test('the same seed generates the same documents', () => {
   const options = { today: TODAY, animals: 40, seed: 7 };
-  expect(demoRanch(options).documents()).toEqual(demoRanch(options).documents());
+  expect(createDemoRanch(options).documents()).toEqual(createDemoRanch(options).documents());
 });
 
 describe('the usual ranch', () => {
-  const { ranch } = demoRanch({ today: TODAY, ...DEMO_SIZES.usual });
+  const { ranch } = createDemoRanch({ today: TODAY, ...DEMO_SIZES.usual });
 
   test('has 500 animals and 15,000 other records', () => {
     expect([ranch.animals().length, countOtherRecords(ranch)]).toEqual([500, 15_000]);

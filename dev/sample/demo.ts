@@ -55,7 +55,7 @@ function estimateCowCount(today: Day, { animals, seasons }: DemoSize): number {
 }
 
 /** A cow-calf and stocker ranch, simulated day by day up to `today` through the app's own actions. */
-export function demoRanch(options: DemoOptions): Draft {
+export function createDemoRanch(options: DemoOptions): Draft {
   const settings = { ...DEMO_SIZES.demo, ...options };
   const { animals, seasons, otherRecords, fieldCount, machineCount, gaugeCount, ...draftOptions } = settings;
   const { today, seed = 1 } = draftOptions;

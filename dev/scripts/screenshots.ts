@@ -19,7 +19,7 @@ import { createPhone } from '@/dev/harness/phone';
 import { settled } from '@/dev/harness/settled';
 import { buildWeb } from '@/dev/harness/webBuild';
 import { ROOT } from '@/dev/processes';
-import { demoRanch } from '@/dev/sample/demo';
+import { createDemoRanch } from '@/dev/sample/demo';
 import type { Ranch } from '@/src/ranch/core';
 import { herdOnHold } from '@/src/ranch/health/withdrawal';
 import type { Animal } from '@/src/ranch/herd/animal';
@@ -121,7 +121,9 @@ async function writeStrip(browser: Browser, screenshots: Screenshot[]): Promise<
 
 script(async (own) => {
   const [{ ports }] = await Promise.all([own(emulatorsForTests()), buildWeb()]);
-  const { owner, draft } = await seedRanch(ports, (crew) => demoRanch({ today: dayOf(Date.now()), ...crew }));
+  const { owner, draft } = await seedRanch(ports, (crew) =>
+    createDemoRanch({ today: dayOf(Date.now()), ...crew }),
+  );
   const browser = await chromium.launch(chromiumOptions());
   await own({ stop: () => browser.close() });
 

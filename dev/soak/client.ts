@@ -37,7 +37,7 @@ interface ClientSetup {
   random: Random;
 }
 
-/** Behaves as the Firestore SDK does behind `firestoreRanchServer`, and at times worse. */
+/** Behaves as the Firestore SDK does behind `createFirestoreRanchServer`, and at times worse. */
 export function simulatedClient({ role, line, server, timeline, process, random }: ClientSetup): RanchServer {
   const isUnlucky = (): boolean => random.chance(line.unreliability);
   const travel = (): number => (isUnlucky() ? random.between(500, 15_000) : random.between(100, 150));

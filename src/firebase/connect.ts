@@ -25,7 +25,7 @@ import type { Account, Backend } from '@/src/auth/backend';
 import { PATHS, type Invite } from '@/src/records/accounts';
 import type { RanchDocument } from '@/src/records/ranch';
 
-import { firestoreRanchServer, reconnectFirestore } from './ranchServer';
+import { createFirestoreRanchServer, reconnectFirestore } from './ranchServer';
 import { throwInPlainWords } from './refusals';
 import { callWeatherHistory } from './weather';
 
@@ -91,7 +91,7 @@ export function createFirebaseBackend({ auth, firestore, functions }: FirebaseSe
       if (isListenerOffline) await reconnectFirestore(firestore);
     },
     getWeatherHistory: (query) => callWeatherHistory(functions, query, CALL_TIMEOUT),
-    ranchServer: (member) => firestoreRanchServer(firestore, member),
+    ranchServer: (member) => createFirestoreRanchServer(firestore, member),
 
     watchAccount: (listener) =>
       onAuthStateChanged(auth, (user) => listener(user ? accountOf({ user }) : undefined)),

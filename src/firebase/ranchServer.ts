@@ -96,7 +96,7 @@ export async function reconnectFirestore(firestore: Firestore): Promise<void> {
   await enableNetwork(firestore);
 }
 
-export function firestoreRanchServer(
+export function createFirestoreRanchServer(
   firestore: Firestore,
   { ranchId, userId }: { ranchId: Id; userId: Id },
 ): RanchServer {

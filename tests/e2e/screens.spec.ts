@@ -6,7 +6,7 @@ import { REPORT_DEFINITIONS, SCREEN_DEFINITIONS } from '@/dev/bench/scenarios/sc
 import { namedPorts } from '@/dev/emulators/forTests';
 import { seedRanch } from '@/dev/emulators/seed';
 import { penCalves, startWorking } from '@/dev/sample/chuteDay';
-import { demoRanch } from '@/dev/sample/demo';
+import { createDemoRanch } from '@/dev/sample/demo';
 import { addEdgeCases, LONGEST_TAG } from '@/dev/sample/edgeCases';
 
 import { expect, seed, test, today } from './support';
@@ -50,7 +50,7 @@ const VISITS: typeof SCREEN_DEFINITIONS = [
 test('every route passes the audit on the smallest phone', async ({ openPhone }) => {
   test.slow();
   const { owner, draft } = await seedRanch(namedPorts(), (crew) =>
-    addEdgeCases(demoRanch({ today, animals: 60, ...crew })),
+    addEdgeCases(createDemoRanch({ today, animals: 60, ...crew })),
   );
   const phone = await openPhone(owner, SMALLEST_PHONE);
   const driver = await attachDriver(phone);

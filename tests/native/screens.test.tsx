@@ -7,7 +7,7 @@ import { shareAsync } from 'expo-sharing';
 import { App } from '@/app/App';
 import { AnimalLine } from '@/app/shared/AnimalLine';
 import { MenuTile } from '@/components';
-import { demoRanch } from '@/dev/sample/demo';
+import { createDemoRanch } from '@/dev/sample/demo';
 import { createWorkbook } from '@/dev/transfer/workbook';
 import { phoneDevices } from '@/src/devices/expo';
 import { createFakeBackend } from './fakeBackend';
@@ -20,7 +20,13 @@ jest.useFakeTimers();
 const PRESS_INTERVAL_MS = 700;
 
 const backend = createFakeBackend(
-  demoRanch({ today: dayjs().format('YYYY-MM-DD'), animals: 24, seasons: 1, fieldCount: 2, machineCount: 1 }),
+  createDemoRanch({
+    today: dayjs().format('YYYY-MM-DD'),
+    animals: 24,
+    seasons: 1,
+    fieldCount: 2,
+    machineCount: 1,
+  }),
 );
 // jest-expo's mock of expo-crypto returns no bytes.
 const devices = {

@@ -21,7 +21,7 @@ import { Disk } from '@/dev/soak/disk';
 import { randomEntries } from '@/dev/soak/entries';
 import { Ledger, SOAKED_KINDS } from '@/dev/soak/ledger';
 import { Server } from '@/dev/soak/server';
-import { firestoreRanchServer } from '@/src/firebase/ranchServer';
+import { createFirestoreRanchServer } from '@/src/firebase/ranchServer';
 import { phoneClock } from '@/src/offline/clock';
 import type { StoredDocument } from '@/src/records/documents';
 import { POINT_STYLE } from '@/src/records/numbers';
@@ -81,7 +81,7 @@ class EmulatedPhone {
     this.store = await openRanchStore({
       identity,
       initialSettings: seeded.draft.settings,
-      server: firestoreRanchServer(this.firestore, identity),
+      server: createFirestoreRanchServer(this.firestore, identity),
       clock: { now: () => Date.now() + this.clockError, after },
       devices: {
         ...this.disk.mount({ after, kill: this.kill }),
@@ -102,7 +102,7 @@ async function openRanch(random: Random, ...roles: Role[]) {
   return { seeded, phones: phones as [EmulatedPhone, EmulatedPhone, ...EmulatedPhone[]] };
 }
 
-const eventually = <Value>(read: () => Value) => expect.poll(read, { timeout: 60_000, interval: 200 });
+const waitUntil = <Value>(read: () => Value) => expect.poll(read, { timeout: 60_000, interval: 200 });
 
 test.each([1, 2, 3])('schedule %i ends alike on three phones, with nothing lost or doubled', async (seed) => {
   const { seeded, phones } = await openRanch(
@@ -139,7 +139,7 @@ test.each([1, 2, 3])('schedule %i ends alike on three phones, with nothing lost 
   for (const phone of phones) phone.store.syncNow();
   expect(ledger.faults).toEqual([]);
   expect(ledger.saved.length).toBeGreaterThan(20);
-  await eventually(async () => {
+  await waitUntil(async () => {
     await asServer(namedPorts(), async (firestore) => {
       for (const kind of SOAKED_KINDS) {
         for (const each of (
@@ -158,8 +158,8 @@ test.each([1, 2, 3])('schedule %i ends alike on three phones, with nothing lost 
 test('the rules’ refusal of one record among 600 leaves 599, which page past shared timestamps', async () => {
   const [owner, hand] = (await openRanch(seededRandom(1), 'owner', 'hand')).phones;
   await hand.store.commit({ label: 'Doses', writes: [...doses(599), dose('sold', { status: 'sold' })] });
-  await eventually(() => hand.sync).toMatchObject({ pending: 0, rejected: 1 });
-  await eventually(() => owner.ranch.all('events').length).toBe(599);
+  await waitUntil(() => hand.sync).toMatchObject({ pending: 0, rejected: 1 });
+  await waitUntil(() => owner.ranch.all('events').length).toBe(599);
 });
 
 test('stale writes give way, even with a later edit of their own behind them', async () => {
@@ -173,11 +173,11 @@ test('stale writes give way, even with a later edit of their own behind them', a
     await phone.store.commit({ label: 'Named', writes: [cow('cow', { name })] });
     await phone.store.changeSettings({ ...phone.ranch.settings, name });
   }
-  await eventually(() => late.sync.pending).toBe(0);
-  await eventually(() => early.sync).toMatchObject({ connection: 'offline', pending: 2 });
+  await waitUntil(() => late.sync.pending).toBe(0);
+  await waitUntil(() => early.sync).toMatchObject({ connection: 'offline', pending: 2 });
   early.store.syncNow();
-  await eventually(() => early.sync).toMatchObject({ isCaughtUp: true, pending: 0, rejected: 0 });
-  await eventually(() => [early.ranch.animal('cow')?.name, early.ranch.settings.name]).toEqual([
+  await waitUntil(() => early.sync).toMatchObject({ isCaughtUp: true, pending: 0, rejected: 0 });
+  await waitUntil(() => [early.ranch.animal('cow')?.name, early.ranch.settings.name]).toEqual([
     'Last',
     'Last',
   ]);

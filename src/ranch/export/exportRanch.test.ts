@@ -3,7 +3,7 @@ import { strFromU8, unzipSync } from 'fflate';
 import Papa from 'papaparse';
 import { describe, expect, test } from 'vitest';
 
-import { demoRanch } from '@/dev/sample/demo';
+import { createDemoRanch } from '@/dev/sample/demo';
 import { createDraft, type Draft } from '@/dev/sample/draft';
 import { exportToBytes, openContent, savePreview } from '@/dev/transfer/importing';
 import { addDays } from '@/src/records/days';
@@ -231,7 +231,7 @@ describe('round trip', () => {
   });
 
   test('the demo ranch imports into a new ranch unchanged', async () => {
-    const source = demoRanch({ today, animals: 150 }).ranch;
+    const source = createDemoRanch({ today, animals: 150 }).ranch;
     const target = createDraft({ today, seed: 2 });
     await transferHerd(source, target);
     expect(describeHerd(target.ranch)).toEqual(describeHerd(source));

@@ -3,7 +3,7 @@ import { test as base, expect } from '@playwright/test';
 import { namedPorts } from '@/dev/emulators/forTests';
 import { seedRanch, type Login } from '@/dev/emulators/seed';
 import { startPhone, type Phone, type PhoneOptions } from '@/dev/harness/phone';
-import { demoRanch, type DemoOptions } from '@/dev/sample/demo';
+import { createDemoRanch, type DemoOptions } from '@/dev/sample/demo';
 import { createDraft, type Draft, type DraftOptions } from '@/dev/sample/draft';
 import { dayOf } from '@/src/records/days';
 
@@ -25,7 +25,7 @@ export async function seed<Result>(fill?: (draft: Draft) => Result, options?: Pa
 }
 
 export function seedDemo(options?: Partial<DemoOptions>) {
-  return seedRanch(namedPorts(), (crew) => demoRanch({ today, animals: 60, ...options, ...crew }));
+  return seedRanch(namedPorts(), (crew) => createDemoRanch({ today, animals: 60, ...options, ...crew }));
 }
 
 /** Saves the screen in light and dark, if the SHOTS setting names a directory. */
