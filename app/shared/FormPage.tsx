@@ -42,15 +42,15 @@ export function FormPage<Values extends object>(props: Props<Values>): ReactNode
   const clearedAt = useRef(0);
   useToastDismissal();
 
-  async function submit(): Promise<[Plan, Values] | undefined> {
+  function submit(handleSaved: (plan: Plan, values: Values) => void): void {
     const { values } = form.state;
     const isSecondTap = !hasChanged && Date.now() - clearedAt.current < DOUBLE_TAP_MS;
-    if (isLeaving.current || isSecondTap) return undefined;
-    const saved = await save((ranch) => action(ranch, values), {
+    if (isLeaving.current || isSecondTap) return;
+    void save((ranch) => action(ranch, values), {
       quiet,
       onProblems: (problems) => showProblems(form, problems),
+      onSaved: (plan) => handleSaved(plan, values),
     });
-    return saved && [saved.plan, values];
   }
 
   function leave(by: (() => void) | undefined): void {
@@ -60,23 +60,21 @@ export function FormPage<Values extends object>(props: Props<Values>): ReactNode
     else navigator.goBack();
   }
 
-  async function saveAndLeave(): Promise<void> {
-    const saved = await submit();
-    if (saved) leave(onSaved && (() => onSaved(...saved)));
+  function leaveAfterSave(plan: Plan, values: Values): void {
+    leave(onSaved && (() => onSaved(plan, values)));
   }
 
-  async function saveAndStay(): Promise<void> {
-    const saved = await submit();
-    if (!saved || !again) return;
-    const [plan, values] = saved;
+  function startNextEntry(plan: Plan, values: Values): void {
+    if (!again) return;
     const next = again.next(values, plan);
     for (const [name, value] of Object.entries(next)) form.setFieldValue(name as DeepKeys<Values>, value);
     setSavedValues(next);
     clearedAt.current = Date.now();
   }
 
-  async function deleteAndLeave(): Promise<void> {
-    if (deletion && !isLeaving.current && (await save(deletion.action))) leave(deletion.onDeleted);
+  function deleteAndLeave(): void {
+    if (!deletion || isLeaving.current) return;
+    void save(deletion.action, { onSaved: () => leave(deletion.onDeleted) });
   }
 
   return (
@@ -87,8 +85,10 @@ export function FormPage<Values extends object>(props: Props<Values>): ReactNode
       }
       footer={
         <>
-          <SaveButton form={form} label={saveLabel} onPress={saveAndLeave} />
-          {again && <ActionButton look="outline" label={again.label} onPress={saveAndStay} />}
+          <SaveButton form={form} label={saveLabel} onPress={() => submit(leaveAfterSave)} />
+          {again && (
+            <ActionButton look="outline" label={again.label} onPress={() => submit(startNextEntry)} />
+          )}
         </>
       }
     >

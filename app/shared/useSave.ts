@@ -17,6 +17,8 @@ interface SaveOptions {
   onProblems?(problems: Problems): string[];
   /** For a screen that confirms and offers Undo in its own way. */
   quiet?: boolean;
+  /** Called in the same tick as the confirmation, so that React renders both in one pass. */
+  onSaved?(plan: Plan): void;
 }
 
 /** Resolves to nothing when nothing was saved. The user has then been told why, or chose so. */
@@ -62,6 +64,7 @@ export function useSave(): Save {
     haptics.tick();
     if (!options.quiet)
       toast({ message: plan.label, action: { label: 'Undo', onPress: () => void undo(receipt) } });
+    options.onSaved?.(plan);
     return { plan, receipt };
   };
 

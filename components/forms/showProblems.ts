@@ -14,12 +14,14 @@ export const CLEARING_PROBLEMS = { canSubmitWhenInvalid: true, validationLogic }
 
 /** Puts each message beside its field until the next edit or submit. Returns those with no field on screen. */
 export function showProblems(
-  form: Pick<AnyFormApi, 'fieldInfo' | 'setFieldMeta'>,
+  form: Pick<AnyFormApi, 'fieldInfo' | 'getFieldMeta' | 'setFieldMeta'>,
   problems: Readonly<Record<string, string | undefined>>,
 ): string[] {
   for (const [name, info] of Object.entries(form.fieldInfo)) {
     if (!info?.instance) continue;
     const message = problems[name];
+    // Setting a field's meta renders it again, even if nothing changed.
+    if (!message && !form.getFieldMeta(name)?.errorMap.onServer) continue;
     const onServer: Problem | undefined = message ? { message } : undefined;
     // `onServer` is TanStack Form's slot for errors found outside its validators.
     form.setFieldMeta(name, (meta) => ({ ...meta, errorMap: { ...meta.errorMap, onServer } }));

@@ -8,6 +8,9 @@ import { Text } from '../display/Text';
 import { frame } from '../layout/frame';
 import { FeedbackContext } from './feedback';
 
+/** A save is confirmed in its first frame, without the 200 ms fade. */
+const NO_ANIMATION = { animation: { scale: 0 } };
+
 /** Draws the toast above the footer of the sheet that raised it, or else of the page on top. */
 export function ToastOutlet({ sheet }: { sheet?: string }): ReactNode {
   const store = useContext(FeedbackContext);
@@ -15,7 +18,7 @@ export function ToastOutlet({ sheet }: { sheet?: string }): ReactNode {
     state.sheets.find((open) => open === state.toast?.sheet) === sheet ? state.toast : null,
   );
   const floor = useStore(store, (state) =>
-    sheet ? undefined : state.floors.findLast(({ y }) => y !== undefined)?.y,
+    sheet || !state.toast ? undefined : state.floors.findLast(({ y }) => y !== undefined)?.y,
   );
   if (!toast) return null;
   const { message, action, dismiss } = toast;
@@ -27,6 +30,7 @@ export function ToastOutlet({ sheet }: { sheet?: string }): ReactNode {
     >
       <Snackbar
         visible
+        theme={NO_ANIMATION}
         duration={Infinity}
         // The action may have raised a toast of its own, which must stay.
         onDismiss={() => store.getState().toast === toast && dismiss()}

@@ -1,8 +1,9 @@
-import { NavigationContext } from '@react-navigation/native';
-import { createContext, use, useLayoutEffect, useState } from 'react';
+import { createContext, use } from 'react';
 
 import type { Ranch } from '@/src/ranch/core';
 import type { RanchStore } from '@/src/store/types';
+
+import { useStoreWhileFocused } from './useStoreWhileFocused';
 
 export const RanchStoreContext = createContext<RanchStore | undefined>(undefined);
 
@@ -12,25 +13,7 @@ export function useRanchStore(): RanchStore {
   return store;
 }
 
-/**
- * The ranch, as a new reference after each change. A covered screen catches up only when it is seen
- * again, so a save redraws one screen however many are open.
- */
+/** The ranch, as a new reference after each change. */
 export function useRanch(): Ranch {
-  const source = useRanchStore().ranch;
-  const screen = use(NavigationContext);
-  const [ranch, setRanch] = useState(source.getState);
-  useLayoutEffect(() => {
-    const catchUp = (): void => {
-      if (screen?.isFocused() ?? true) setRanch(source.getState());
-    };
-    catchUp();
-    const stopChanges = source.subscribe(catchUp);
-    const stopFocus = screen?.addListener('focus', catchUp);
-    return () => {
-      stopChanges();
-      stopFocus?.();
-    };
-  }, [source, screen]);
-  return ranch;
+  return useStoreWhileFocused(useRanchStore().ranch, (ranch) => ranch);
 }
