@@ -83,7 +83,7 @@ export async function openRanchStore(setup: StoreSetup): Promise<RanchStore> {
 
   async function hearLink(): Promise<void> {
     await views.prepare(pacer);
-    if (isRead && !link.download) await views.prepareHealth(pacer);
+    if (isRead && !link.download) await views.prepareLoadedRanch(pacer);
     if (isClosed) return;
     const { isCaughtUp, download, connection } = link;
     const isCutOff = connection === 'offline' || connection === 'refused';

@@ -6,6 +6,7 @@ import { RanchIndex, type Change, type Ranch, type RanchContext } from '@/src/ra
 import type { Dispute } from '@/src/ranch/disputes/disputes';
 import { findFollowUps } from '@/src/ranch/health/followUps';
 import { findHold } from '@/src/ranch/health/withdrawal';
+import { getMembershipStays } from '@/src/ranch/money/shares';
 import type { Day } from '@/src/records/days';
 import { createIdSource, type Id } from '@/src/records/ids';
 import { PARENT_KINDS, SCHEMAS, type Kind } from '@/src/records/kinds';
@@ -71,11 +72,13 @@ export class Views {
     while (this.index.prepare(ANIMALS_AT_ONCE)) await pacer.breathe();
   }
 
-  /** Likewise for the holds and follow-ups, which Home reads as soon as the ranch is loaded. */
-  async prepareHealth(pacer: Pacer): Promise<void> {
+  /** Likewise for Home's holds and follow-ups, and for the group stays behind an animal's cost. */
+  async prepareLoadedRanch(pacer: Pacer): Promise<void> {
     for (const find of [findHold, findFollowUps]) {
       while (this.index.survey<unknown>(find).refresh(ANIMALS_AT_ONCE)) await pacer.breathe();
     }
+    const { loaded, role, animals } = this.current();
+    if (!loaded && role === 'owner') await pacer.each(animals(), getMembershipStays);
   }
 
   current(): Ranch {

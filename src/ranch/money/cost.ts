@@ -3,7 +3,7 @@ import { EXPENSE_CATEGORIES } from '@/src/records/schemas/money';
 
 import type { Ranch } from '../core';
 import type { Animal } from '../herd/animal';
-import { calculateGroupShares, tradeShare, type CategoryAmounts } from './shares';
+import { calculateGroupShares, getGroupShares, tradeShare, type CategoryAmounts } from './shares';
 import { tradesOf, type Trade } from './trades';
 import { CATEGORY_WORDS } from './words';
 
@@ -57,7 +57,7 @@ function calculateCost(ranch: Ranch, animal: Animal, groupShares: CategoryAmount
 
 /** Its share of its purchase, its events' costs, its own expenses and its share of its groups'. */
 export function calculateAnimalCost(ranch: Ranch, animal: Animal): Cost {
-  return calculateCost(ranch, animal, calculateGroupShares(ranch, [animal]).get(animal));
+  return calculateCost(ranch, animal, getGroupShares(ranch, animal));
 }
 
 /** `calculateAnimalCost` for each of `animals`, with one pass over the herd for each group instead of each animal. */

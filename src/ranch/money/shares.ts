@@ -30,7 +30,7 @@ interface Stay {
 const BEFORE_ANY_DAY = '0';
 const AFTER_ANY_DAY = '9';
 
-export const staysOf = memoOn((animal: Animal): Stay[] => {
+export const getMembershipStays = memoOn((animal: Animal): Stay[] => {
   const turns = [animal.enteredOn ?? BEFORE_ANY_DAY];
   for (const { date } of animal.groupShifts) turns.push(date);
   for (const { date } of animal.statusShifts) turns.push(date);
@@ -51,7 +51,7 @@ export function findLastOccupiedDay(ranch: Ranch, groupId: Id, day: Day): Day | 
   const lastExitDay = ranch
     .animals()
     .filter((animal) => wasEverIn(animal, groupId))
-    .flatMap(staysOf)
+    .flatMap(getMembershipStays)
     .filter((stay) => stay.groupId === groupId && stay.from < stay.until && stay.until <= day)
     .map(({ until }) => until)
     .sort()
@@ -113,7 +113,7 @@ function addGroupShares(ranch: Ranch, groupId: Id, shares: Map<Animal, CategoryA
   for (const member of ranch.animals()) {
     if (!wasEverIn(member, groupId)) continue;
     const nextTarget = targets[countPrefix(targets, ({ animal }) => animal.id <= member.id)];
-    for (const stay of staysOf(member)) {
+    for (const stay of getMembershipStays(member)) {
       if (stay.groupId !== groupId) continue;
       const span = getSpan(stay);
       addSpan(headCountDifferences, span);
@@ -124,7 +124,7 @@ function addGroupShares(ranch: Ranch, groupId: Id, shares: Map<Animal, CategoryA
   const shareIndexDifferences = new Int32Array(expenses.length + 1);
   for (const { animal, amounts, precedingSpans } of targets) {
     for (const span of precedingSpans) addSpan(shareIndexDifferences, span);
-    const spans = staysOf(animal)
+    const spans = getMembershipStays(animal)
       .filter((stay) => stay.groupId === groupId)
       .map(getSpan);
     let headCount = 0;
@@ -142,7 +142,7 @@ function addGroupShares(ranch: Ranch, groupId: Id, shares: Map<Animal, CategoryA
 /** Each animal's share of the expenses of the groups that it was active in on the expense's date. */
 export function calculateGroupShares(ranch: Ranch, animals: readonly Animal[]): Map<Animal, CategoryAmounts> {
   const shares = new Map<Animal, CategoryAmounts>(animals.map((animal) => [animal, {}]));
-  const groupIds = new Set(animals.flatMap(staysOf).map((stay) => stay.groupId));
+  const groupIds = new Set(animals.flatMap(getMembershipStays).map((stay) => stay.groupId));
   for (const groupId of groupIds) addGroupShares(ranch, groupId, shares);
   return shares;
 }
