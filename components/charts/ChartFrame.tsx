@@ -18,6 +18,8 @@ export const BARE_PLOT = {
   yAxisExtraHeight: PLOT_HEADROOM,
   endSpacing: 0,
   disableScroll: true,
+  // Without this, a chart that is not animated still runs its timing loops for four seconds.
+  animationDuration: 0,
 } as const;
 
 /** Writes a value to at most two decimals. */

@@ -51,7 +51,8 @@ export function ColumnChart({
   const comparisonFigures = columns.map(({ value, comparison }) =>
     value === null && typeof comparison === 'number' ? format(comparison) : '',
   );
-  const peak = columns.reduce((best, column) => ((column.value ?? 0) > (best.value ?? 0) ? column : best));
+  const values = columns.map(({ value }) => value ?? 0);
+  const peak = columns[values.indexOf(Math.max(...values))];
   const readings = columns.map((column, index) => {
     const against = typeof column.comparison === 'number' ? ` against ${format(column.comparison)}` : '';
     return `${column.spoken ?? column.label} ${figures[index] || 'unknown'}${against}`;

@@ -27,6 +27,9 @@ const DATE_WIDTH = 64;
 const DIGIT_WIDTH = 10;
 const MOST_DOTS = 24;
 
+/** gifted-charts mounts three label views for each point of the first data set, even if labels are hidden. */
+const HIDDEN_FIRST_SET: DataSet = { data: [{ x: 0, value: 0 }], color: 'transparent', hideDataPoints: true };
+
 /** A line over a true time axis, with an optional second line in grey. It is absent with no readings. */
 export function TrendChart({
   label,
@@ -75,7 +78,7 @@ export function TrendChart({
         <View style={[styles.marks, { left }]}>
           <LineChart
             {...BARE_PLOT}
-            dataSet={lines}
+            dataSet={[HIDDEN_FIRST_SET, ...lines]}
             width={width - left}
             height={plotHeight}
             maxValue={range}
