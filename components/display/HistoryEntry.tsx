@@ -23,28 +23,24 @@ const MIN_TITLE_WIDTH = 120;
 export function HistoryEntry({ title, detail, when, alert, last, onPress }: Props): ReactNode {
   const styles = useStyles();
   const fontScale = PixelRatio.getFontScale();
+  const dotTop = (TYPE.item.lineHeight * fontScale - DOT) / 2;
   const content = (
     <>
-      <View style={styles.rail}>
-        <View style={[styles.thread, { height: (TYPE.item.lineHeight * fontScale - DOT) / 2 }]} />
-        <View style={[styles.dot, alert && styles.alertDot]} />
-        {!last && <View style={[styles.thread, styles.onward]} />}
+      <View style={[styles.thread, last ? { height: dotTop } : styles.fullThread]} />
+      <View style={[styles.dot, alert && styles.alertDot, { top: dotTop }]} />
+      <View style={styles.top}>
+        <Text variant="item" style={[styles.title, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
+          {title}
+        </Text>
+        <Text variant="detail" tone="muted">
+          {when}
+        </Text>
       </View>
-      <View style={styles.words}>
-        <View style={styles.top}>
-          <Text variant="item" style={[styles.title, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
-            {title}
-          </Text>
-          <Text variant="detail" tone="muted">
-            {when}
-          </Text>
-        </View>
-        {detail ? (
-          <Text variant="detail" tone={alert ? 'alert' : 'muted'}>
-            {detail}
-          </Text>
-        ) : null}
-      </View>
+      {detail ? (
+        <Text variant="detail" tone={alert ? 'alert' : 'muted'}>
+          {detail}
+        </Text>
+      ) : null}
     </>
   );
   return onPress ? (
@@ -57,13 +53,18 @@ export function HistoryEntry({ title, detail, when, alert, last, onPress }: Prop
 }
 
 const useStyles = themedStyles((palette) => ({
-  entry: { flexDirection: 'row', gap: 17, minHeight: SIZE.touch },
-  rail: { width: DOT, alignItems: 'center' },
-  thread: { width: 1, backgroundColor: palette.border },
-  onward: { flex: 1 },
-  dot: { width: DOT, height: DOT, borderRadius: DOT / 2, backgroundColor: palette.ink },
+  entry: { minHeight: SIZE.touch, paddingLeft: DOT + 17, paddingBottom: 10 },
+  thread: { position: 'absolute', top: 0, left: (DOT - 1) / 2, width: 1, backgroundColor: palette.border },
+  fullThread: { bottom: 0 },
+  dot: {
+    position: 'absolute',
+    left: 0,
+    width: DOT,
+    height: DOT,
+    borderRadius: DOT / 2,
+    backgroundColor: palette.ink,
+  },
   alertDot: { backgroundColor: palette.alert },
-  words: { flex: 1, paddingBottom: 10 },
   top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACE.sm },
   title: { flexGrow: 1, flexShrink: 1 },
 }));

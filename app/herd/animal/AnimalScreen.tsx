@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { BreedingSection } from '@/app/breeding/BreedingSection';
 import { GrowthSection } from '@/app/breeding/GrowthSection';
@@ -13,7 +13,7 @@ import type { DayRange } from '@/src/records/days';
 import { PhotoStrip } from '../photos/PhotoStrip';
 import { AnimalHeader } from './AnimalHeader';
 import { AnimalMenu } from './AnimalMenu';
-import { DeferredContent } from './DeferredContent';
+import { DeferredContent, DeferredMount } from './DeferredContent';
 import { Details } from './Details';
 import { Family } from './Family';
 import { FieldStays } from './FieldStays';
@@ -27,8 +27,6 @@ export function AnimalScreen({ route, navigation }: ScreenProps<'Animal'>): Reac
   const ranch = useRanch();
   const animal = ranch.animal(route.params.id);
   const [gainRange, setGainRange] = useState<DayRange>();
-  // Who it is paints first, and the rest of its record a frame later.
-  const hasPainted = useDeferredValue(true, false);
 
   if (!animal) {
     return (
@@ -66,9 +64,16 @@ export function AnimalScreen({ route, navigation }: ScreenProps<'Animal'>): Reac
       ) : (
         <Waiting label="Reading its records" />
       )}
-      {ranch.loaded && hasPainted && (
-        <>
-          <WeightTrend ranch={ranch} animal={animal} range={gainRange} onRange={setGainRange} />
+      {ranch.loaded && (
+        <DeferredMount>
+          <WeightTrend
+            allWeights={ranch.weights(animal)}
+            weanedOn={animal.weanedOn}
+            today={ranch.today}
+            measures={ranch.measures}
+            range={gainRange}
+            onRange={setGainRange}
+          />
           <PhotoStrip ranch={ranch} animal={animal} />
           <FollowUps ranch={ranch} animal={animal} />
           <BreedingSection ranch={ranch} animal={animal} />
@@ -80,7 +85,7 @@ export function AnimalScreen({ route, navigation }: ScreenProps<'Animal'>): Reac
             <CostSection ranch={ranch} animal={animal} />
             <Details ranch={ranch} animal={animal} />
           </DeferredContent>
-        </>
+        </DeferredMount>
       )}
     </StackPage>
   );

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 
 import { useNavigator } from '@/app/navigation/routes';
 import { Notice } from '@/components';
-import { eidHolder, tagHolder } from '@/src/ranch/herd/identity';
+import { findClashes } from '@/src/ranch/herd/duplicates';
+import { tagHolder } from '@/src/ranch/herd/identity';
 import { STATUS_WORDS } from '@/src/ranch/herd/words';
 import { formatDay } from '@/src/records/days';
 import { dotted } from '@/src/records/text';
@@ -16,7 +17,8 @@ export function StandingNotices({ ranch, animal }: SectionProps): ReactNode {
   const change = animal.statusShifts.at(-1);
   const mark = animal.toCull ? ranch.events(animal).findLast(({ type }) => type === 'cullMark') : undefined;
   const tagged = tagHolder(ranch, animal.tag, id);
-  const double = status === 'active' && (tagged ?? eidHolder(ranch, animal.externalId, id));
+  const clash = findClashes(ranch).find(({ animals }) => animals.includes(animal));
+  const duplicate = clash?.animals.find((other) => other !== animal);
   const found = {
     label: 'Mark found',
     onPress: () => navigator.navigate('StatusForm', { animalIds: [id], status: 'active' }),
@@ -38,13 +40,13 @@ export function StandingNotices({ ranch, animal }: SectionProps): ReactNode {
         />
       )}
       {mark && <Notice icon="flag-outline" title="To cull." message={mark.reason} />}
-      {double && (
+      {duplicate && (
         <Notice
           alert
           message={`Another active animal has this ${tagged ? 'tag' : 'EID'}.`}
           action={{
             label: 'Compare',
-            onPress: () => navigator.navigate('Duplicate', { animalIds: [id, double.id] }),
+            onPress: () => navigator.navigate('Duplicate', { animalIds: [id, duplicate.id] }),
           }}
         />
       )}

@@ -5,11 +5,16 @@ import { DayPicker, Inline, MenuChip, Strong, Text, TrendChart } from '@/compone
 import { SPACE } from '@/constants/theme';
 import { countedWeights, dailyGain } from '@/src/ranch/herd/gain';
 import { addMonths, type Day, type DayRange } from '@/src/records/days';
+import type { Saved } from '@/src/records/documents';
+import type { Measures } from '@/src/records/measures';
 import { counted } from '@/src/records/text';
 
-import type { SectionProps } from './section';
-
-interface Props extends SectionProps {
+/** Takes no `ranch`, so that a change to any other record does not redraw the chart. */
+interface Props {
+  allWeights: readonly Saved<'weights'>[];
+  weanedOn: Day | undefined;
+  today: Day;
+  measures: Measures;
   /** Undefined takes in every weight. */
   range: DayRange | undefined;
   onRange(range: DayRange | undefined): void;
@@ -20,15 +25,14 @@ const PICKED = 'Pick dates';
 const MIN_GAIN_WIDTH = 110;
 
 /** The weight chart, and the gain over a range of the reader's choosing. */
-export function WeightTrend({ ranch, animal, range, onRange }: Props): ReactNode {
+export function WeightTrend({ allWeights, weanedOn, today, measures, range, onRange }: Props): ReactNode {
   const [choice, setChoice] = useState(ALL);
-  const { today, measures } = ranch;
-  const weights = countedWeights(ranch.weights(animal));
+  const weights = countedWeights(allWeights);
   if (weights.length < 2) return null;
   const gain = dailyGain(weights, range);
   const starts: Record<string, Day | undefined> = {
     'Last two weights': weights.at(-2)?.date,
-    'Since weaning': animal.weanedOn,
+    'Since weaning': weanedOn,
     'Last 3 months': addMonths(today, -3),
     'Last 12 months': addMonths(today, -12),
     [PICKED]: range?.from ?? weights[0]?.date,
