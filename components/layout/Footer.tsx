@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { LAYOUT, SPACE } from '@/constants/theme';
+import { LAYOUT, SIZE, SPACE } from '@/constants/theme';
 import { FontScaleLimit } from '../display/fontScale';
 import { themedStyles } from '../theme/palette';
 import { frame } from './frame';
+
+/** The height of a ruled footer with one row of buttons, without its bottom padding. */
+export const SINGLE_ROW_FOOTER_HEIGHT = SIZE.control + 2 * SPACE.md + 1;
 
 /** The room that the home bar needs beyond a footer's own padding. An open keyboard may cover it. */
 export function useHomeBarRoom(): number {

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type LayoutChangeEvent } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZE, SPACE } from '@/constants/theme';
@@ -7,7 +7,7 @@ import { RECORD_CLEARANCE } from '../controls/RecordButton';
 import { useToastFloor } from '../overlays/feedback';
 import { themedStyles } from '../theme/palette';
 import { AboveKeyboard } from './AboveKeyboard';
-import { Footer, useHomeBarRoom } from './Footer';
+import { Footer, SINGLE_ROW_FOOTER_HEIGHT, useHomeBarRoom } from './Footer';
 import { frame } from './frame';
 import { Header, type HeaderProps } from './Header';
 import { ScrollArea } from './ScrollArea';
@@ -38,13 +38,21 @@ export function Page({
   const insets = useSafeAreaInsets();
   const homeBarRoom = useHomeBarRoom();
   const screen = useSafeAreaFrame();
-  const [footerBox, setFooterBox] = useState({ y: 0, height: 0 });
+  // Most footers measure exactly this, which spares their page a second render.
+  const [footerHeight, setFooterHeight] = useState(SINGLE_ROW_FOOTER_HEIGHT);
+  const [tabBarHeight, setTabBarHeight] = useState(0);
   const footerPadding = tab ? 0 : homeBarRoom;
   const bottomInset = tab || footer ? 0 : insets.bottom;
   const onBodyLayout = useToastFloor(tab ? RECORD_CLEARANCE - SPACE.sm : bottomInset);
-  const liftedFooter = footer ? Math.max(0, footerBox.height - footerPadding) : 0;
+  const liftedFooter = footer ? footerHeight : 0;
   // The keyboard covers the tab bar or the home bar first, so the footer rises by that much less.
-  const underFooter = tab ? screen.height - footerBox.y - footerBox.height : footerPadding;
+  const underFooter = tab ? tabBarHeight : footerPadding;
+
+  function handleFooterLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    setFooterHeight(Math.max(0, Math.round(layout.height - footerPadding)));
+    if (tab) setTabBarHeight(screen.height - layout.y - layout.height);
+  }
+
   return (
     <View
       style={[styles.page, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}
@@ -72,7 +80,7 @@ export function Page({
         </KeyboardAvoidingView>
       )}
       {footer ? (
-        <AboveKeyboard clearance={underFooter} onLayout={(event) => setFooterBox(event.nativeEvent.layout)}>
+        <AboveKeyboard clearance={underFooter} onLayout={handleFooterLayout}>
           <Footer ruled={footerRule} paddingBottom={footerPadding}>
             {footer}
           </Footer>

@@ -20,10 +20,11 @@ export function usePalette(): Palette {
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (palette: Palette) => Styles,
 ): () => Styles {
-  const sheets: Partial<Record<Scheme, Styles>> = {};
-  const sheetFor = (scheme: Scheme): Styles =>
-    (sheets[scheme] ??= StyleSheet.create(build(PALETTES[scheme])));
+  const sheets: Record<Scheme, Styles> = {
+    light: StyleSheet.create(build(PALETTES.light)),
+    dark: StyleSheet.create(build(PALETTES.dark)),
+  };
   return function useStyles() {
-    return sheetFor(useContext(SchemeContext));
+    return sheets[useContext(SchemeContext)];
   };
 }
