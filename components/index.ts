@@ -46,6 +46,7 @@ export { TextBox } from './inputs/TextBox';
 export { CrashBoundary } from './layout/CrashBoundary';
 export { Inline } from './layout/Inline';
 export { Page } from './layout/Page';
+export { RecyclingList } from './layout/RecyclingList';
 
 export { ActionSheet, type MenuAction } from './overlays/ActionSheet';
 export { useFeedback } from './overlays/feedback';

@@ -1,7 +1,15 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 
-import { ActionButton, Inline, ListLine, Notice, Page, SectionHeading, useFeedback } from '@/components';
+import {
+  ActionButton,
+  Inline,
+  ListLine,
+  Notice,
+  Page,
+  RecyclingList,
+  SectionHeading,
+  useFeedback,
+} from '@/components';
 import { LAYOUT } from '@/constants/theme';
 import type { Seat } from '@/src/auth/remembered';
 import { useDevices } from '@/src/hooks/useDevices';
@@ -59,7 +67,7 @@ export function OffCrewScreen({ seat, store }: { seat: Seat; store: RanchStore }
         </>
       }
     >
-      <FlashList
+      <RecyclingList
         data={store.unsent()}
         ListHeaderComponentStyle={{ gap: LAYOUT.gap }}
         ListHeaderComponent={

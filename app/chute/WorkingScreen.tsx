@@ -1,8 +1,15 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionButton, ActionSheet, ChoiceChips, IconAction, Inline, Text } from '@/components';
+import {
+  ActionButton,
+  ActionSheet,
+  ChoiceChips,
+  IconAction,
+  Inline,
+  RecyclingList,
+  Text,
+} from '@/components';
 import { LAYOUT } from '@/constants/theme';
 import type { Chute } from '@/src/ranch/chute/entry';
 import { summarize, type Worked } from '@/src/ranch/chute/summary';
@@ -74,10 +81,9 @@ function Summary({ ranch, working, list: firstList }: Chute & Pick<Routes['Worki
       }
       footer={<NextSteps working={working} />}
     >
-      <FlashList
+      <RecyclingList
         data={lines}
         keyExtractor={({ animal }) => animal.id}
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
           <View style={styles.header}>
             <Text variant="detail" tone="muted">

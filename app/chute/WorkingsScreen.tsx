@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 
-import { ActionButton, EmptyState, ListLine, Marker } from '@/components';
+import { ActionButton, EmptyState, ListLine, Marker, RecyclingList } from '@/components';
 import { useRanch } from '@/src/hooks/useRanch';
 import { visitsOf } from '@/src/ranch/chute/roster';
 import { describeSetup, workingsOf } from '@/src/ranch/chute/workings';
@@ -27,7 +26,7 @@ export function WorkingsScreen({ navigation }: ScreenProps<'Workings'>): ReactNo
           message="Each day at the chute is kept here, with who came through and what they got."
         />
       ) : (
-        <FlashList
+        <RecyclingList
           data={workings}
           keyExtractor={({ id }) => id}
           renderItem={({ item: working }) => (

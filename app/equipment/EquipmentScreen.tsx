@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,6 +7,7 @@ import {
   FigureStrip,
   FigureTile,
   RECORD_CLEARANCE,
+  RecyclingList,
   SearchBox,
   SectionHeading,
 } from '@/components';
@@ -32,8 +32,7 @@ export function EquipmentScreen(): ReactNode {
   const ranch = useRanch();
   const navigator = useNavigator();
   const [query, setQuery] = useState('');
-  // Null in the first render, so that the summary paints before the rows are laid out.
-  const deferredQuery = useDeferredValue<string | null>(query, null);
+  const deferredQuery = useDeferredValue(query);
   const machineCount = ranch.all('equipment').length;
 
   if (machineCount === 0) {
@@ -48,8 +47,8 @@ export function EquipmentScreen(): ReactNode {
       {(machineCount > MAX_COUNT_WITHOUT_SEARCH || query !== '') && (
         <SearchBox label="Name, make or serial" value={query} onChange={setQuery} />
       )}
-      <FlashList
-        data={deferredQuery === null ? [] : searchMachines(ranch, deferredQuery)}
+      <RecyclingList
+        data={searchMachines(ranch, deferredQuery)}
         keyExtractor={({ machine }) => machine.id}
         renderItem={({ item }) => <MachineLine ranch={ranch} status={item} />}
         ListHeaderComponent={deferredQuery ? null : <EquipmentSummary ranch={ranch} />}
@@ -59,9 +58,6 @@ export function EquipmentScreen(): ReactNode {
           ) : null
         }
         contentContainerStyle={styles.list}
-        drawDistance={100}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
       />
     </TabPage>
   );

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -7,6 +6,7 @@ import {
   Inline,
   ListLine,
   RECORD_CLEARANCE,
+  RecyclingList,
   SearchBox,
   SectionHeading,
   Text,
@@ -49,7 +49,7 @@ function FieldList({ ranch }: { ranch: Ranch }): ReactNode {
       {(rows.length > MAX_FIELDS_WITHOUT_SEARCH || query !== '') && (
         <SearchBox label="Field or group" value={query} onChange={setQuery} />
       )}
-      <FlashList
+      <RecyclingList
         key={searchTerm ? 'matches' : 'all'}
         data={matchingRows}
         keyExtractor={({ id }) => id}
@@ -64,9 +64,6 @@ function FieldList({ ranch }: { ranch: Ranch }): ReactNode {
         ListHeaderComponent={searchTerm ? null : <Overview ranch={ranch} />}
         ListEmptyComponent={<Text tone="muted">No field matches. Try fewer letters.</Text>}
         contentContainerStyle={styles.listContent}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        drawDistance={100}
       />
     </>
   );

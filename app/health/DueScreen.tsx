@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 
-import { ChoiceChips, EmptyState, SectionHeading, type Option } from '@/components';
+import { ChoiceChips, EmptyState, RecyclingList, SectionHeading, type Option } from '@/components';
 import { useRanch } from '@/src/hooks/useRanch';
 import { groupBy } from '@/src/ranch/core';
 import { herdDue, isOverdue, isSoon, SOON_DAYS, type DueItem } from '@/src/ranch/health/due';
@@ -38,11 +37,10 @@ export function DueScreen({ navigation }: ScreenProps<'Due'>): ReactNode {
   return (
     <StackPage title="What is due" scroll={false}>
       <ChoiceChips label="Show" hideLabel options={FILTERS} value={shown} onChange={setShown} />
-      <FlashList
+      <RecyclingList
         data={rows}
         keyExtractor={(row) => (typeof row === 'string' ? row : row.key)}
         getItemType={(row) => typeof row}
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item }) =>
           typeof item === 'string' ? (
             <SectionHeading title={item} />

@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 
-import { ActionButton, EmptyState, ListLine, Marker } from '@/components';
+import { ActionButton, EmptyState, ListLine, Marker, RecyclingList } from '@/components';
 import { useRanch } from '@/src/hooks/useRanch';
 import type { Ranch } from '@/src/ranch/core';
 import { isExpired, productDetails } from '@/src/ranch/health/doses';
@@ -38,7 +37,7 @@ export function ProductsScreen({ navigation }: ScreenProps<'Products'>): ReactNo
   }
   return (
     <StackPage title="Products" scroll={false} footer={<ActionButton {...add} />}>
-      <FlashList
+      <RecyclingList
         data={products}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <ProductLine ranch={ranch} product={item} />}

@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ChipBar, FigureStrip, ListLine, Text } from '@/components';
+import { ChipBar, FigureStrip, ListLine, RecyclingList, Text } from '@/components';
 import { FontScaleLimit } from '@/components/display/fontScale';
 import { SPACE } from '@/constants/theme';
 import type { Id } from '@/src/records/ids';
@@ -25,7 +24,7 @@ export function Ledger<Entry extends { id: Id; amount: number }>(props: Props<En
       <FontScaleLimit>
         <ChipBar>{filters}</ChipBar>
       </FontScaleLimit>
-      <FlashList
+      <RecyclingList
         data={entries}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
@@ -37,7 +36,6 @@ export function Ledger<Entry extends { id: Id; amount: number }>(props: Props<En
         ListHeaderComponent={entries.length > 0 ? <FigureStrip>{figures}</FigureStrip> : null}
         ListHeaderComponentStyle={styles.figures}
         ListEmptyComponent={empty}
-        maintainVisibleContentPosition={{ disabled: true }}
       />
     </>
   );

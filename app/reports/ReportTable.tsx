@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { IconAction, Text, themedStyles, Touchable } from '@/components';
+import { IconAction, RecyclingList, Text, themedStyles, Touchable } from '@/components';
 import { FontScaleLimit } from '@/components/display/fontScale';
 import { LAYOUT, SIZE, SPACE } from '@/constants/theme';
 import type { Ranch } from '@/src/ranch/core';
@@ -94,12 +93,11 @@ export function ReportTable({ ranch, report }: { ranch: Ranch; report: Report })
 
   return (
     <>
-      <FlashList
+      <RecyclingList
         data={items}
         renderItem={renderItem}
         getItemType={(item) => (typeof item === 'string' ? item : 'row')}
         stickyHeaderIndices={STICKY_HEADING}
-        maintainVisibleContentPosition={{ disabled: true }}
       />
       {opened && <RowSheet ranch={ranch} report={report} row={opened} onClose={() => setOpened(undefined)} />}
     </>

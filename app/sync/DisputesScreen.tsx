@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 
-import { EmptyState, Text } from '@/components';
+import { EmptyState, RecyclingList, Text } from '@/components';
 import { useRanch } from '@/src/hooks/useRanch';
 import { useSync } from '@/src/hooks/useSync';
 
@@ -16,10 +15,9 @@ export function DisputesScreen(): ReactNode {
       {disputes.length === 0 ? (
         <EmptyState icon="check" title="All settled" message="No record is waiting for your decision." />
       ) : (
-        <FlashList
+        <RecyclingList
           data={disputes}
           keyExtractor={({ id }) => id}
-          maintainVisibleContentPosition={{ disabled: true }}
           ListHeaderComponent={
             <Text tone="muted">
               Two people’s entries disagree. Until you decide, nothing is lost and the longer withdrawal

@@ -1,8 +1,16 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { ActionButton, Icon, ListLine, SectionHeading, Strong, Text, themedStyles } from '@/components';
+import {
+  ActionButton,
+  Icon,
+  ListLine,
+  RecyclingList,
+  SectionHeading,
+  Strong,
+  Text,
+  themedStyles,
+} from '@/components';
 import { CORNER, LAYOUT, SPACE } from '@/constants/theme';
 import { useRanch, useRanchStore } from '@/src/hooks/useRanch';
 import { useSync } from '@/src/hooks/useSync';
@@ -39,11 +47,10 @@ export function SyncScreen(): ReactNode {
       scroll={false}
       footer={<ActionButton label="Sync now" icon="sync" onPress={store.syncNow} />}
     >
-      <FlashList
+      <RecyclingList
         data={linesOf(saves)}
         getItemType={(line) => line.type}
         keyExtractor={(line) => (line.type === 'heading' ? line.title : `${line.type}${line.save.id}`)}
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={<Overview ranch={ranch} />}
         renderItem={({ item }) => <QueueLine ranch={ranch} line={item} />}
         tabIndex={0}

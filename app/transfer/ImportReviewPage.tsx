@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 
-import { ActionButton, ListLine, OptionSheet, Text, type Option } from '@/components';
+import { ActionButton, ListLine, OptionSheet, RecyclingList, Text, type Option } from '@/components';
 import { formatRecordCounts } from '@/src/ranch/import/counts';
 import { assignColumn, IGNORED, type Column, type ColumnChoice } from '@/src/ranch/import/parsing/columns';
 import { FIELD_NAMES, FIELDS } from '@/src/ranch/import/parsing/fields';
@@ -48,11 +47,10 @@ export function ImportReviewPage({ flow, session }: { flow: ImportFlow; session:
   );
   return (
     <StackPage title="Import" scroll={false} footer={footer}>
-      <FlashList
+      <RecyclingList
         data={preview.columns}
         keyExtractor={({ index }) => String(index)}
         ListHeaderComponent={<ImportSummary flow={flow} session={session} />}
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item: column }) => (
           <ListLine
             title={column.title}

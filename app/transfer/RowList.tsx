@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 
-import { EarTag, EmptyState, ListLine, Sheet } from '@/components';
+import { EarTag, EmptyState, ListLine, RecyclingList, Sheet } from '@/components';
 import { useRanch } from '@/src/hooks/useRanch';
 import type { Ranch } from '@/src/ranch/core';
 import { bornWhen } from '@/src/ranch/herd/checks';
@@ -76,7 +75,7 @@ export function RowSheet({ preview, category, onClose }: RowSheetProps): ReactNo
   if (!category) return null;
   return (
     <Sheet tall visible title={CATEGORY_LABELS[category]} onClose={onClose}>
-      <FlashList
+      <RecyclingList
         tabIndex={0}
         data={preview.rowsByCategory[category]}
         renderItem={({ item }) => <RowLine ranch={ranch} row={item} category={category} />}

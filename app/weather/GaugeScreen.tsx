@@ -1,8 +1,15 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionButton, EmptyState, IconAction, ListLine, SectionHeading, Text } from '@/components';
+import {
+  ActionButton,
+  EmptyState,
+  IconAction,
+  ListLine,
+  RecyclingList,
+  SectionHeading,
+  Text,
+} from '@/components';
 import { LAYOUT } from '@/constants/theme';
 import { useRanch } from '@/src/hooks/useRanch';
 import { inOrder, mayEdit, memberName, type Ranch } from '@/src/ranch/core';
@@ -50,7 +57,7 @@ export function GaugeScreen({ route, navigation }: ScreenProps<'Gauge'>): ReactN
         />
       }
     >
-      <FlashList
+      <RecyclingList
         data={gauge && [...inOrder(gauge.readings)].reverse()}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <ReadingLine ranch={ranch} reading={item} />}
@@ -62,7 +69,6 @@ export function GaugeScreen({ route, navigation }: ScreenProps<'Gauge'>): ReactN
             message="Enter a reading to keep this gauge."
           />
         }
-        maintainVisibleContentPosition={{ disabled: true }}
       />
     </StackPage>
   );

@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { IconName } from '../display/Icon';
 import { ListLine } from '../display/ListLine';
 import { Text } from '../display/Text';
 import { SearchBox } from '../inputs/SearchBox';
+import { RecyclingList } from '../layout/RecyclingList';
 import { Sheet } from './Sheet';
 
 /** One of several things to choose from. */
@@ -80,13 +80,11 @@ function SearchedOptions<Value extends string>({
   return (
     <>
       <SearchBox label="Search" value={query} onChange={setQuery} />
-      <FlashList
+      <RecyclingList
         data={matches}
         keyExtractor={(option) => option.value}
         renderItem={({ item }) => line(item)}
         ListEmptyComponent={<Text tone="muted">Nothing matches. Try fewer letters.</Text>}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
       />
     </>
   );

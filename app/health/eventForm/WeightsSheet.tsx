@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionButton, EarTag, NumberBox, SearchBox, Sheet } from '@/components';
+import { ActionButton, EarTag, NumberBox, RecyclingList, SearchBox, Sheet } from '@/components';
 import { SPACE } from '@/constants/theme';
 import { doseFor, doseWorking } from '@/src/ranch/health/doses';
 import { typedWeightOf } from '@/src/ranch/health/logEvent';
@@ -57,12 +56,10 @@ export function WeightsSheet({ form, ranch, title, onClose }: Props): ReactNode 
   return (
     <Sheet visible tall title={title} onClose={close} footer={<ActionButton label="Done" onPress={close} />}>
       <SearchBox label="Tag, name or ID" value={query} onChange={setQuery} />
-      <FlashList
+      <RecyclingList
         data={searchAnimals(animals, query)}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => line(item)}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
       />
     </Sheet>
   );

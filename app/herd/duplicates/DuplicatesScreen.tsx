@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 
 import { StackPage } from '@/app/shared/StackPage';
 import { useSave } from '@/app/shared/useSave';
-import { ActionButton, EmptyState, ListLine } from '@/components';
+import { ActionButton, EmptyState, ListLine, RecyclingList } from '@/components';
 import { useRanch } from '@/src/hooks/useRanch';
 import { findClashes, mergeAnimals, mergeObstacle } from '@/src/ranch/herd/duplicates';
 
@@ -31,7 +30,7 @@ export function DuplicatesScreen(): ReactNode {
         )
       }
     >
-      <FlashList
+      <RecyclingList
         data={lines}
         keyExtractor={({ key }) => key}
         renderItem={({ item: { key, ...line } }) => <ListLine chevron {...line} />}

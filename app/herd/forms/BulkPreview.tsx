@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 
-import { EarTag, ListLine, Notice, Sheet } from '@/components';
+import { EarTag, ListLine, Notice, RecyclingList, Sheet } from '@/components';
 import type { BulkRow } from '@/src/ranch/herd/bulkAdd';
 
 const MOST_NAMED = 4;
@@ -38,7 +37,7 @@ export function BulkPreview({ rows, problem }: { rows: readonly BulkRow[]; probl
         />
       )}
       <Sheet tall visible={isOpen} title="Preview" onClose={() => setOpen(false)}>
-        <FlashList
+        <RecyclingList
           tabIndex={0}
           data={[...skipped, ...ready]}
           renderItem={({ item }) => (

@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 
 import type { ScreenProps } from '@/app/navigation/routes';
 import { StackPage } from '@/app/shared/StackPage';
-import { ActionButton, ActionSheet, EmptyState, ListLine, Marker } from '@/components';
+import { ActionButton, ActionSheet, EmptyState, ListLine, Marker, RecyclingList } from '@/components';
 import { useRanch } from '@/src/hooks/useRanch';
 import { groupBy, mayEdit } from '@/src/ranch/core';
 import { getCurrentField } from '@/src/ranch/fields/stays';
@@ -35,10 +34,9 @@ export function GroupsScreen({ navigation }: ScreenProps<'Groups'>): ReactNode {
         <ActionButton icon="plus" label="New group" onPress={() => navigation.navigate('GroupForm', {})} />
       }
     >
-      <FlashList
+      <RecyclingList
         data={groups}
         keyExtractor={({ id }) => id}
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item }) => (
           <ListLine
             chevron
