@@ -1,5 +1,6 @@
 import type { Pacer } from './clock';
 import { pack, unpack, type Packed } from './packing';
+import type { Filed } from './server';
 import { decode, encode, type Shelf } from './shelf';
 import type { Sizes } from './sizes';
 import { SaveCancelled, type Save, type SaveOptions } from './types';
@@ -139,8 +140,10 @@ export class SaveFiles {
         return undefined;
       }
     }
-    const joined = (side: 'records' | 'replaced'): Save['records'] => parts.flatMap((part) => part[side]);
-    return { id, label, savedAt, records: joined('records'), replaced: joined('replaced') };
+    // `flatMap` is several times slower, and would block the launch after a large import.
+    const concatenate = (key: 'records' | 'replaced'): Filed[] =>
+      new Array<Filed>().concat(...parts.map((part) => part[key]));
+    return { id, label, savedAt, records: concatenate('records'), replaced: concatenate('replaced') };
   }
 
   private register(name: string, text: string, parts: readonly Pick<Part, 'id' | 'part' | 'isLast'>[]): void {

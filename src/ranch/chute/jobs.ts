@@ -5,7 +5,7 @@ import type { Problems } from '@/src/records/problems';
 
 import { propose, type Ranch } from '../core';
 import { buildEvent, type EventDetails } from '../health/buildEvent';
-import { isSameProduct, productDetails } from '../health/doses';
+import { isSameProduct, labelDetails, productDetails } from '../health/doses';
 import { detailProblems } from '../health/eventChecks';
 import { leftOutBecause } from '../health/eventTypes';
 import { isUndatedAdult, isUnweanedCalf } from '../health/maturity';
@@ -62,7 +62,10 @@ export function jobsFor(
   const doseJob = (productId: Id, own: Partial<EventDetails>): Job[] => {
     const product = ranch.get('products', productId);
     if (!product) return [];
-    const details = { type: product.use, date, ...productDetails(ranch, product), ...own };
+    // Looking up the latest lot reads every use of the product, so it is skipped when `own` sets the lot.
+    const defaults =
+      'lot' in own && 'lotExpiry' in own ? labelDetails(product) : productDetails(ranch, product);
+    const details = { type: product.use, date, ...defaults, ...own };
     const done = earlier.findLast((event) => isSameProduct(event, details));
     return [{ key: productId, name: product.name, details, done }];
   };
