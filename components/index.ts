@@ -17,6 +17,7 @@ export { TouchDownDetector } from './controls/TouchDownDetector';
 export { EarTag } from './display/EarTag';
 export { EmptyState } from './display/EmptyState';
 export { FigureStrip, FigureTile } from './display/FigureTile';
+export { FontScaleLimit } from './display/fontScale';
 export { HistoryEntry } from './display/HistoryEntry';
 export { Icon, type IconName } from './display/Icon';
 export { ListLine } from './display/ListLine';

@@ -3,8 +3,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Notice, useFeedback } from '@/components';
-import { FontScaleLimit } from '@/components/display/fontScale';
+import { FontScaleLimit, Notice, useFeedback } from '@/components';
 import { LAYOUT } from '@/constants/theme';
 import { useDevices } from '@/src/hooks/useDevices';
 import { useRanchStore } from '@/src/hooks/useRanch';

@@ -1,8 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MenuChip, RECORD_CLEARANCE, TextLink, type Option } from '@/components';
-import { FontScaleLimit } from '@/components/display/fontScale';
+import { FontScaleLimit, MenuChip, RECORD_CLEARANCE, TextLink, type Option } from '@/components';
 import { SPACE } from '@/constants/theme';
 import type { Ranch } from '@/src/ranch/core';
 import { isFinal, type Animal } from '@/src/ranch/herd/animal';

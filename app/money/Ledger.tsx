@@ -1,8 +1,7 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ChipBar, FigureStrip, ListLine, RecyclingList, Text } from '@/components';
-import { FontScaleLimit } from '@/components/display/fontScale';
+import { ChipBar, FigureStrip, FontScaleLimit, ListLine, RecyclingList, Text } from '@/components';
 import { SPACE } from '@/constants/theme';
 import type { Id } from '@/src/records/ids';
 import type { Measure } from '@/src/records/measures';

@@ -1,7 +1,6 @@
 import { useMemo, useState, type ReactNode } from 'react';
 
-import { ActionButton, ChipBar, EmptyState, Inline, MenuChip } from '@/components';
-import { FontScaleLimit } from '@/components/display/fontScale';
+import { ActionButton, ChipBar, EmptyState, FontScaleLimit, Inline, MenuChip } from '@/components';
 import { useRanch } from '@/src/hooks/useRanch';
 import type { Ranch } from '@/src/ranch/core';
 import { allGroups } from '@/src/ranch/herd/groups';

@@ -1,8 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { IconAction, RecyclingList, Text, themedStyles, Touchable } from '@/components';
-import { FontScaleLimit } from '@/components/display/fontScale';
+import { FontScaleLimit, IconAction, RecyclingList, Text, themedStyles, Touchable } from '@/components';
 import { LAYOUT, SIZE, SPACE } from '@/constants/theme';
 import type { Ranch } from '@/src/ranch/core';
 import { cellText, longestCells, type Report, type ReportRow } from '@/src/ranch/reports/report';

@@ -97,7 +97,7 @@ export function ColumnChart({
     };
     return (
       <>
-        <View style={styles.marks}>
+        <View style={[styles.marks, { left: (pitch - gap - columnWidth) / 2 }]}>
           <BarChart
             {...BARE_PLOT}
             data={bars}
@@ -106,7 +106,7 @@ export function ColumnChart({
             maxValue={plotHeight}
             barWidth={columnWidth / (paired ? 2 : 1)}
             spacing={gap}
-            initialSpacing={(pitch - gap - columnWidth) / 2}
+            initialSpacing={0}
             barBorderRadius={paired ? 3 : 4}
             disablePress
           />
@@ -139,6 +139,6 @@ export function ColumnChart({
 }
 
 const styles = StyleSheet.create({
-  marks: { position: 'absolute', top: TEXT_HEIGHT - PLOT_HEADROOM, left: 0, right: 0 },
+  marks: { position: 'absolute', top: TEXT_HEIGHT - PLOT_HEADROOM, right: 0 },
   caption: { position: 'absolute', width: TEXT_WIDTH },
 });

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text, TextLink } from '@/components';
-import { FontScaleLimit } from '@/components/display/fontScale';
+import { FontScaleLimit, Text, TextLink } from '@/components';
 import { SIZE, SPACE } from '@/constants/theme';
 import type { Ranch } from '@/src/ranch/core';
 
