@@ -193,6 +193,15 @@ test('acceptance 10: the weight gain CSV matches the preview', async ({ openPhon
   expect(rows.map((cells) => cells.slice(0, 5))).toEqual(expectedRows);
 });
 
+test('a report is shared as a PDF', async ({ openPhone }) => {
+  const phone = await openPhone((await seed((draft) => addSoldAnimal(draft, '641'))).owner);
+  await openTab(phone, 'More', /^Reports/, /^Sales/);
+
+  const printView = await phone.sharedPdf(phone.button('PDF'));
+
+  await expect(printView.getByRole('row', { name: BUYER })).toContainText('987,654.32');
+});
+
 test('a withdrawal blocks a sale until the animal is removed from it', async ({ openPhone }) => {
   const ranch = await seed((draft) => {
     draft.addAnimal('641');

@@ -1,6 +1,5 @@
 import { afterEach, beforeAll, beforeEach, expect, jest, test } from '@jest/globals';
 import { act, fireEvent, fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
-import dayjs from 'dayjs';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
@@ -14,14 +13,17 @@ import { createFakeBackend } from './fakeBackend';
 
 jest.mock('expo-document-picker');
 jest.mock('expo-sharing');
-jest.useFakeTimers();
+
+/** Fixed, because the demo ranch's records vary with the season. */
+const TODAY = '2027-01-09';
+jest.useFakeTimers({ now: new Date(`${TODAY}T12:00`) });
 
 /** Longer than the app's double-tap guards. */
 const PRESS_INTERVAL_MS = 700;
 
 const backend = createFakeBackend(
   createDemoRanch({
-    today: dayjs().format('YYYY-MM-DD'),
+    today: TODAY,
     animals: 24,
     seasons: 1,
     fieldCount: 2,

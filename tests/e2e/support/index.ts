@@ -24,8 +24,10 @@ export async function seed<Result>(fill?: (draft: Draft) => Result, options?: Pa
   return { ...ranch, fillResult: fillResult as Result };
 }
 
-export function seedDemo(options?: Partial<DemoOptions>) {
-  return seedRanch(namedPorts(), (crew) => createDemoRanch({ today, animals: 60, ...options, ...crew }));
+export function seedDemo(options?: Partial<DemoOptions>, extendDraft = (draft: Draft) => draft) {
+  return seedRanch(namedPorts(), (crew) =>
+    extendDraft(createDemoRanch({ today, animals: 60, ...options, ...crew })),
+  );
 }
 
 /** Saves the screen in light and dark, if the SHOTS setting names a directory. */
