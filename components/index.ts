@@ -41,7 +41,6 @@ export { NumberBox } from './inputs/NumberBox';
 export { OptionBox } from './inputs/OptionBox';
 export { SearchBox } from './inputs/SearchBox';
 export { SelectBox } from './inputs/SelectBox';
-export { SwitchLine } from './inputs/SwitchLine';
 export { TextBox } from './inputs/TextBox';
 
 export { CrashBoundary } from './layout/CrashBoundary';
@@ -52,7 +51,6 @@ export { RecyclingList } from './layout/RecyclingList';
 export { ActionSheet, type MenuAction } from './overlays/ActionSheet';
 export { useFeedback } from './overlays/feedback';
 export { FeedbackHost } from './overlays/FeedbackHost';
-export type { Question } from './overlays/feedbackStore';
 export { OptionSheet, type Option } from './overlays/OptionSheet';
 export { Sheet } from './overlays/Sheet';
 

@@ -5,7 +5,7 @@ import { Notice } from '@/components';
 import { useRanch } from '@/src/hooks/useRanch';
 import type { Ranch } from '@/src/ranch/core';
 import { animalsIn, eventsIn } from '@/src/ranch/health/corrections';
-import { sortOut } from '@/src/ranch/health/eventChecks';
+import { partitionByEligibility } from '@/src/ranch/health/eventChecks';
 import { EVENT_KINDS, getEventName } from '@/src/ranch/health/eventTypes';
 import { expectsRepeat, followUpName } from '@/src/ranch/health/followUps';
 import { animalsOf } from '@/src/ranch/herd/checks';
@@ -43,7 +43,7 @@ function saveLabel(ranch: Ranch, { type, date, animalIds, scope, context }: Even
   const id = context.correcting?.id;
   const animals = id
     ? animalsIn(ranch, eventsIn(ranch, { id, wholeBatch: scope === 'batch' }))
-    : sortOut(ranch, animalsOf(ranch, animalIds), { type, date }).animals;
+    : partitionByEligibility(ranch, animalsOf(ranch, animalIds), { type, date }).animals;
   return animals.length > 0 ? `Save for ${headLabel(animals)}` : 'Save';
 }
 

@@ -7,7 +7,7 @@ import type { Ranch } from '@/src/ranch/core';
 import { cellText, longestCells, type Report, type ReportRow } from '@/src/ranch/reports/report';
 import { dotted } from '@/src/records/text';
 
-import { COLUMN_GAP, columnPages, type PlacedColumn } from './columnPages';
+import { COLUMN_GAP, paginateColumns, type PlacedColumn } from './columnPages';
 import { ReportSummary } from './ReportSummary';
 import { RowSheet } from './RowSheet';
 
@@ -24,7 +24,7 @@ export function ReportTable({ ranch, report }: { ranch: Ranch; report: Report })
   const { rows, totals, note } = report;
   const { style, number } = ranch.measures;
   const room = Math.min(width, LAYOUT.column) - 2 * LAYOUT.gutter;
-  const pages = columnPages(report, longestCells(report, style, ranch.today), room, fontScale);
+  const pages = paginateColumns(report, longestCells(report, style, ranch.today), room, fontScale);
   const pageNumber = Math.min(wantedPage, pages.length - 1);
   const page = pages[pageNumber] ?? [];
   const items = (['summary', 'heading'] as Item[]).concat(rows, 'totals');

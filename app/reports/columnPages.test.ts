@@ -2,7 +2,7 @@ import { expect, it } from 'vitest';
 
 import type { Report } from '@/src/ranch/reports/report';
 
-import { columnPages } from './columnPages';
+import { paginateColumns } from './columnPages';
 
 const report: Report = {
   title: 'Weight gain',
@@ -13,7 +13,7 @@ const report: Report = {
 };
 
 function getPageTitles(width: number) {
-  const pages = columnPages(report, ['601', '231', '628', '2.61'], width, 1);
+  const pages = paginateColumns(report, ['601', '231', '628', '2.61'], width, 1);
   return pages.map((page) => page.map(({ column }) => column.title));
 }
 

@@ -34,7 +34,7 @@ function estimateHeadingWidth(heading: string): number {
  * Splits a wide table into pages that each fit the screen, every one led by the columns that name a row.
  * `longest` is each column's longest cell.
  */
-export function columnPages(
+export function paginateColumns(
   report: Report,
   longest: readonly string[],
   room: number,

@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
 
 import { ActionButton, ListLine, OptionSheet, RecyclingList, Text, type Option } from '@/components';
+import { truncateCell } from '@/src/ranch/import/cellText';
 import { formatRecordCounts } from '@/src/ranch/import/counts';
 import { assignColumn, IGNORED, type Column, type ColumnChoice } from '@/src/ranch/import/parsing/columns';
 import { FIELD_NAMES, FIELDS } from '@/src/ranch/import/parsing/fields';
 import type { ImportPreview } from '@/src/ranch/import/preview';
-import { truncateCell } from '@/src/ranch/import/questions';
 import { counted, dotted } from '@/src/records/text';
 
 import { StackPage } from '../shared/StackPage';

@@ -5,9 +5,9 @@ import { useRanch } from '@/src/hooks/useRanch';
 import type { Ranch } from '@/src/ranch/core';
 import { bornWhen } from '@/src/ranch/herd/checks';
 import { classWord, STATUS_WORDS } from '@/src/ranch/herd/words';
+import { truncateCell } from '@/src/ranch/import/cellText';
 import { getRowLabel, type ImportRow } from '@/src/ranch/import/importRow';
 import type { ImportPreview, RowCategory } from '@/src/ranch/import/preview';
-import { truncateCell } from '@/src/ranch/import/questions';
 import { formatDay } from '@/src/records/days';
 import { counted, dotted } from '@/src/records/text';
 

@@ -58,12 +58,12 @@ function rethrow(error: FirestoreError): never {
   throw translate(error);
 }
 
-function syncedAtOf(snapshot: Snapshot): number {
+function getSyncTime(snapshot: Snapshot): number {
   const { seconds, nanoseconds } = snapshot.get('syncedAt') as Timestamp;
   return seconds * 1e6 + Math.floor(nanoseconds / 1e3);
 }
 
-function documentOf(kind: string, snapshot: Snapshot): StoredDocument {
+function readDocument(kind: string, snapshot: Snapshot): StoredDocument {
   if (kind === SETTINGS) {
     const { name, units, currency, ownerId, updatedAt } = snapshot.data() as RanchDocument;
     return {
@@ -87,7 +87,7 @@ function documentOf(kind: string, snapshot: Snapshot): StoredDocument {
 
 function getLastPosition(snapshots: readonly Snapshot[]): Position | undefined {
   const last = snapshots.at(-1);
-  return last && { time: syncedAtOf(last), name: last.id };
+  return last && { time: getSyncTime(last), name: last.id };
 }
 
 /** Restarts the SDK's streams at once, skipping their retry backoff. */
@@ -129,7 +129,7 @@ export function createFirestoreRanchServer(
       // An unacknowledged write has no position in the server's order yet, and would misplace the cursor.
       if (snapshot.metadata.fromCache || snapshot.metadata.hasPendingWrites) return;
       const { docs } = snapshot;
-      const documents = docs.filter(({ id }) => changedIds.has(id)).map((each) => documentOf(kind, each));
+      const documents = docs.filter(({ id }) => changedIds.has(id)).map((each) => readDocument(kind, each));
       changedIds.clear();
       onPage({ documents, last: getLastPosition(docs), isFull: docs.length === LISTENER_LIMIT });
     };
@@ -147,7 +147,7 @@ export function createFirestoreRanchServer(
         if (isStopped) return;
         if (snapshots.length < LISTENER_LIMIT) unsubscribe = listenToPage(kind, after, listener);
         else {
-          const documents = snapshots.map((each) => documentOf(kind, each));
+          const documents = snapshots.map((each) => readDocument(kind, each));
           listener.onPage({ documents, last: getLastPosition(snapshots), isFull: true });
         }
       },
@@ -187,7 +187,7 @@ export function createFirestoreRanchServer(
 
     async read(kind, name) {
       const snapshot = await serverCopy(locate(kind, name));
-      return snapshot.exists() ? documentOf(kind, snapshot) : undefined;
+      return snapshot.exists() ? readDocument(kind, snapshot) : undefined;
     },
 
     count: (kind) =>
@@ -196,7 +196,7 @@ export function createFirestoreRanchServer(
     async time() {
       const clock = locate('clocks', userId);
       await setDoc(clock, { syncedAt: serverTimestamp() }).catch(rethrow);
-      return syncedAtOf(await serverCopy(clock));
+      return getSyncTime(await serverCopy(clock));
     },
 
     watch(kind, after, listener) {
@@ -206,7 +206,7 @@ export function createFirestoreRanchServer(
         const hear = (snapshot: DocumentSnapshot): void => {
           const { fromCache, hasPendingWrites } = snapshot.metadata;
           if (fromCache || hasPendingWrites || !snapshot.exists()) return;
-          onPage({ documents: [documentOf(kind, snapshot)], isFull: false });
+          onPage({ documents: [readDocument(kind, snapshot)], isFull: false });
         };
         return onSnapshot(ranch, WITH_METADATA, hear, fail);
       }
@@ -218,7 +218,7 @@ export function createFirestoreRanchServer(
           ({ docs, metadata }) =>
             metadata.fromCache
               ? onOffline()
-              : onPage({ documents: docs.map((each) => documentOf(kind, each)), isFull: false }),
+              : onPage({ documents: docs.map((each) => readDocument(kind, each)), isFull: false }),
           fail,
         );
       }

@@ -3,7 +3,7 @@ import { useDeferredValue } from 'react';
 import { useFormValues } from '@/components';
 import { memoOn, type Ranch } from '@/src/ranch/core';
 import { animalsIn, correctedEvents } from '@/src/ranch/health/corrections';
-import { sortOut, type Sorting } from '@/src/ranch/health/eventChecks';
+import { partitionByEligibility, type EligibilityPartition } from '@/src/ranch/health/eventChecks';
 import { birthDue } from '@/src/ranch/health/eventTypes';
 import { eventsFor, type EventInput } from '@/src/ranch/health/logEvent';
 import { animalsOf } from '@/src/ranch/herd/checks';
@@ -14,7 +14,7 @@ import { LIMITS } from '@/src/records/limits';
 import { readCorrection, readEvent, type EventValues, type FieldGroupProps } from './values';
 
 /** What saving would write. */
-export interface Preview extends Sorting {
+export interface Preview extends EligibilityPartition {
   input: EventInput;
   events: readonly Fields<'events'>[];
   isCorrection: boolean;
@@ -27,7 +27,7 @@ function previewOf(ranch: Ranch, values: EventValues): Preview {
     const events = correctedEvents(ranch, correction).map(({ fields }) => fields);
     return { input, events, animals: animalsIn(ranch, events), leftOut: undefined, isCorrection: true };
   }
-  const { animals, leftOut } = sortOut(ranch, animalsOf(ranch, input.animalIds), input);
+  const { animals, leftOut } = partitionByEligibility(ranch, animalsOf(ranch, input.animalIds), input);
   const events = animals.length > LIMITS.bulk ? [] : eventsFor(ranch, animals, input);
   return { input, events, animals, leftOut, isCorrection: false };
 }

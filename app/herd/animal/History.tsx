@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from 'react';
 
-import { HistoryEntry, OptionSheet, Section, Text, TextLink } from '@/components';
-import { memberName, type Ranch } from '@/src/ranch/core';
+import { PagedList } from '@/app/shared/PagedList';
+import { HistoryEntry, OptionSheet, Section } from '@/components';
+import { formatAuthor, type Ranch } from '@/src/ranch/core';
 import { lacksWithdrawal } from '@/src/ranch/health/withdrawal';
 import {
   dateAccuracy,
@@ -21,14 +22,12 @@ import { formatExcerpt } from './formatExcerpt';
 import type { SectionProps } from './section';
 import { useEntryPage } from './useEntryPage';
 
-const FIRST_ENTRIES = 8;
-const MORE_ENTRIES = 40;
+const INITIAL_COUNT = 8;
 
 /** One timeline of everything, newest first. */
 export function History({ ranch, animal }: SectionProps): ReactNode {
   const openPage = useEntryPage(ranch, animal);
   const [topic, setTopic] = useState<Topic | ''>('');
-  const [most, setMost] = useState(FIRST_ENTRIES);
   const [isFiltering, setFiltering] = useState(false);
   const [openId, setOpenId] = useState<string>();
   const timeline = timelineOf(ranch, animal);
@@ -42,7 +41,7 @@ export function History({ ranch, animal }: SectionProps): ReactNode {
     onPress: () => setFiltering(true),
   };
 
-  function when(entry: Entry): string {
+  function formatEntryDate(entry: Entry): string {
     const accuracy = dateAccuracy(animal, entry);
     if (accuracy === 'year') return `${yearOf(entry.date)}`;
     return accuracy ? `About ${formatDay(entry.date, ranch.today)}` : formatNearDay(entry.date, ranch.today);
@@ -50,22 +49,20 @@ export function History({ ranch, animal }: SectionProps): ReactNode {
 
   return (
     <Section title="History" action={topic || topics.length > 1 ? filter : undefined}>
-      {entries.slice(0, most).map((entry, index) => (
-        <HistoryEntry
-          key={entry.record.id}
-          {...lineOf(ranch, entry)}
-          when={when(entry)}
-          last={index === entries.length - 1}
-          onPress={() => openPage(entry) || setOpenId(entry.record.id)}
-        />
-      ))}
-      {entries.length === 0 && <Text tone="muted">Nothing logged yet. Start with an event or a weight.</Text>}
-      {entries.length > most && (
-        <TextLink
-          label={`Show earlier (${entries.length - most})`}
-          onPress={() => setMost(most + MORE_ENTRIES)}
-        />
-      )}
+      <PagedList
+        items={entries}
+        initialCount={INITIAL_COUNT}
+        emptyMessage="Nothing logged yet. Start with an event or a weight."
+        renderItem={(entry, isLast) => (
+          <HistoryEntry
+            key={entry.record.id}
+            {...describeLine(ranch, entry)}
+            when={formatEntryDate(entry)}
+            last={isLast}
+            onPress={() => openPage(entry) || setOpenId(entry.record.id)}
+          />
+        )}
+      />
       <OptionSheet<Topic | ''>
         visible={isFiltering}
         title="Show in history"
@@ -82,7 +79,7 @@ export function History({ ranch, animal }: SectionProps): ReactNode {
           ranch={ranch}
           animal={animal}
           entry={opened}
-          when={when(opened)}
+          when={formatEntryDate(opened)}
           onClose={() => setOpenId(undefined)}
         />
       )}
@@ -90,16 +87,11 @@ export function History({ ranch, animal }: SectionProps): ReactNode {
   );
 }
 
-function lineOf(ranch: Ranch, entry: Entry): { title: string; detail: string; alert: boolean } {
+function describeLine(ranch: Ranch, entry: Entry): { title: string; detail: string; alert: boolean } {
   const { title, detail } = describeEntry(ranch, entry);
   return {
     title,
-    detail: dotted(
-      detail,
-      formatExcerpt(notesOf(entry) ?? ''),
-      `by ${memberName(ranch, entry.record.createdBy)}`,
-      entry.record.correctedBy && 'corrected',
-    ),
+    detail: dotted(detail, formatExcerpt(notesOf(entry) ?? ''), formatAuthor(ranch, entry.record)),
     alert: entry.source === 'event' && lacksWithdrawal(entry.record),
   };
 }

@@ -36,6 +36,17 @@ export function findNameConflict<Item extends { name: string }>(
   return records.find((record) => fold(record.name) === key);
 }
 
+/** Binary search for the length of the prefix of `items` that satisfies `predicate`. */
+export function countPrefix<Item>(items: readonly Item[], predicate: (item: Item) => boolean): number {
+  let low = 0;
+  for (let high = items.length; low < high;) {
+    const middle = (low + high) >> 1;
+    if (predicate(items[middle] as Item)) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
 export function groupBy<Item, Key>(items: Iterable<Item>, keyOf: (item: Item) => Key): Map<Key, Item[]> {
   const groups = new Map<Key, Item[]>();
   for (const item of items) {

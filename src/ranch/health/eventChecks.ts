@@ -21,14 +21,18 @@ export type Findings = Record<string, string | false | undefined>;
 /** How far past her term a female can be. */
 export const OVERDUE_DAYS = 30;
 
-export interface Sorting {
+export interface EligibilityPartition {
   animals: Animal[];
   /** "641, 652 (steer); 7 (bull)". */
   leftOut: string | undefined;
 }
 
-/** Parts the animals that an event applies to from those it can't. */
-export function sortOut(ranch: Ranch, chosen: readonly Animal[], { type, date }: EventDetails): Sorting {
+/** Separates the animals that an event applies to from those it can't. */
+export function partitionByEligibility(
+  ranch: Ranch,
+  chosen: readonly Animal[],
+  { type, date }: EventDetails,
+): EligibilityPartition {
   // Sex alone implies an adult only beside young stock: calves are often bulk-added with the default sex.
   const hasYoungToWean =
     type === 'weaning' &&

@@ -6,7 +6,7 @@ import { EVENT_TYPES } from '@/src/records/schemas/health';
 import { classWord } from '../herd/words';
 import { correctEvent } from './corrections';
 import { describeEvent } from './describe';
-import { sortOut } from './eventChecks';
+import { partitionByEligibility } from './eventChecks';
 import { earlierAnswers } from './history';
 import { logEvent, type EventInput } from './logEvent';
 
@@ -52,7 +52,9 @@ describe('logging an event', () => {
       daysBred: 120,
       method: 'Ultrasound',
     };
-    expect(sortOut(draft.ranch, draft.ranch.animals(), check).leftOut).toBe('641 (steer); 650 (bull)');
+    expect(partitionByEligibility(draft.ranch, draft.ranch.animals(), check).leftOut).toBe(
+      '641 (steer); 650 (bull)',
+    );
     expect(draft.run(logEvent, check).writes).toHaveLength(1);
     expect(told(cow)).toEqual({
       title: 'Preg check · bred',

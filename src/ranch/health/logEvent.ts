@@ -8,7 +8,7 @@ import { getWeightQuestions, weightProblem } from '../herd/weights';
 import { callName, headLabel, nameList } from '../herd/words';
 import { eventFields, type EventDetails } from './buildEvent';
 import { doseFor, WEIGHT_KEEPS_DAYS } from './doses';
-import { detailProblems, doseQuestions, getCastrationQuestion, sortOut } from './eventChecks';
+import { detailProblems, doseQuestions, getCastrationQuestion, partitionByEligibility } from './eventChecks';
 import { getEventName } from './eventTypes';
 
 /** Weaning records these as weights. For any other event they are guesses, for a dose by weight. */
@@ -88,7 +88,7 @@ export function logEvent(ranch: Ranch, input: EventInput): Outcome {
 
   const selected = animalsOf(ranch, input.animalIds);
   const name = getEventName(type, selected[0]?.species);
-  const { animals, leftOut } = sortOut(ranch, selected, input);
+  const { animals, leftOut } = partitionByEligibility(ranch, selected, input);
   const dated = checkEventDate(ranch, animals, date);
   const noneApply = animals.length === 0 && leftOut && `${name} can't apply to ${leftOut}.`;
   const animalIds = noneApply || selectionProblem(animals);

@@ -4,7 +4,7 @@ import { createDraft } from '@/dev/sample/draft';
 
 import { jobsFor } from '../chute/jobs';
 import { saveWorking, workingsOf } from '../chute/workings';
-import { sortOut } from './eventChecks';
+import { partitionByEligibility } from './eventChecks';
 import { logEvent } from './logEvent';
 
 const date = '2026-10-15';
@@ -23,7 +23,7 @@ function createMixedGroup() {
 describe('an event for a group of mixed ages', () => {
   it.each(['pregCheck', 'breeding'] as const)('excludes an unweaned heifer from %s', (type) => {
     const { draft } = createMixedGroup();
-    const { animals, leftOut } = sortOut(draft.ranch, draft.ranch.animals(), { type, date });
+    const { animals, leftOut } = partitionByEligibility(draft.ranch, draft.ranch.animals(), { type, date });
     expect(animals.map(({ tag }) => tag)).toEqual(['41']);
     expect(leftOut).toContain('41-26 (not weaned)');
   });
@@ -32,7 +32,7 @@ describe('an event for a group of mixed ages', () => {
     const { draft, heiferCalfId } = createMixedGroup();
     draft.run(logEvent, { type: 'weaning', date, animalIds: [heiferCalfId] });
     expect(
-      sortOut(draft.ranch, [draft.animal(heiferCalfId)], { type: 'pregCheck', date }).leftOut,
+      partitionByEligibility(draft.ranch, [draft.animal(heiferCalfId)], { type: 'pregCheck', date }).leftOut,
     ).toBeUndefined();
   });
 
@@ -45,15 +45,15 @@ describe('an event for a group of mixed ages', () => {
       birthAccuracy: 'estimated',
     });
     expect(
-      sortOut(draft.ranch, [draft.animal(heiferId)], { type: 'pregCheck', date }).leftOut,
+      partitionByEligibility(draft.ranch, [draft.animal(heiferId)], { type: 'pregCheck', date }).leftOut,
     ).toBeUndefined();
   });
 
   it('excludes the herd bull from weaning', () => {
     const { draft } = createMixedGroup();
-    expect(sortOut(draft.ranch, draft.ranch.animals(), { type: 'weaning', date }).leftOut).toBe(
-      '41 (a dam); 900 (grown)',
-    );
+    expect(
+      partitionByEligibility(draft.ranch, draft.ranch.animals(), { type: 'weaning', date }).leftOut,
+    ).toBe('41 (a dam); 900 (grown)');
   });
 
   it('asks for confirmation before castrating the herd bull', () => {
@@ -67,7 +67,7 @@ describe('adults without a birth date', () => {
   it('excludes a dry cow from the weaning of her group', () => {
     const { draft } = createMixedGroup();
     draft.addAnimal('52');
-    const { animals } = sortOut(draft.ranch, draft.ranch.animals(), { type: 'weaning', date });
+    const { animals } = partitionByEligibility(draft.ranch, draft.ranch.animals(), { type: 'weaning', date });
     expect(animals.map(({ tag }) => tag)).toEqual(['41-26', '41-26B']);
   });
 
@@ -87,7 +87,9 @@ describe('adults without a birth date', () => {
   it('weans a selection that has only the default sex', () => {
     const draft = createDraft({ today: date });
     for (const tag of ['1', '2']) draft.addAnimal(tag);
-    expect(sortOut(draft.ranch, draft.ranch.animals(), { type: 'weaning', date }).leftOut).toBeUndefined();
+    expect(
+      partitionByEligibility(draft.ranch, draft.ranch.animals(), { type: 'weaning', date }).leftOut,
+    ).toBeUndefined();
   });
 
   it('asks for confirmation before castrating a bull that was turned in', () => {

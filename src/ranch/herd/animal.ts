@@ -4,7 +4,7 @@ import type { Id } from '@/src/records/ids';
 import type { Sex, Species, Status } from '@/src/records/schemas/herd';
 import { fold, naturalKey } from '@/src/records/text';
 
-import { NONE } from '../core/lists';
+import { countPrefix, NONE } from '../core/lists';
 
 /** A dated change that took effect. */
 export interface Shift<Value> {
@@ -153,14 +153,7 @@ export function orderKey(
 
 /** Binary search of `animals`, which are in tag order, for the first whose order key is at least `order`. */
 export function findOrderIndex(animals: readonly Animal[], order: string): number {
-  let low = 0;
-  let high = animals.length;
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if ((animals[middle] as Animal).keys.order < order) low = middle + 1;
-    else high = middle;
-  }
-  return low;
+  return countPrefix(animals, ({ keys }) => keys.order < order);
 }
 
 interface Sources {

@@ -1,5 +1,3 @@
-import { formatTruncatedList } from '@/src/records/text';
-
 export interface Choice<Value extends string = string> {
   value: Value;
   label: string;
@@ -53,23 +51,4 @@ export class QuestionCollector {
 
 export function createChoices<Value extends string>(labels: Record<Value, string>): Choice<Value>[] {
   return (Object.keys(labels) as Value[]).map((value) => ({ value, label: labels[value] }));
-}
-
-const MAX_QUOTED_LENGTH = 40;
-
-export function truncateCell(text: string): string {
-  const line = text.slice(0, MAX_QUOTED_LENGTH).replace(/\s+/g, ' ');
-  return text.length > MAX_QUOTED_LENGTH ? `${line}…` : line;
-}
-
-/** Formats a cell's text for use in a message. */
-export function quoteCell(text: string): string {
-  return `“${truncateCell(text)}”`;
-}
-
-const MAX_LISTED_NAMES = 3;
-
-/** Returns "41, 52, 60 and 3 more". */
-export function formatNameList(names: readonly string[]): string {
-  return formatTruncatedList(names, MAX_LISTED_NAMES, truncateCell);
 }

@@ -1,10 +1,10 @@
-import { addDays, type Day } from '@/src/records/days';
+import { addDays, findLatestDay, type Day } from '@/src/records/days';
 import type { Id } from '@/src/records/ids';
 import { sum } from '@/src/records/numbers';
 import type { ExpenseCategory } from '@/src/records/schemas/money';
 import { compareText } from '@/src/records/text';
 
-import { inOrder, memoOn, memoOnInputs, type Ranch } from '../core';
+import { countPrefix, inOrder, memoizeByValue, memoOn, memoOnInputs, type Ranch } from '../core';
 import { groupOn, statusOn, type Animal } from '../herd/animal';
 import type { Trade } from './trades';
 
@@ -31,13 +31,13 @@ const BEFORE_ANY_DAY = '0';
 const AFTER_ANY_DAY = '9';
 
 export const getMembershipStays = memoOn((animal: Animal): Stay[] => {
-  const turns = [animal.enteredOn ?? BEFORE_ANY_DAY];
-  for (const { date } of animal.groupShifts) turns.push(date);
-  for (const { date } of animal.statusShifts) turns.push(date);
+  const changeDays = [animal.enteredOn ?? BEFORE_ANY_DAY];
+  for (const { date } of animal.groupShifts) changeDays.push(date);
+  for (const { date } of animal.statusShifts) changeDays.push(date);
   const stays: Stay[] = [];
-  turns.sort().forEach((from, index) => {
+  changeDays.sort().forEach((from, index) => {
     const groupId = statusOn(animal, from) === 'active' && groupOn(animal, from);
-    if (groupId) stays.push({ groupId, from, until: turns[index + 1] ?? AFTER_ANY_DAY });
+    if (groupId) stays.push({ groupId, from, until: changeDays[index + 1] ?? AFTER_ANY_DAY });
   });
   return stays;
 });
@@ -48,26 +48,14 @@ function wasEverIn(animal: Animal, groupId: Id): boolean {
 
 /** The last day before `day` that ended with an active animal in the group. */
 export function findLastOccupiedDay(ranch: Ranch, groupId: Id, day: Day): Day | undefined {
-  const lastExitDay = ranch
+  const exitDays = ranch
     .animals()
     .filter((animal) => wasEverIn(animal, groupId))
     .flatMap(getMembershipStays)
     .filter((stay) => stay.groupId === groupId && stay.from < stay.until && stay.until <= day)
-    .map(({ until }) => until)
-    .sort()
-    .at(-1);
+    .map(({ until }) => until);
+  const lastExitDay = findLatestDay(exitDays);
   return lastExitDay && addDays(lastExitDay, -1);
-}
-
-/** Binary search for the length of the prefix of `items` that satisfies `predicate`. */
-function countPrefix<Item>(items: readonly Item[], predicate: (item: Item) => boolean): number {
-  let low = 0;
-  for (let high = items.length; low < high;) {
-    const middle = (low + high) >> 1;
-    if (predicate(items[middle] as Item)) low = middle + 1;
-    else high = middle;
-  }
-  return low;
 }
 
 /** A half-open range of indexes into a group's expenses, which are sorted by date. */
@@ -90,15 +78,7 @@ function addGroupShares(ranch: Ranch, groupId: Id, shares: Map<Animal, CategoryA
   const expenses = inOrder(ranch.where('expenses', 'groupId', groupId));
   if (expenses.length === 0) return;
   // Thousands of stays begin and end on the same few days.
-  const indexesByDay = new Map<Day, number>();
-  const getExpenseIndex = (day: Day): number => {
-    let index = indexesByDay.get(day);
-    if (index === undefined) {
-      index = countPrefix(expenses, ({ date }) => date < day);
-      indexesByDay.set(day, index);
-    }
-    return index;
-  };
+  const getExpenseIndex = memoizeByValue((day: Day) => countPrefix(expenses, ({ date }) => date < day));
   const getSpan = ({ from, until }: Stay): ExpenseSpan => ({
     start: getExpenseIndex(from),
     end: getExpenseIndex(until),

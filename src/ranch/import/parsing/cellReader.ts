@@ -1,8 +1,9 @@
 import { groupBy, memoizeByValue, NONE } from '@/src/ranch/core';
 import { formatDay, type Day } from '@/src/records/days';
 
+import { quoteCell } from '../cellText';
 import type { SheetRow } from '../files/sheet';
-import { createChoices, quoteCell, type QuestionCollector } from '../questions';
+import { createChoices, type QuestionCollector } from '../questions';
 import type { Column } from './columns';
 import type { Conventions } from './conventions';
 import type { DateOrder } from './dates';

@@ -1,11 +1,6 @@
+import { formatNameList, truncateCell } from '../cellText';
 import type { SheetRow } from '../files/sheet';
-import {
-  createChoices,
-  formatNameList,
-  truncateCell,
-  type Answers,
-  type QuestionCollector,
-} from '../questions';
+import { createChoices, type Answers, type QuestionCollector } from '../questions';
 import { FIELDS, type Field } from './fields';
 import { extractHeaderDate, findUnit, matchHeaders } from './headers';
 import type { WeightUnit } from './weights';

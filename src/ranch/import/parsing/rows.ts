@@ -5,9 +5,10 @@ import { wholeMonthsBetween, type Day } from '@/src/records/days';
 import { ID_PATTERN } from '@/src/records/ids';
 import type { Sex, Species } from '@/src/records/schemas/herd';
 
+import { quoteCell } from '../cellText';
 import type { SheetRow } from '../files/sheet';
 import type { ImportKind, ImportRow } from '../importRow';
-import { createChoices, quoteCell, type QuestionCollector } from '../questions';
+import { createChoices, type QuestionCollector } from '../questions';
 import { CellReader } from './cellReader';
 import { inferConventions } from './conventions';
 import { ESTIMATE_PREFIX, parsePartialBirthDate } from './dates';

@@ -1,5 +1,6 @@
 import { forEachInSlices, type ProgressCallback } from '@/src/ranch/core/slices';
 
+import { quoteCell } from '../cellText';
 import {
   HEADER_SEARCH_ROWS,
   IMPORT_LIMITS,
@@ -7,7 +8,7 @@ import {
   type Sheet,
   type SheetRow,
 } from '../files/sheet';
-import { createChoices, quoteCell, type QuestionCollector } from '../questions';
+import { createChoices, type QuestionCollector } from '../questions';
 import { collectSamples, createColumns, mapUnmatchedToNotes, type Column } from './columns';
 import { IDENTITY_FIELDS } from './fields';
 import { countKnownHeaders, findUnit } from './headers';

@@ -3,10 +3,11 @@ import { forEachInSlices, scaleProgress, type ProgressCallback } from '@/src/ran
 import type { Animal } from '@/src/ranch/herd/animal';
 import type { Id } from '@/src/records/ids';
 
+import { formatNameList } from '../cellText';
 import type { RecordCounts } from '../counts';
 import { getRowLabel, type ImportRow } from '../importRow';
 import type { ParsedRows } from '../parsing/rows';
-import { createChoices, formatNameList, type QuestionCollector } from '../questions';
+import { createChoices, type QuestionCollector } from '../questions';
 import { AnimalLookup } from './animalLookup';
 import { AnimalPlanner } from './animalPlanner';
 import { matchHerdRows } from './matchHerdRows';

@@ -6,7 +6,7 @@ import { parentProblems } from '@/src/ranch/herd/family';
 import { addDays } from '@/src/records/days';
 import { LIMITS } from '@/src/records/limits';
 
-import { truncateCell } from '../questions';
+import { truncateCell } from '../cellText';
 import { MAX_CANDIDATES, narrowCandidates, type AnimalLookup } from './animalLookup';
 import type { PlannedAnimal } from './animalPlanner';
 
