@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useLayoutEffect, useRef, type ReactNode } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { SIZE } from '@/constants/theme';
 import type { IconName } from '../display/Icon';
@@ -19,12 +19,17 @@ interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
 
 /** The base of every control: named, big enough for a glove, and dimmed while pressed. */
 export function Touchable({ label, role = 'button', disabled, onPress, style, ...rest }: Props): ReactNode {
+  // Most handlers are new closures after each change to the ranch. A stable one lets Pressable skip its render.
+  const latestOnPress = useRef(onPress);
+  useLayoutEffect(() => {
+    latestOnPress.current = onPress;
+  });
   return (
     <Pressable
       role={role}
       aria-label={label ?? undefined}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={() => latestOnPress.current()}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
       {...rest}
     />

@@ -1,7 +1,7 @@
 import { use, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { TYPE, TYPEFACE } from '@/constants/theme';
-import { themedStyles, toneColor, type Tone } from '../theme/palette';
+import { useToneStyles, type Tone } from '../theme/palette';
 import { MaxFontScaleContext } from './fontScale';
 
 interface Props extends TextProps {
@@ -21,7 +21,7 @@ const GROWTH_LIMIT: Partial<Record<keyof typeof TYPE, number>> = {
 
 /** Text in one of the theme's sizes and tones. */
 export function Text({ variant = 'body', tone = 'ink', align, style, ...rest }: Props): ReactNode {
-  const tones = useTones();
+  const tones = useToneStyles();
   const areaLimit = use(MaxFontScaleContext);
   const variantLimit = GROWTH_LIMIT[variant];
   return (
@@ -35,7 +35,7 @@ export function Text({ variant = 'body', tone = 'ink', align, style, ...rest }: 
 
 /** Semibold words inside a `Text`, at its size and, unless told, in its tone. */
 export function Strong({ tone, children }: { tone?: Tone; children: ReactNode }): ReactNode {
-  const tones = useTones();
+  const tones = useToneStyles();
   return <NativeText style={[styles.strong, tone && tones[tone]]}>{children}</NativeText>;
 }
 
@@ -46,11 +46,3 @@ const styles = StyleSheet.create({
   right: { textAlign: 'right' },
   strong: { fontFamily: TYPEFACE.semibold },
 });
-
-const useTones = themedStyles((palette) => ({
-  ink: { color: palette.ink },
-  muted: { color: palette.muted },
-  idle: { color: palette.idle },
-  alert: { color: palette.alert },
-  inverse: { color: toneColor(palette, 'inverse') },
-}));

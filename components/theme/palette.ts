@@ -28,3 +28,12 @@ export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
     return sheets[useContext(SchemeContext)];
   };
 }
+
+/** Each tone as a text style. */
+export const useToneStyles = themedStyles((palette) => ({
+  ink: { color: palette.ink },
+  muted: { color: palette.muted },
+  idle: { color: palette.idle },
+  alert: { color: palette.alert },
+  inverse: { color: toneColor(palette, 'inverse') },
+}));
