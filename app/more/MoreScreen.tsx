@@ -105,7 +105,7 @@ export function MoreScreen(): ReactNode {
   const { account } = useSession();
   const { appVersion } = useDevices();
   return (
-    <TabPage title="More">
+    <TabPage title="More" hasInputs={false}>
       {Object.entries(MENU).map(([heading, lines]) => (
         <Section key={heading} title={heading}>
           {lines

@@ -12,7 +12,7 @@ export function RecordScreen({ navigation }: ScreenProps<'Record'>): ReactNode {
   const { replace, goBack } = navigation;
   const event = (type: EventType) => (): void => replace('EventForm', { type });
   return (
-    <Page large title="Record" onClose={goBack}>
+    <Page large title="Record" hasInputs={false} onClose={goBack}>
       <FeatureButton
         icon="gate"
         label="Work the chute"

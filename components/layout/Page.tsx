@@ -19,6 +19,8 @@ interface Props extends HeaderProps {
   footerRule?: boolean;
   /** Turn off when a child, such as a FlashList, does the scrolling. */
   scroll?: boolean;
+  /** Turn off on a scrolling page with no text input, to skip the cost of tracking the keyboard. */
+  hasInputs?: boolean;
   /** A page above the tab bar: a large title, and room for the "+". */
   tab?: boolean;
   children: ReactNode;
@@ -29,6 +31,7 @@ export function Page({
   footer,
   footerRule,
   scroll = true,
+  hasInputs = true,
   tab = false,
   large,
   children,
@@ -62,7 +65,7 @@ export function Page({
         <View style={[frame.fill, tab && styles.tabBody]} onLayout={onBodyLayout}>
           <ScrollArea
             paddingBottom={tab ? RECORD_CLEARANCE : bottomInset + SPACE.lg}
-            keyboardGap={liftedFooter + SIZE.touch}
+            keyboardGap={hasInputs ? liftedFooter + SIZE.touch : undefined}
           >
             {children}
           </ScrollArea>

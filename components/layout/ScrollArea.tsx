@@ -1,5 +1,5 @@
 import { createContext, useRef, useState, type ReactNode, type RefObject } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { MaxFontScaleContext } from '../display/fontScale';
 import { frame } from './frame';
@@ -18,7 +18,7 @@ const ROOM_ABOVE_PROBLEM = 140;
 
 interface Props {
   paddingBottom: number;
-  /** How far above the keyboard to keep the caret. Leave it out where the parent avoids the keyboard. */
+  /** How far above the keyboard to keep the caret. Omit it if the parent avoids the keyboard, or there is no input. */
   keyboardGap?: number;
   children: ReactNode;
 }
@@ -41,25 +41,28 @@ export function ScrollArea({ paddingBottom, keyboardGap, children }: Props): Rea
       if (first < Infinity) scroller.current?.scrollTo({ y: Math.max(0, first - ROOM_ABOVE_PROBLEM) });
     },
   };
-  return (
-    <KeyboardAwareScrollView
-      ref={scroller}
-      enabled={keyboardGap !== undefined}
-      bottomOffset={keyboardGap}
-      keyboardShouldPersistTaps="handled"
-      tabIndex={0}
-      contentContainerStyle={frame.grow}
+  const scrollProps = {
+    ref: scroller,
+    keyboardShouldPersistTaps: 'handled',
+    tabIndex: 0,
+    contentContainerStyle: frame.grow,
+  } as const;
+  const body = (
+    <View
+      ref={content}
+      collapsable={false}
+      style={[frame.grow, frame.column, frame.content, { paddingBottom }]}
     >
-      <View
-        ref={content}
-        collapsable={false}
-        style={[frame.grow, frame.column, frame.content, { paddingBottom }]}
-      >
-        {/* A sheet that opens from a pinned area does not inherit its font scale limit. */}
-        <MaxFontScaleContext value={undefined}>
-          <ProblemFinderContext value={finder}>{children}</ProblemFinderContext>
-        </MaxFontScaleContext>
-      </View>
+      {/* A sheet that opens from a pinned area does not inherit its font scale limit. */}
+      <MaxFontScaleContext value={undefined}>
+        <ProblemFinderContext value={finder}>{children}</ProblemFinderContext>
+      </MaxFontScaleContext>
+    </View>
+  );
+  if (keyboardGap === undefined) return <ScrollView {...scrollProps}>{body}</ScrollView>;
+  return (
+    <KeyboardAwareScrollView {...scrollProps} bottomOffset={keyboardGap}>
+      {body}
     </KeyboardAwareScrollView>
   );
 }

@@ -38,6 +38,7 @@ export function AnimalScreen({ route, navigation }: ScreenProps<'Animal'>): Reac
   const { id } = animal;
   return (
     <StackPage
+      hasInputs={false}
       actions={<AnimalMenu ranch={ranch} animal={animal} />}
       footer={
         <Inline>
