@@ -6,7 +6,7 @@ import { SPACE } from '@/constants/theme';
 import type { Ranch } from '@/src/ranch/core';
 import { isFinal, type Animal } from '@/src/ranch/herd/animal';
 import { animalsOf } from '@/src/ranch/herd/checks';
-import { ACTIVE_ANIMALS, EVERY_ANIMAL, type HerdOrder } from '@/src/ranch/herd/listing';
+import { ACTIVE_ANIMALS, EVERY_ANIMAL, type HerdFilter, type HerdOrder } from '@/src/ranch/herd/listing';
 
 import { useNavigator, type TabRoutes } from '../navigation/routes';
 import { AnimalLine } from '../shared/AnimalLine';
@@ -16,7 +16,7 @@ import { FilterChips } from '../shared/finding/FilterChips';
 import { MatchCount } from '../shared/finding/MatchCount';
 import { NoMatch } from '../shared/finding/NoMatch';
 import { useListing } from '../shared/finding/useListing';
-import { selectAllAction, useSelection } from '../shared/finding/useSelection';
+import { selectAllAction, useSelection, type Selection } from '../shared/finding/useSelection';
 import { TabPage } from '../shared/TabPage';
 import { SelectionBar } from './SelectionBar';
 
@@ -32,25 +32,15 @@ type Props = NonNullable<TabRoutes['Herd']> & { ranch: Ranch };
 
 export function HerdList({ ranch, query: firstQuery, ...asked }: Props): ReactNode {
   const navigator = useNavigator();
-  const firstFilter = { ...(firstQuery ? EVERY_ANIMAL : ACTIVE_ANIMALS), ...asked };
-  const listing = useListing(ranch, ranch.animals(), firstFilter, firstQuery);
-  const { query, filter, order, matches, setQuery, setFilter, setOrder } = listing;
+  const [filter, setFilter] = useState<HerdFilter>({
+    ...(firstQuery ? EVERY_ANIMAL : ACTIVE_ANIMALS),
+    ...asked,
+  });
   const selection = useSelection();
-  const [isSelecting, setSelecting] = useState(false);
   // Excludes animals that a sale or death removed from the list, so that the next action skips them.
   const selected = animalsOf(ranch, [...selection.ids]).filter(
     ({ status }) => !isFinal(status) || !filter.status || filter.status === status,
   );
-
-  function choose(animal: Animal, isSelected: boolean): void {
-    if (isSelecting) selection.set([animal], isSelected);
-    else navigator.navigate('Animal', { id: animal.id });
-  }
-
-  function toggleSelecting(): void {
-    selection.clear();
-    setSelecting(!isSelecting);
-  }
 
   return (
     <TabPage
@@ -63,10 +53,41 @@ export function HerdList({ ranch, query: firstQuery, ...asked }: Props): ReactNo
       scroll={false}
       footer={selected.length > 0 && <SelectionBar ranch={ranch} animals={selected} />}
     >
+      <HerdSearch {...{ ranch, firstQuery, filter, selection }} onFilterChange={setFilter} />
+    </TabPage>
+  );
+}
+
+interface SearchProps {
+  ranch: Ranch;
+  firstQuery: string | undefined;
+  filter: HerdFilter;
+  selection: Selection;
+  onFilterChange(filter: HerdFilter): void;
+}
+
+/** Owns the query, so that a keystroke does not render the page around it. */
+function HerdSearch({ ranch, firstQuery, filter, selection, onFilterChange }: SearchProps): ReactNode {
+  const navigator = useNavigator();
+  const listing = useListing(ranch, ranch.animals(), filter, onFilterChange, firstQuery);
+  const { query, order, matches, setQuery, setOrder } = listing;
+  const [isSelecting, setSelecting] = useState(false);
+
+  function choose(animal: Animal, isSelected: boolean): void {
+    if (isSelecting) selection.set([animal], isSelected);
+    else navigator.navigate('Animal', { id: animal.id });
+  }
+
+  function toggleSelecting(): void {
+    selection.clear();
+    setSelecting(!isSelecting);
+  }
+
+  return (
+    <>
       <View style={styles.top}>
         <View style={styles.search}>
           <AnimalSearchBox
-            ranch={ranch}
             startWith={firstQuery}
             onQuery={setQuery}
             onScan={(animal) => choose(animal, true)}
@@ -76,7 +97,7 @@ export function HerdList({ ranch, query: firstQuery, ...asked }: Props): ReactNo
           <TextLink label={isSelecting ? 'Done' : 'Select'} onPress={toggleSelecting} />
         </FontScaleLimit>
       </View>
-      <FilterChips ranch={ranch} filter={filter} onChange={setFilter}>
+      <FilterChips ranch={ranch} filter={filter} onChange={onFilterChange}>
         <MenuChip label="Sort" options={ORDERS} value={order} onChange={setOrder} />
       </FilterChips>
       <MatchCount ranch={ranch} listing={listing}>
@@ -103,7 +124,7 @@ export function HerdList({ ranch, query: firstQuery, ...asked }: Props): ReactNo
         )}
         ListEmptyComponent={<NoMatch ranch={ranch} query={query} />}
       />
-    </TabPage>
+    </>
   );
 }
 

@@ -23,7 +23,7 @@ export function HomeSearch({ ranch, children }: { ranch: Ranch; children: ReactN
   const open = ({ id }: Animal): void => navigator.navigate('Animal', { id });
   return (
     <>
-      <AnimalSearchBox ranch={ranch} onQuery={setQuery} onScan={open} />
+      <AnimalSearchBox onQuery={setQuery} onScan={open} />
       {isSearching && (
         <View>
           {matches.slice(0, MOST_LINES).map((animal, place) => (

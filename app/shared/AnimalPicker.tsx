@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionButton, Chip, ChipBar, FieldFrame, Sheet, TextLink, useFeedback } from '@/components';
@@ -47,7 +47,8 @@ export function AnimalPicker({ ranch, only, anyStatus, title, several, onPick, o
   const selection = useSelection(several);
   const candidates = useMemo(() => chosenFirst(ranch.animals(), several, only), [ranch, several, only]);
   const hasPast = anyStatus || several?.some((id) => ranch.animal(id)?.status !== 'active');
-  const listing = useListing(ranch, candidates, hasPast ? EVERY_ANIMAL : ACTIVE_ANIMALS);
+  const [filter, setFilter] = useState(hasPast ? EVERY_ANIMAL : ACTIVE_ANIMALS);
+  const listing = useListing(ranch, candidates, filter, setFilter);
   const { matches, query } = listing;
   const count = selection.ids.size;
 
@@ -81,12 +82,11 @@ export function AnimalPicker({ ranch, only, anyStatus, title, several, onPick, o
       footer={several && <ActionButton label={count > 0 ? `Use ${count} head` : 'Done'} onPress={close} />}
     >
       <AnimalSearchBox
-        ranch={ranch}
         autoFocus={!several && listing.total > MAX_BROWSABLE_ROWS}
         onQuery={listing.setQuery}
         onScan={(animal) => choose(animal, true)}
       />
-      <FilterChips ranch={ranch} filter={listing.filter} onChange={listing.setFilter} />
+      <FilterChips ranch={ranch} filter={filter} onChange={setFilter} />
       <MatchCount ranch={ranch} listing={listing}>
         {several && matches.length > 0 && <TextLink {...selectAllAction(selection, matches)} />}
       </MatchCount>

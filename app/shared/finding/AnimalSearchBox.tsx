@@ -2,12 +2,11 @@ import { startTransition, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
 import { SearchBox } from '@/components';
-import type { Ranch } from '@/src/ranch/core';
+import { useRanchStore } from '@/src/hooks/useRanch';
 import type { Animal } from '@/src/ranch/herd/animal';
 import { readEid, scannedAnimal } from '@/src/ranch/herd/identity';
 
 interface Props {
-  ranch: Ranch;
   startWith?: string;
   autoFocus?: boolean;
   /** Called in a transition, so the key shows at once and the list follows. */
@@ -16,7 +15,8 @@ interface Props {
 }
 
 /** Finds animals by typing, or by an EID reader, which types the number and then Enter. */
-export function AnimalSearchBox({ ranch, startWith = '', autoFocus, onQuery, onScan }: Props): ReactNode {
+export function AnimalSearchBox({ startWith = '', autoFocus, onQuery, onScan }: Props): ReactNode {
+  const store = useRanchStore();
   const [entry, setEntry] = useState({ text: startWith, isSelected: false });
 
   function type(text: string): void {
@@ -26,7 +26,7 @@ export function AnimalSearchBox({ ranch, startWith = '', autoFocus, onQuery, onS
 
   function submit(text: string): void {
     if (!readEid(text)) return Keyboard.dismiss();
-    const animal = scannedAnimal(ranch, text);
+    const animal = scannedAnimal(store.ranch.getState(), text);
     // An unknown number stays, selected, so that the next scan replaces it.
     if (!animal) return setEntry({ text, isSelected: true });
     type('');

@@ -13,16 +13,14 @@ import { searchAnimals } from '@/src/ranch/herd/search';
 
 export interface Listing {
   query: string;
-  filter: HerdFilter;
   order: HerdOrder;
-  /** Changes whenever any of those three does. */
+  /** Changes whenever the query, filter or order does. */
   view: string;
   matches: readonly Animal[];
   /** How many pass the filter, whatever the search. */
   total: number;
   hiddenMatches: number;
   setQuery(query: string): void;
-  setFilter(filter: HerdFilter): void;
   setOrder(order: HerdOrder): void;
   clearFilter(): void;
 }
@@ -31,11 +29,11 @@ export interface Listing {
 export function useListing(
   ranch: Ranch,
   animals: readonly Animal[],
-  firstFilter: HerdFilter,
+  filter: HerdFilter,
+  setFilter: (filter: HerdFilter) => void,
   firstQuery = '',
 ): Listing {
   const [query, setQuery] = useState(firstQuery);
-  const [filter, setFilter] = useState(firstFilter);
   const [order, setOrder] = useState<HerdOrder>('');
   const { shown, hidden } = useMemo(() => {
     const sides = filterHerd(ranch, animals, filter);
@@ -43,14 +41,12 @@ export function useListing(
   }, [ranch, animals, filter, order]);
   return {
     query,
-    filter,
     order,
     view: JSON.stringify([query, filter, order]),
     matches: searchAnimals(shown, query),
     total: shown.length,
     hiddenMatches: query.trim() ? searchAnimals(hidden, query).length : 0,
     setQuery,
-    setFilter,
     setOrder,
     clearFilter: () => setFilter(EVERY_ANIMAL),
   };
