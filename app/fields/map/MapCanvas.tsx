@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { View, type LayoutChangeEvent } from 'react-native';
+import { useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 
 import { themedStyles, usePalette } from '@/components';
-import { CORNER } from '@/constants/theme';
+import { CORNER, LAYOUT } from '@/constants/theme';
 import type { MapScene } from '@/src/devices';
 import { isSketchPoint, type Bounds } from '@/src/ranch/fields/geometry';
 import type { UnitSystem } from '@/src/records/measures';
@@ -41,12 +41,17 @@ const ZOOM_STEP = 2;
 /** Owns the viewport, and draws one scene on either the tile map or the SVG plan. */
 export function MapCanvas(props: Props): ReactNode {
   const styles = useStyles();
-  const [size, setSize] = useState<Size>();
+  // A preview fills the page's column, so it can be drawn without waiting for a layout pass.
+  const columnWidth = Math.min(useWindowDimensions().width, LAYOUT.column) - 2 * LAYOUT.gutter;
+  const [size, setSize] = useState<Size | undefined>(
+    props.previewHeight ? { width: columnWidth, height: props.previewHeight } : undefined,
+  );
 
   function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
     const { width, height } = nativeEvent.layout;
     // A hidden screen is laid out at zero size.
-    if (width > 0 && height > 0) setSize({ width, height });
+    if (width === 0 || height === 0) return;
+    if (width !== size?.width || height !== size.height) setSize({ width, height });
   }
 
   return (
