@@ -23,8 +23,8 @@ export function TradeTerms({ form, ranch }: { form: EntryForm<TradeValues>; ranc
   const { gross, net } = settle(terms) ?? {};
   const averageKg = averageWeightKg(terms);
 
-  function follow(typedWeight = form.state.values.typedWeight): void {
-    form.setFieldValue('typedWeight', typedWeight);
+  function follow(typedWeight?: TradeValues['typedWeight']): void {
+    if (typedWeight !== undefined) form.setFieldValue('typedWeight', typedWeight);
     form.setFieldValue(...followingWeight(ranch, form.state.values));
   }
 

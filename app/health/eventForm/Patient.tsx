@@ -11,6 +11,8 @@ import { nameList } from '@/src/ranch/herd/words';
 import { PatientHistory } from '../PatientHistory';
 import type { FieldGroupProps } from './values';
 
+const TREATED_LABEL = `Treated in the last ${RECENT_DAYS} days`;
+
 /** What to know before choosing a drug: who is bred, and what they have had lately. */
 export function Patient({ form, ranch }: FieldGroupProps): ReactNode {
   const animalIds = useSelector(form.store, ({ values }) => values.animalIds);
@@ -22,9 +24,7 @@ export function Patient({ form, ranch }: FieldGroupProps): ReactNode {
   const lists = {
     Bred: inState('bred'),
     'May be bred': inState('exposed'),
-    [`Treated in the last ${RECENT_DAYS} days`]: animals.filter(
-      (animal) => recentTreatments(ranch, animal).length > 0,
-    ),
+    [TREATED_LABEL]: animals.filter((animal) => recentTreatments(ranch, animal).length > 0),
   };
   const facts = Object.entries(lists).flatMap(([fact, some]) =>
     some.length > 0 ? `${fact}: ${nameList(some)}.` : [],

@@ -20,9 +20,10 @@ export function Details({ ranch, animal }: SectionProps): ReactNode {
   const { record, externalId = '', weanedOn } = animal;
   const exitDate = leftOn(animal);
   const arrival = record.arrivalDate && formatDay(record.arrivalDate);
+  const idLabel = readEid(externalId) ? 'EID' : 'ID';
   const facts = {
     Status: STATUS_WORDS[animal.status],
-    [readEid(externalId) ? 'EID' : 'ID']: formatExternalId(externalId),
+    [idLabel]: formatExternalId(externalId),
     'Former tags': former(animal.tagShifts),
     'Former IDs': former(animal.externalIdShifts),
     Species: SPECIES_WORDS[animal.species].species,
