@@ -1,5 +1,5 @@
 import { hide as hideSplash } from 'expo-splash-screen';
-import { useEffect, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { EmptyState, Page, Text, Waiting } from '@/components';
@@ -16,7 +16,8 @@ import { Wordmark } from './Wordmark';
 /** Shows the ranch, or whichever step still stands between the user and it. */
 export function Gate(): ReactNode {
   const session = useSession();
-  const stage = useStore(session.stage);
+  // Deferred, so that React renders the navigators and Home in slices and not in one long task.
+  const stage = useDeferredValue(useStore(session.stage), session.stage.getInitialState());
   const hasStarted = stage.name !== 'starting';
   useEffect(() => {
     if (hasStarted) hideSplash();

@@ -7,6 +7,7 @@ import { HerdScreen } from '../herd/HerdScreen';
 import { HomeScreen } from '../home/HomeScreen';
 import { MoreScreen } from '../more/MoreScreen';
 import { WeatherScreen } from '../weather/WeatherScreen';
+import { Preloaded } from './Preloaded';
 import type { TabRoutes } from './routes';
 import { ScreenGuard } from './ScreenGuard';
 import { TabBar } from './TabBar';
@@ -21,7 +22,16 @@ export function Tabs(): ReactNode {
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tab.Screen name="Home" component={HomeScreen} />
-      <Tab.Screen name="Herd" component={HerdScreen} />
+      <Tab.Screen
+        name="Herd"
+        component={HerdScreen}
+        options={{ lazy: false }}
+        layout={({ children }) => (
+          <ScreenGuard name="Herd">
+            <Preloaded>{children}</Preloaded>
+          </ScreenGuard>
+        )}
+      />
       <Tab.Screen name="Fields" component={FieldsScreen} />
       <Tab.Screen name="Equipment" component={EquipmentScreen} />
       <Tab.Screen name="Weather" component={WeatherScreen} />

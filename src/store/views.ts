@@ -4,6 +4,7 @@ import { MEMBERS, SETTINGS } from '@/src/offline/server';
 import { fieldsOf, isSame, shownVersion, type Versions } from '@/src/offline/versions';
 import { RanchIndex, type Change, type Ranch, type RanchContext } from '@/src/ranch/core';
 import type { Dispute } from '@/src/ranch/disputes/disputes';
+import { latestUse } from '@/src/ranch/health/doses';
 import { findFollowUps } from '@/src/ranch/health/followUps';
 import { findHold } from '@/src/ranch/health/withdrawal';
 import { getMembershipStays } from '@/src/ranch/money/shares';
@@ -72,13 +73,18 @@ export class Views {
     while (this.index.prepare(ANIMALS_AT_ONCE)) await pacer.breathe();
   }
 
-  /** Likewise for Home's holds and follow-ups, and for the group stays behind an animal's cost. */
+  /** Likewise for Home's holds and follow-ups, an animal's cost and the event form's recent products. */
   async prepareLoadedRanch(pacer: Pacer): Promise<void> {
     for (const find of [findHold, findFollowUps]) {
       while (this.index.survey<unknown>(find).refresh(ANIMALS_AT_ONCE)) await pacer.breathe();
     }
-    const { loaded, role, animals } = this.current();
-    if (!loaded && role === 'owner') await pacer.each(animals(), getMembershipStays);
+    const ranch = this.current();
+    if (ranch.loaded) return;
+    if (ranch.role === 'owner') await pacer.each(ranch.animals(), getMembershipStays);
+    for (const product of ranch.all('products')) {
+      latestUse(ranch, product);
+      await pacer.breathe();
+    }
   }
 
   current(): Ranch {
