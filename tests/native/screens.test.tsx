@@ -4,6 +4,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { App } from '@/app/App';
+import { WhoIsNext } from '@/app/chute/WhoIsNext';
 import { AnimalLine } from '@/app/shared/AnimalLine';
 import { MenuTile } from '@/components';
 import { createDemoRanch } from '@/dev/sample/demo';
@@ -112,7 +113,7 @@ test('the animal page renders its history', async () => {
 
 test('the chute saves a weight typed on the keypad', async () => {
   await pressControls('Record', 'Work the chute', 'Start working', '1');
-  await fireEventAsync.press(screen.UNSAFE_getAllByType(AnimalLine)[0]!);
+  await fireEventAsync.press(screen.UNSAFE_getByType(WhoIsNext).findAllByType(AnimalLine)[0]!);
   await pressControls('9', '5', '0', 'Save and next');
   expect(await screen.findByLabelText(/^Undo .*950 lb/)).toBeTruthy();
 });
