@@ -18,7 +18,7 @@ export default defineConfig({
         test: {
           name: 'emulated',
           include: ['tests/{rules,functions,sync}/**/*.test.ts'],
-          testTimeout: 120_000,
+          testTimeout: 300_000,
           hookTimeout: 120_000,
         },
       },

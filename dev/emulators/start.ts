@@ -90,6 +90,8 @@ export async function startEmulators(
         // Sets that share a temporary directory find each other's hub, and one would save the other's data.
         TMPDIR: directory,
         FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+        // On two cores, the JVM's optimizing compiler starves the Firestore emulator for its first minutes.
+        JAVA_TOOL_OPTIONS: `-XX:TieredStopAtLevel=1 ${process.env.JAVA_TOOL_OPTIONS ?? ''}`,
         ...weatherStandIn.settings,
       },
       // A second interrupt would make the CLI quit without saving, and leave Java running.

@@ -102,7 +102,7 @@ async function openRanch(random: Random, ...roles: Role[]) {
   return { seeded, phones: phones as [EmulatedPhone, EmulatedPhone, ...EmulatedPhone[]] };
 }
 
-const waitUntil = <Value>(read: () => Value) => expect.poll(read, { timeout: 60_000, interval: 200 });
+const waitUntil = <Value>(read: () => Value) => expect.poll(read, { timeout: 180_000, interval: 500 });
 
 test.each([1, 2, 3])('schedule %i ends alike on three phones, with nothing lost or doubled', async (seed) => {
   const { seeded, phones } = await openRanch(
