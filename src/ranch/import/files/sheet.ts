@@ -6,7 +6,7 @@ export const IMPORT_LIMITS = { megabytes: 20, unpackedMegabytes: 200, rows: 50_0
 /** The header row must be among this many leading rows. */
 export const HEADER_SEARCH_ROWS = 50;
 /** Data rows plus any title and header rows. */
-export const MAX_SHEET_ROWS = IMPORT_LIMITS.rows + HEADER_SEARCH_ROWS;
+const MAX_SHEET_ROWS = IMPORT_LIMITS.rows + HEADER_SEARCH_ROWS;
 
 export interface SheetRow {
   /** One-based, as an editor or a spreadsheet numbers it. */
