@@ -15,6 +15,7 @@ import {
   startAfter,
   startAt,
   Timestamp,
+  waitForPendingWrites,
   writeBatch,
   type DocumentReference,
   type DocumentSnapshot,
@@ -32,6 +33,7 @@ import {
   MEMBERS,
   SETTINGS,
   type Filed,
+  type Page,
   type PageListener,
   type Position,
   type RanchServer,
@@ -104,7 +106,9 @@ export function createFirestoreRanchServer(
   const locate = (kind: string, name: string): DocumentReference =>
     kind === SETTINGS ? ranch : doc(ranch, kind, name);
 
-  const enqueueWrite = createTurns();
+  // The SDK works in microtasks, so requests that start together would form one long task.
+  const enqueue = createTurns();
+  const waitForOwnTask = (): Promise<void> => enqueue(() => new Promise((resolve) => setTimeout(resolve)));
 
   function pageAfter(kind: string, after: Position | undefined): Query {
     const page = query(
@@ -138,21 +142,29 @@ export function createFirestoreRanchServer(
     );
   }
 
-  /** Fetches one page of a backlog, or starts the listener if the remainder is within its limit. */
-  function readBacklog(kind: string, after: Position | undefined, listener: PageListener): Unsubscribe {
+  /** Resolves to undefined if the remaining documents are within a listener's limit. */
+  async function fetchBacklog(kind: string, after: Position | undefined): Promise<Page | undefined> {
+    // A listener that starts during a long upload would sort every pending write, and fill up at once.
+    await waitForPendingWrites(firestore);
+    await waitForOwnTask();
+    const snapshots = await fetchPage(firestore.app, collection(ranch, kind).path, after);
+    if (snapshots.length < LISTENER_LIMIT) return undefined;
+    const documents = snapshots.map((snapshot) => readDocument(kind, snapshot));
+    return { documents, last: getLastPosition(snapshots), isFull: true };
+  }
+
+  function watchRecords(kind: string, after: Position | undefined, listener: PageListener): Unsubscribe {
     let isStopped = false;
     let unsubscribe: Unsubscribe | undefined;
-    fetchPage(firestore.app, collection(ranch, kind).path, after).then(
-      (snapshots) => {
-        if (isStopped) return;
-        if (snapshots.length < LISTENER_LIMIT) unsubscribe = listenToPage(kind, after, listener);
-        else {
-          const documents = snapshots.map((each) => readDocument(kind, each));
-          listener.onPage({ documents, last: getLastPosition(snapshots), isFull: true });
-        }
-      },
-      (error: FirestoreError) => isStopped || listener.onError(translate(error)),
-    );
+    const start = async (): Promise<void> => {
+      // A position has a name only after a full page, when more documents are likely to follow.
+      const page = !after || after.name ? await fetchBacklog(kind, after) : undefined;
+      await waitForOwnTask();
+      if (isStopped) return;
+      if (page) listener.onPage(page);
+      else unsubscribe = listenToPage(kind, after, listener);
+    };
+    start().catch((error: FirestoreError) => isStopped || listener.onError(translate(error)));
     return () => {
       isStopped = true;
       unsubscribe?.();
@@ -160,8 +172,7 @@ export function createFirestoreRanchServer(
   }
 
   async function write(records: readonly Filed[]): Promise<void> {
-    // The SDK caches a batch in microtasks, so batches committed together would form one long task.
-    await enqueueWrite(() => new Promise((resolve) => setTimeout(resolve)));
+    await waitForOwnTask();
     const batch = writeBatch(firestore);
     for (const { kind, document: stored } of records) {
       const { name, units, currency, updatedAt } = stored;
@@ -222,9 +233,7 @@ export function createFirestoreRanchServer(
           fail,
         );
       }
-      // A position has a name only after a full page, when more documents are likely to follow.
-      const hasBacklog = !after || !!after.name;
-      return (hasBacklog ? readBacklog : listenToPage)(kind, after, listener);
+      return watchRecords(kind, after, listener);
     },
 
     redial: () => reconnectFirestore(firestore),
