@@ -7,7 +7,6 @@ import type { Dispute } from '@/src/ranch/disputes/disputes';
 import { latestUse } from '@/src/ranch/health/doses';
 import { findFollowUps } from '@/src/ranch/health/followUps';
 import { findHold } from '@/src/ranch/health/withdrawal';
-import { getMembershipStays } from '@/src/ranch/money/shares';
 import type { Day } from '@/src/records/days';
 import { createIdSource, type Id } from '@/src/records/ids';
 import { PARENT_KINDS, SCHEMAS, type Kind } from '@/src/records/kinds';
@@ -78,9 +77,9 @@ export class Views {
     for (const find of [findHold, findFollowUps]) {
       while (this.index.survey<unknown>(find).refresh(ANIMALS_AT_ONCE)) await pacer.breathe();
     }
+    while (this.index.memberships.refresh(ANIMALS_AT_ONCE)) await pacer.breathe();
     const ranch = this.current();
     if (ranch.loaded) return;
-    if (ranch.role === 'owner') await pacer.each(ranch.animals(), getMembershipStays);
     for (const product of ranch.all('products')) {
       latestUse(ranch, product);
       await pacer.breathe();

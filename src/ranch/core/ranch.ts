@@ -6,6 +6,7 @@ import type { Member, RanchSettings, Role } from '@/src/records/ranch';
 import { dotted } from '@/src/records/text';
 
 import { HerdIndex, type HerdReader } from '../herd/herdIndex';
+import { MembershipIndex, type MembershipChange } from '../herd/membership';
 import { Survey, type Finder } from './survey';
 import { Tables, type Change, type RecordReader } from './tables';
 
@@ -27,6 +28,8 @@ export interface RanchContext {
 export interface Ranch extends RanchContext, RecordReader, HerdReader {
   /** What `find` says of the active herd, in no set order. Give the same function each time. */
   survey<Finding>(find: Finder<Finding>): readonly Finding[];
+  /** Who joined and left a group, by day, in no set order. The map is updated in place. */
+  getMembershipChanges(groupId: Id): ReadonlyMap<Day, MembershipChange>;
 }
 
 /** The indexes behind a `Ranch`. A change updates them; nothing rebuilds them. */
@@ -35,7 +38,11 @@ export class RanchIndex {
     this.herd.touch(kind, record);
     if (kind === 'events') this.touchSurveys((record as Saved<'events'>).animalId);
   });
-  private readonly herd: HerdIndex = new HerdIndex(this.tables, (id) => this.touchSurveys(id));
+  private readonly herd: HerdIndex = new HerdIndex(this.tables, (id) => {
+    this.touchSurveys(id);
+    this.memberships.invalidate(id);
+  });
+  readonly memberships: MembershipIndex = new MembershipIndex(this.herd);
   private readonly surveys = new Map<Finder<unknown>, Survey<unknown>>();
 
   apply(changes: Iterable<Change>): void {
@@ -67,6 +74,7 @@ export class RanchIndex {
       events: (animal) => herd.events(animal),
       weights: (animal) => herd.weights(animal),
       survey: (find) => this.survey(find).all(),
+      getMembershipChanges: (groupId) => this.memberships.getChanges(groupId),
     };
   }
 

@@ -4,8 +4,9 @@ import { sum } from '@/src/records/numbers';
 import type { ExpenseCategory } from '@/src/records/schemas/money';
 import { compareText } from '@/src/records/text';
 
-import { countPrefix, inOrder, memoizeByValue, memoOn, memoOnInputs, type Ranch } from '../core';
-import { groupOn, statusOn, type Animal } from '../herd/animal';
+import { countPrefix, inOrder, memoOn, memoOnInputs, type Ranch } from '../core';
+import type { Animal } from '../herd/animal';
+import { getMembershipStays, type MembershipStay } from '../herd/membership';
 import type { Trade } from './trades';
 
 /** One of `count` even shares. The first places take the odd cents, so that the shares add up. */
@@ -20,99 +21,82 @@ export function tradeShare({ amount, head, animalIds }: Trade, animal: Animal): 
   return sum(places.map((place) => shareOf(amount, Math.max(head, animalIds.length), place)));
 }
 
-/** A spell as an active member of a group, up to but not including `until`. */
-interface Stay {
-  groupId: Id;
-  from: Day;
-  until: Day;
-}
-
-const BEFORE_ANY_DAY = '0';
-const AFTER_ANY_DAY = '9';
-
-export const getMembershipStays = memoOn((animal: Animal): Stay[] => {
-  const changeDays = [animal.enteredOn ?? BEFORE_ANY_DAY];
-  for (const { date } of animal.groupShifts) changeDays.push(date);
-  for (const { date } of animal.statusShifts) changeDays.push(date);
-  const stays: Stay[] = [];
-  changeDays.sort().forEach((from, index) => {
-    const groupId = statusOn(animal, from) === 'active' && groupOn(animal, from);
-    if (groupId) stays.push({ groupId, from, until: changeDays[index + 1] ?? AFTER_ANY_DAY });
-  });
-  return stays;
-});
-
-function wasEverIn(animal: Animal, groupId: Id): boolean {
-  return animal.groupId === groupId || animal.groupShifts.some(({ from }) => from === groupId);
-}
-
 /** The last day before `day` that ended with an active animal in the group. */
 export function findLastOccupiedDay(ranch: Ranch, groupId: Id, day: Day): Day | undefined {
-  const exitDays = ranch
-    .animals()
-    .filter((animal) => wasEverIn(animal, groupId))
-    .flatMap(getMembershipStays)
-    .filter((stay) => stay.groupId === groupId && stay.from < stay.until && stay.until <= day)
-    .map(({ until }) => until);
+  const exitDays = [...ranch.getMembershipChanges(groupId)]
+    .filter(([date, { leftIds }]) => date <= day && leftIds.length > 0)
+    .map(([date]) => date);
   const lastExitDay = findLatestDay(exitDays);
   return lastExitDay && addDays(lastExitDay, -1);
 }
 
-/** A half-open range of indexes into a group's expenses, which are sorted by date. */
-interface ExpenseSpan {
-  start: number;
-  end: number;
+/** A change in a count of members, from this index of a group's date-sorted expenses onward. */
+interface CountDelta {
+  expenseIndex: number;
+  delta: number;
 }
 
-/** Adds 1 over `span` to a difference array. */
-function addSpan(differences: Int32Array, { start, end }: ExpenseSpan): void {
-  differences[start] = (differences[start] ?? 0) + 1;
-  differences[end] = (differences[end] ?? 0) - 1;
+function applyDelta(differences: Int32Array, { expenseIndex, delta }: CountDelta): void {
+  differences[expenseIndex] = (differences[expenseIndex] ?? 0) + delta;
 }
 
 /** Amounts in minor units. A category with no expense is absent. */
 export type CategoryAmounts = Partial<Record<ExpenseCategory, number>>;
 
-/** Adds one group's expenses to `shares` in one pass over the herd. Odd cents go to the lowest ids. */
+/** An animal whose shares are being calculated. */
+interface Target {
+  id: Id;
+  stays: MembershipStay[];
+  amounts: CategoryAmounts;
+  /** Counts the members with an id from the previous target's up to, but not including, this one's. */
+  precedingDeltas: CountDelta[];
+}
+
+/** Counts each of `sortedIds` toward the first target that has a higher id. */
+function distributeDelta(
+  sortedIds: readonly Id[],
+  targets: readonly Target[],
+  { expenseIndex, delta }: CountDelta,
+): void {
+  let start = 0;
+  while (start < sortedIds.length) {
+    const firstId = sortedIds[start] as Id;
+    const target = targets[countPrefix(targets, ({ id }) => id <= firstId)];
+    if (!target) return;
+    const end = countPrefix(sortedIds, (id) => id < target.id);
+    target.precedingDeltas.push({ expenseIndex, delta: delta * (end - start) });
+    start = end;
+  }
+}
+
+/** Adds one group's expenses to `shares`. Odd cents go to the lowest ids. */
 function addGroupShares(ranch: Ranch, groupId: Id, shares: Map<Animal, CategoryAmounts>): void {
   const expenses = inOrder(ranch.where('expenses', 'groupId', groupId));
   if (expenses.length === 0) return;
-  // Thousands of stays begin and end on the same few days.
-  const getExpenseIndex = memoizeByValue((day: Day) => countPrefix(expenses, ({ date }) => date < day));
-  const getSpan = ({ from, until }: Stay): ExpenseSpan => ({
-    start: getExpenseIndex(from),
-    end: getExpenseIndex(until),
-  });
-  // `precedingSpans` holds the spans of the members from the previous target's id up to this one's.
-  const targets = [...shares]
-    .filter(([animal]) => wasEverIn(animal, groupId))
-    .map(([animal, amounts]) => ({ animal, amounts, precedingSpans: [] as ExpenseSpan[] }))
-    .sort((a, b) => compareText(a.animal.id, b.animal.id));
+  const targets = Array.from(shares, ([animal, amounts]): Target => {
+    const stays = getMembershipStays(animal).filter((stay) => stay.groupId === groupId);
+    return { id: animal.id, stays, amounts, precedingDeltas: [] };
+  })
+    .filter(({ stays }) => stays.length > 0)
+    .sort((a, b) => compareText(a.id, b.id));
 
   const headCountDifferences = new Int32Array(expenses.length + 1);
-  for (const member of ranch.animals()) {
-    if (!wasEverIn(member, groupId)) continue;
-    const nextTarget = targets[countPrefix(targets, ({ animal }) => animal.id <= member.id)];
-    for (const stay of getMembershipStays(member)) {
-      if (stay.groupId !== groupId) continue;
-      const span = getSpan(stay);
-      addSpan(headCountDifferences, span);
-      nextTarget?.precedingSpans.push(span);
-    }
-  }
+  ranch.getMembershipChanges(groupId).forEach(({ joinedIds, leftIds }, day) => {
+    const expenseIndex = countPrefix(expenses, ({ date }) => date < day);
+    applyDelta(headCountDifferences, { expenseIndex, delta: joinedIds.length - leftIds.length });
+    distributeDelta(joinedIds, targets, { expenseIndex, delta: 1 });
+    distributeDelta(leftIds, targets, { expenseIndex, delta: -1 });
+  });
 
   const shareIndexDifferences = new Int32Array(expenses.length + 1);
-  for (const { animal, amounts, precedingSpans } of targets) {
-    for (const span of precedingSpans) addSpan(shareIndexDifferences, span);
-    const spans = getMembershipStays(animal)
-      .filter((stay) => stay.groupId === groupId)
-      .map(getSpan);
+  for (const { stays, amounts, precedingDeltas } of targets) {
+    for (const delta of precedingDeltas) applyDelta(shareIndexDifferences, delta);
     let headCount = 0;
     let shareIndex = 0;
-    expenses.forEach(({ category, amount }, index) => {
+    expenses.forEach(({ category, amount, date }, index) => {
       headCount += headCountDifferences[index] ?? 0;
       shareIndex += shareIndexDifferences[index] ?? 0;
-      if (spans.some(({ start, end }) => start <= index && index < end)) {
+      if (stays.some(({ from, until }) => from <= date && date < until)) {
         amounts[category] = (amounts[category] ?? 0) + shareOf(amount, headCount, shareIndex);
       }
     });
