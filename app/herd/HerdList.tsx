@@ -18,6 +18,7 @@ import { NoMatch } from '../shared/finding/NoMatch';
 import { useListing } from '../shared/finding/useListing';
 import { selectAllAction, useSelection, type Selection } from '../shared/finding/useSelection';
 import { TabPage } from '../shared/TabPage';
+import { DeferredMount } from './DeferredContent';
 import { SelectionBar } from './SelectionBar';
 
 const ORDERS: Option<HerdOrder>[] = [
@@ -109,21 +110,24 @@ function HerdSearch({ ranch, firstQuery, filter, selection, onFilterChange }: Se
           </>
         )}
       </MatchCount>
-      <AnimalList
-        view={listing.view}
-        data={matches}
-        contentContainerStyle={styles.list}
-        renderItem={({ item }) => (
-          <AnimalLine
-            ranch={ranch}
-            animal={item}
-            query={query}
-            selected={isSelecting ? selection.ids.has(item.id) : undefined}
-            onPress={() => choose(item, !selection.ids.has(item.id))}
-          />
-        )}
-        ListEmptyComponent={<NoMatch ranch={ranch} query={query} />}
-      />
+      {/* A commit of its own, so that preloading this tab takes two short tasks. */}
+      <DeferredMount>
+        <AnimalList
+          view={listing.view}
+          data={matches}
+          contentContainerStyle={styles.list}
+          renderItem={({ item }) => (
+            <AnimalLine
+              ranch={ranch}
+              animal={item}
+              query={query}
+              selected={isSelecting ? selection.ids.has(item.id) : undefined}
+              onPress={() => choose(item, !selection.ids.has(item.id))}
+            />
+          )}
+          ListEmptyComponent={<NoMatch ranch={ranch} query={query} />}
+        />
+      </DeferredMount>
     </>
   );
 }

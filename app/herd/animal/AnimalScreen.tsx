@@ -10,10 +10,10 @@ import { ActionButton, EmptyState, Inline, Waiting } from '@/components';
 import { useRanch } from '@/src/hooks/useRanch';
 import type { DayRange } from '@/src/records/days';
 
+import { DeferredContent, DeferredMount } from '../DeferredContent';
 import { PhotoStrip } from '../photos/PhotoStrip';
 import { AnimalHeader } from './AnimalHeader';
 import { AnimalMenu } from './AnimalMenu';
-import { DeferredContent, DeferredMount } from './DeferredContent';
 import { Details } from './Details';
 import { Family } from './Family';
 import { FieldStays } from './FieldStays';
