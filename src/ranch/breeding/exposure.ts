@@ -39,17 +39,27 @@ function turnoutsOf(bull: Animal, events: Saved<'events'>[]): Turnout[] {
   });
 }
 
-/** What `turnoutsByGroup` reads, for results that are remembered on top of it. */
-export function turnoutInputs(ranch: Ranch): [object, ...unknown[]] {
-  return [ranch.animals(), ranch.where('events', 'type', 'bullIn'), ranch.where('events', 'type', 'bullOut')];
+function getBullEventLists(ranch: Ranch): [readonly Saved<'events'>[], readonly Saved<'events'>[]] {
+  return [ranch.where('events', 'type', 'bullIn'), ranch.where('events', 'type', 'bullOut')];
 }
 
-export const turnoutsByGroup = memoOnInputs(turnoutInputs, (ranch) => {
-  const events = [...ranch.where('events', 'type', 'bullIn'), ...ranch.where('events', 'type', 'bullOut')];
-  const byBull = groupBy(events, (event) => ranch.animal(event.animalId));
-  const turnouts = [...byBull].flatMap(([bull, own]) => (bull ? turnoutsOf(bull, own) : []));
-  return groupBy(turnouts, (turnout) => turnout.groupId);
-});
+const buildTurnoutsByGroup = memoOnInputs(
+  (ranch: Ranch) => {
+    const eventLists = getBullEventLists(ranch);
+    return [...eventLists, ...eventLists.flat().map(({ animalId }) => ranch.animal(animalId))];
+  },
+  (ranch) => {
+    const eventsByBull = groupBy(getBullEventLists(ranch).flat(), (event) => ranch.animal(event.animalId));
+    const turnouts = [...eventsByBull].flatMap(([bull, events]) => (bull ? turnoutsOf(bull, events) : []));
+    return groupBy(turnouts, (turnout) => turnout.groupId);
+  },
+);
+
+/** Keeps its identity until a bull or his events change. The bulls are compared once per version of the herd. */
+export const turnoutsByGroup = memoOnInputs(
+  (ranch: Ranch) => [ranch.animals(), ...getBullEventLists(ranch)],
+  buildTurnoutsByGroup,
+);
 
 function weanedSince({ weanedOn, fosterDamId, species, record }: Animal): Day {
   const { birthDate, damId, origin, sex } = record;

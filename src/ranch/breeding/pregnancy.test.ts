@@ -113,6 +113,24 @@ describe('a pregnancy', () => {
   });
 });
 
+describe('expectedBirths', () => {
+  it('reuses a cow’s result when another animal is added', () => {
+    const { draft, season } = herd();
+    season('2026-06-01');
+    const [before] = expectedBirths(draft.ranch);
+    draft.addAnimal('52');
+    expect(expectedBirths(draft.ranch)).toContain(before);
+  });
+
+  it('shortens the due range when the bull is sold', () => {
+    const { draft, bull, log, season } = herd();
+    season('2026-06-01');
+    expectedBirths(draft.ranch);
+    log(bull, 'statusChange', '2026-06-11', { status: 'sold' });
+    expect(expectedBirths(draft.ranch)[0]?.due).toEqual({ from: '2027-03-11', to: '2027-03-21' });
+  });
+});
+
 describe('a bull', () => {
   it('covers the weaned females of his own species, and no others', () => {
     const { draft, groupId, log, season, calve } = herd();

@@ -2,10 +2,10 @@ import { addDays, daysBetween, type Day, type DayRange } from '@/src/records/day
 import type { Saved } from '@/src/records/documents';
 import { compareText } from '@/src/records/text';
 
-import { memoOnInputs, type Ranch } from '../core';
+import { memoOn, memoOnInputs, type Ranch } from '../core';
 import { isFemale, statusOn, type Animal } from '../herd/animal';
 import { animalsWith } from '../herd/counts';
-import { exposuresOf, turnoutInputs } from './exposure';
+import { exposuresOf, turnoutsByGroup } from './exposure';
 import { dueDateFor, GESTATION_DAYS } from './gestation';
 
 export interface Pregnancy {
@@ -111,22 +111,29 @@ export interface ExpectedBirth {
   due: DayRange;
 }
 
-/** Of the active herd, soonest first. One that is overdue stays until a birth, a loss or a check ends it. */
-export const expectedBirths = memoOnInputs(
+function findExpectedBirth(ranch: Ranch, dam: Animal): ExpectedBirth | undefined {
+  const pregnancy = pregnancyOf(ranch, dam);
+  if (!pregnancy?.due || pregnancy.state === 'open') return undefined;
+  return { dam, state: pregnancy.state, due: pregnancy.due };
+}
+
+/** A birth, a loss or a move replaces the dam's `Animal`, so only her result is computed again. */
+const getExpectedBirthFinder = memoOnInputs(
   (ranch: Ranch) => [
-    ...turnoutInputs(ranch),
+    turnoutsByGroup(ranch),
     ranch.where('events', 'type', 'pregCheck'),
     ranch.where('events', 'type', 'breeding'),
     ranch.today,
   ],
-  (ranch): readonly ExpectedBirth[] => {
-    const expected: ExpectedBirth[] = [];
-    for (const dam of animalsWith(ranch, 'active')) {
-      const pregnancy = pregnancyOf(ranch, dam);
-      if (pregnancy?.due && pregnancy.state !== 'open') {
-        expected.push({ dam, state: pregnancy.state, due: pregnancy.due });
-      }
-    }
-    return expected.sort((a, b) => compareText(a.due.from, b.due.from));
-  },
+  (ranch) => memoOn((dam: Animal) => findExpectedBirth(ranch, dam)),
+);
+
+/** Of the active herd, soonest first. One that is overdue stays until a birth, a loss or a check ends it. */
+export const expectedBirths = memoOnInputs(
+  (ranch: Ranch) => [ranch.animals(), getExpectedBirthFinder(ranch)],
+  (ranch): readonly ExpectedBirth[] =>
+    animalsWith(ranch, 'active')
+      .map(getExpectedBirthFinder(ranch))
+      .filter((birth) => !!birth)
+      .sort((a, b) => compareText(a.due.from, b.due.from)),
 );
