@@ -102,7 +102,24 @@ async function openRanch(random: Random, ...roles: Role[]) {
   return { seeded, phones: phones as [EmulatedPhone, EmulatedPhone, ...EmulatedPhone[]] };
 }
 
-const waitUntil = <Value>(read: () => Value) => expect.poll(read, { timeout: 180_000, interval: 500 });
+const RECONNECT_INTERVAL_MS = 20_000;
+
+/**
+ * Polls `read`, and reconnects `phones` if the wait is long. The emulator sometimes corrupts a gRPC Listen
+ * stream, after which the SDK backs off for a minute or waits for the rest of a frame that never arrives.
+ * See https://github.com/firebase/firebase-tools/issues/8654.
+ */
+function waitUntil<Value>(read: () => Value, phones: EmulatedPhone[] = []) {
+  let reconnectTime = Date.now() + RECONNECT_INTERVAL_MS;
+  const readWithReconnect = () => {
+    if (Date.now() > reconnectTime) {
+      reconnectTime = Date.now() + RECONNECT_INTERVAL_MS;
+      for (const phone of phones) phone.store.syncNow();
+    }
+    return read();
+  };
+  return expect.poll(readWithReconnect, { timeout: 180_000, interval: 500 });
+}
 
 test.each([1, 2, 3])('schedule %i ends alike on three phones, with nothing lost or doubled', async (seed) => {
   const { seeded, phones } = await openRanch(
@@ -152,14 +169,14 @@ test.each([1, 2, 3])('schedule %i ends alike on three phones, with nothing lost 
     });
     ledger.checkEnd(phones);
     return ledger.faults.splice(0);
-  }).toEqual([]);
+  }, phones).toEqual([]);
 });
 
 test('the rules’ refusal of one record among 600 leaves 599, which page past shared timestamps', async () => {
   const [owner, hand] = (await openRanch(seededRandom(1), 'owner', 'hand')).phones;
   await hand.store.commit({ label: 'Doses', writes: [...doses(599), dose('sold', { status: 'sold' })] });
   await waitUntil(() => hand.sync).toMatchObject({ pending: 0, rejected: 1 });
-  await waitUntil(() => owner.ranch.all('events').length).toBe(599);
+  await waitUntil(() => owner.ranch.all('events').length, [owner]).toBe(599);
 });
 
 test('stale writes give way, even with a later edit of their own behind them', async () => {
@@ -176,8 +193,8 @@ test('stale writes give way, even with a later edit of their own behind them', a
   await waitUntil(() => late.sync.pending).toBe(0);
   await waitUntil(() => early.sync).toMatchObject({ connection: 'offline', pending: 2 });
   early.store.syncNow();
-  await waitUntil(() => early.sync).toMatchObject({ isCaughtUp: true, pending: 0, rejected: 0 });
-  await waitUntil(() => [early.ranch.animal('cow')?.name, early.ranch.settings.name]).toEqual([
+  await waitUntil(() => early.sync, [early]).toMatchObject({ isCaughtUp: true, pending: 0, rejected: 0 });
+  await waitUntil(() => [early.ranch.animal('cow')?.name, early.ranch.settings.name], [early]).toEqual([
     'Last',
     'Last',
   ]);
