@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { FeatureButton } from '@/components';
-import { useSync } from '@/src/hooks/useSync';
+import { useIsDownloading } from '@/src/hooks/useSync';
 import type { Ranch } from '@/src/ranch/core';
 
 import { useNavigator } from '../navigation/routes';
@@ -9,7 +9,7 @@ import { useNavigator } from '../navigation/routes';
 /** Leads a ranch with no animals to the ways of adding them. */
 export function FirstStep({ ranch }: { ranch: Ranch }): ReactNode {
   const navigator = useNavigator();
-  const isDownloading = useSync((status) => !!status.download);
+  const isDownloading = useIsDownloading();
   if (!ranch.loaded || isDownloading || ranch.animals().length > 0) return null;
   return (
     <FeatureButton

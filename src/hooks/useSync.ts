@@ -7,3 +7,8 @@ import { useStoreWhileFocused } from './useStoreWhileFocused';
 export function useSync<Part>(pick: (status: SyncStatus) => Part): Part {
   return useStoreWhileFocused(useRanchStore().sync, pick);
 }
+
+/** Whether this phone's first download of the ranch is incomplete. */
+export function useIsDownloading(): boolean {
+  return useSync((status) => status.download !== undefined);
+}

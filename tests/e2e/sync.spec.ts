@@ -222,6 +222,30 @@ test('a new phone receives all 15,000 records though interrupted twice', async (
   });
 });
 
+test('a partial first download shows no head count and no duplicate for a reused tag', async ({
+  openPhone,
+}) => {
+  const ranch = await seed((draft) => {
+    const animalId = draft.addAnimal('41');
+    draft.add('events', { animalId, date: today, type: 'statusChange', status: 'dead' });
+    draft.addAnimal('41');
+  });
+  const phone = await openPhone();
+  // The request for the first page of events never completes.
+  await phone.page.route(/:runQuery/, async (route) => {
+    if (!route.request().postData()?.includes('"events"')) await route.continue();
+  });
+
+  await phone.signIn(ranch.owner);
+  await phone.field('Tag, name or ID').fill('41');
+  await expect(phone.button(/^41 /)).toHaveCount(2);
+  await phone.field('Tag, name or ID').clear();
+
+  await expect(phone.text(/^Downloading the ranch · /)).toBeVisible();
+  await expect(phone.button(/^Active \d/)).toBeHidden();
+  await expect(phone.text(/animals have tag 41/)).toBeHidden();
+});
+
 test('a failed storage write shows an error and keeps the form', async ({ openPhone }) => {
   const phone = await openPhone((await seed()).owner);
   await fillBulkAdd(phone, 3);

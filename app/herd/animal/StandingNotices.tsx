@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 
 import { useNavigator } from '@/app/navigation/routes';
 import { Notice } from '@/components';
-import { findClashes } from '@/src/ranch/herd/duplicates';
 import { tagHolder } from '@/src/ranch/herd/identity';
 import { STATUS_WORDS } from '@/src/ranch/herd/words';
 import { formatDay } from '@/src/records/days';
 import { dotted } from '@/src/records/text';
 
+import { useClashes } from '../duplicates/useClashes';
 import type { SectionProps } from './section';
 
 /** Whatever sets this animal apart from the active herd. */
@@ -17,7 +17,7 @@ export function StandingNotices({ ranch, animal }: SectionProps): ReactNode {
   const change = animal.statusShifts.at(-1);
   const mark = animal.toCull ? ranch.events(animal).findLast(({ type }) => type === 'cullMark') : undefined;
   const tagged = tagHolder(ranch, animal.tag, id);
-  const clash = findClashes(ranch).find(({ animals }) => animals.includes(animal));
+  const clash = useClashes(ranch).find(({ animals }) => animals.includes(animal));
   const duplicate = clash?.animals.find((other) => other !== animal);
   const found = {
     label: 'Mark found',

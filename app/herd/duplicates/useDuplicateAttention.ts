@@ -1,14 +1,15 @@
 import { useNavigator } from '@/app/navigation/routes';
 import type { AttentionItem } from '@/app/shared/attention';
 import type { Ranch } from '@/src/ranch/core';
-import { findClashes } from '@/src/ranch/herd/duplicates';
+
+import { useClashes } from './useClashes';
 
 const MOST_ON_HOME = 2;
 
 /** A line for each tag or EID that active animals share. */
 export function useClashLines(ranch: Ranch): AttentionItem[] {
   const navigator = useNavigator();
-  return findClashes(ranch).map(({ over, animals }) => ({
+  return useClashes(ranch).map(({ over, animals }) => ({
     key: over,
     icon: 'tag-multiple-outline',
     title: `${animals.length} animals have ${over}`,
