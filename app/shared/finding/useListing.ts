@@ -9,7 +9,7 @@ import {
   type HerdFilter,
   type HerdOrder,
 } from '@/src/ranch/herd/listing';
-import { searchAnimals } from '@/src/ranch/herd/search';
+import { countMatches, searchAnimals } from '@/src/ranch/herd/search';
 
 export interface Listing {
   query: string;
@@ -45,7 +45,7 @@ export function useListing(
     view: JSON.stringify([query, filter, order]),
     matches: searchAnimals(shown, query),
     total: shown.length,
-    hiddenMatches: query.trim() ? searchAnimals(hidden, query).length : 0,
+    hiddenMatches: countMatches(hidden, query),
     setQuery,
     setOrder,
     clearFilter: () => setFilter(EVERY_ANIMAL),

@@ -42,6 +42,8 @@ export interface Animal {
   externalIdShifts: readonly Shift<string | undefined>[];
   /** Folded once here, for search and for sorting. */
   keys: { tag: string; name: string; externalId: string; order: string; merged: readonly string[] };
+  /** Every current and former search key in one string, so that one test rejects most animals. */
+  searchText: string;
 }
 
 function valueOn<Value>(shifts: readonly Shift<Value>[], current: Value, day: Day): Value {
@@ -189,6 +191,7 @@ export function deriveAnimal({ record, ids, identityEvents, calves, merged = NON
     tagShifts: NONE,
     externalIdShifts: NONE,
     keys: { tag: '', name: '', externalId: '', order: '', merged },
+    searchText: '',
   };
   for (const event of identityEvents) applyEvent(animal, event);
   for (const calf of calves) markCalved(animal, calf.birthDate ?? '');
@@ -200,5 +203,7 @@ export function deriveAnimal({ record, ids, identityEvents, calves, merged = NON
   if (name) keys.name = fold(name);
   if (externalId) keys.externalId = fold(externalId);
   keys.order = orderKey(animal, animal.id);
+  const formerKeys = [...animal.tagShifts, ...animal.externalIdShifts].map(({ from }) => fold(from ?? ''));
+  animal.searchText = [keys.tag, keys.name, keys.externalId, ...formerKeys, ...merged].join('\n');
   return animal;
 }

@@ -24,6 +24,7 @@ function isOnlyInId({ keys }: Animal, needle: string): boolean {
 
 /** An index into `MATCHES`, or -1. */
 function rankOf(animal: Animal, needle: string): number {
+  if (!animal.searchText.includes(needle)) return -1;
   const { tag, name, externalId, merged } = animal.keys;
   if (tag === needle || externalId === needle) return 0;
   const position = tag.indexOf(needle);
@@ -45,6 +46,15 @@ export function searchAnimals(animals: readonly Animal[], query: string): readon
     places[rank * 4 + (animal.status === 'active' ? 0 : 2) + (isHidden ? 1 : 0)]?.push(animal);
   }
   return ([] as Animal[]).concat(...places);
+}
+
+/** The length of `searchAnimals`' result, without ordering it. Zero for a blank query. */
+export function countMatches(animals: readonly Animal[], query: string): number {
+  const needle = needleOf(query);
+  if (!needle) return 0;
+  let matchCount = 0;
+  for (const animal of animals) if (rankOf(animal, needle) >= 0) matchCount++;
+  return matchCount;
 }
 
 /** How a search found this animal. */
