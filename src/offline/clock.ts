@@ -35,7 +35,7 @@ export class Alarm {
   }
 }
 
-const LONGEST_TURN_MS = 25;
+const LONGEST_TURN_MS = 40;
 const SLICE = 500;
 
 /** Shares the one thread between long work and the screen. */

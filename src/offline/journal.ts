@@ -6,6 +6,9 @@ import type { Shards, Tier } from './shards';
 import { decode, encode, type Shelf } from './shelf';
 import type { Sizes } from './sizes';
 
+/** Shards requested ahead of the one being parsed. */
+const PREFETCH_COUNT = 8;
+
 /** How far this phone has read one kind. */
 export interface Cursor {
   after: Position;
@@ -112,14 +115,14 @@ export class Journal {
     return marks;
   }
 
-  /** Yields after each shard, with the next already on its way from the disk. */
+  /** Yields after each shard, while storage reads the following ones. */
   async readShards(tier: Tier, onRecord: (record: Filed) => void, pause: () => Promise<void>): Promise<void> {
     const names = this.shardNames.filter((name) => name.startsWith(tier));
-    let next: Promise<string | null> | undefined;
-    for (const [place, name] of names.entries()) {
-      const text = await (next ?? this.shelf.read(name));
-      const following = names[place + 1];
-      if (following) next = this.shelf.read(following);
+    const reads = names.slice(0, PREFETCH_COUNT).map((name) => this.shelf.read(name));
+    for (const [index, name] of names.entries()) {
+      const text = (await reads.shift()) ?? null;
+      const prefetchedName = names[index + PREFETCH_COUNT];
+      if (prefetchedName) reads.push(this.shelf.read(prefetchedName));
       if (!this.shards.add(name, text, onRecord)) this.putAside(name);
       await pause();
     }

@@ -1,4 +1,4 @@
-const SLICE_MS = 25;
+const SLICE_MS = 40;
 
 /** Receives the completed fraction of a task, from 0 to 1. It cancels the task by throwing. */
 export type ProgressCallback = (fraction: number) => void;

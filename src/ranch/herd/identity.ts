@@ -8,6 +8,7 @@ import { groupBy, memoOn, NONE, type Ranch } from '../core';
 import { findOrderIndex, orderKey, type Animal } from './animal';
 import { classWord, fullName } from './words';
 
+const PLAIN_EID = /^\d{15}$/;
 // Readers put a tag-type letter, an ISO header or padding zeros before the 15 digits.
 const EID_SPELLING = /^(?:L?[AR])?(?:1000000|0*)(\d{15})$/i;
 const EID_LENGTH = 15;
@@ -16,6 +17,7 @@ const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?E\+\d+$/i;
 /** The 15 digits of an electronic ID, however a reader spelled it. Undefined for any other text. */
 export function readEid(text: string): string | undefined {
   if (text.length < EID_LENGTH) return undefined;
+  if (PLAIN_EID.test(text)) return text;
   return EID_SPELLING.exec(text.replace(/[\s._-]/g, ''))?.[1];
 }
 
