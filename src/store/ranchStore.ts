@@ -27,6 +27,8 @@ const PULLING_VIEW_MS = 2_000;
 const LIVE_VIEW_MS = 300;
 /** Keeps the SDK's work on a batch from delaying the confirmation and the screen transition after a save. */
 const SEND_DELAY_MS = 300;
+/** The first screen renders in 5 ms slices, each of which would otherwise wait for a shard to be parsed. */
+const LOAD_DELAY_MS = 250;
 
 export interface StoreSetup {
   identity: Identity;
@@ -109,8 +111,7 @@ export async function openRanchStore(setup: StoreSetup): Promise<RanchStore> {
   }
 
   const whenRead = (async () => {
-    // The herd list gets the thread first.
-    await new Promise<void>((resolve) => clock.after(0, resolve));
+    await new Promise<void>((resolve) => clock.after(LOAD_DELAY_MS, resolve));
     await copy.load('later', () => pacer.breathe());
     if (isClosed) return;
     isRead = true;
