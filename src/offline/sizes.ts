@@ -8,7 +8,7 @@ export const SIZES = {
   looseSaves: 40,
   /** The SDK caches a batch, and later its acknowledgement, in one task each. */
   batchRecords: 50,
-  batchesInFlight: 10,
+  batchesInFlight: 5,
 };
 
 export type Sizes = typeof SIZES;
