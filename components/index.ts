@@ -3,11 +3,11 @@ export { TrendChart } from './charts/TrendChart';
 export type { TrendPoint } from './charts/trendLayout';
 
 export { ActionButton } from './controls/ActionButton';
-export { Chip, ChipBar } from './controls/Chip';
+export { ChipButton, ChipBar } from './controls/ChipButton';
 export { FeatureButton } from './controls/FeatureButton';
 export { IconAction } from './controls/IconAction';
 export { Keypad, LetterPad } from './controls/Keypad';
-export { MenuTile, TileGrid } from './controls/MenuTile';
+export { MenuTile, MenuGrid } from './controls/MenuTile';
 export { RECORD_CLEARANCE, RecordButton } from './controls/RecordButton';
 export { StatusCapsule } from './controls/StatusCapsule';
 export { TextLink } from './controls/TextLink';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Chip, ChipBar, Notice } from '@/components';
+import { ChipButton, ChipBar, Notice } from '@/components';
 import { visitOfEntry, type Entry } from '@/src/ranch/chute/entry';
 import { isPregChecked, jobsFor, type Job } from '@/src/ranch/chute/jobs';
 import { doseFor, doseText } from '@/src/ranch/health/doses';
@@ -38,7 +38,7 @@ export function EntryChips({ ranch, working, animal, entry, compact, send }: Ent
             sexOptions(animal.species)
               .filter(({ value }) => !entry.sex || value === entry.sex)
               .map(({ value, label }) => (
-                <Chip
+                <ChipButton
                   key={value}
                   label={label}
                   selected={!!entry.sex}
@@ -47,12 +47,12 @@ export function EntryChips({ ranch, working, animal, entry, compact, send }: Ent
               ))}
           {hasPregCheck && (
             <>
-              <Chip
+              <ChipButton
                 label="Bred"
                 selected={entry.result === 'bred'}
                 onPress={() => editEntry({ result: 'bred', keying: 'daysBred' })}
               />
-              <Chip
+              <ChipButton
                 label="Open"
                 selected={entry.result === 'open'}
                 onPress={() =>
@@ -66,7 +66,7 @@ export function EntryChips({ ranch, working, animal, entry, compact, send }: Ent
       {jobs.length > 0 && (
         <ChipBar>
           {jobs.map((job) => (
-            <Chip
+            <ChipButton
               key={job.key}
               label={formatJobLabel(job)}
               icon={job.done || isSelected(job) ? checkIcon : 'close'}

@@ -1,7 +1,7 @@
 import { Fragment, type ReactNode } from 'react';
 
 import {
-  Chip,
+  ChipButton,
   ChipBar,
   FieldFrame,
   SectionHeading,
@@ -55,7 +55,7 @@ function TaskChips({ form }: Pick<SetupPartProps, 'form'>): ReactNode {
   const { onChange, error } = useEntryField<SetupValues['tasks']>();
   const has = (type: Task['type']): boolean => tasks.some((task) => task.type === type);
   const chip = (label: string, selected: boolean, onPress: () => void): ReactNode => (
-    <Chip key={label} icon={selected ? 'check' : undefined} {...{ label, selected, onPress }} />
+    <ChipButton key={label} icon={selected ? 'check' : undefined} {...{ label, selected, onPress }} />
   );
   return (
     <FieldFrame error={error}>

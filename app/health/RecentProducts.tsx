@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Chip, ChipBar } from '@/components';
+import { ChipButton, ChipBar } from '@/components';
 import type { Ranch } from '@/src/ranch/core';
 import { productsByLastUse } from '@/src/ranch/health/products';
 import type { Id } from '@/src/records/ids';
@@ -21,7 +21,7 @@ export function RecentProducts({ ranch, type, onSelect }: Props): ReactNode {
   return (
     <ChipBar>
       {products.slice(0, MAX_PRODUCT_COUNT).map(({ id, name }) => (
-        <Chip key={id} label={name} onPress={() => onSelect(id)} />
+        <ChipButton key={id} label={name} onPress={() => onSelect(id)} />
       ))}
     </ChipBar>
   );

@@ -6,7 +6,7 @@ import { memberName, type Ranch } from '@/src/ranch/core';
 import { blankWithdrawals, fillWithdrawal, type BlankWithdrawal } from '@/src/ranch/health/blankWithdrawals';
 import { animalsIn } from '@/src/ranch/health/corrections';
 import { describeEvent } from '@/src/ranch/health/describe';
-import { kindOf } from '@/src/ranch/health/eventTypes';
+import { getEventKind } from '@/src/ranch/health/eventTypes';
 import { animalsOf } from '@/src/ranch/herd/checks';
 import { animalsWith } from '@/src/ranch/herd/counts';
 import { headLabel, nameList } from '@/src/ranch/herd/words';
@@ -79,7 +79,7 @@ function Blank({
   return (
     <>
       <ListLine
-        icon={kindOf(first.type).icon}
+        icon={getEventKind(first.type).icon}
         title={first.product ?? describeEvent(ranch, first).title}
         detail={dotted(isOneDay ? formatDay(first.date, ranch.today) : 'Several days', nameList(animals, 3))}
       />

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Chip, ChipBar, Notice, type EntryForm } from '@/components';
+import { ChipButton, ChipBar, Notice, type EntryForm } from '@/components';
 import { useSync } from '@/src/hooks/useSync';
 import type { Ranch } from '@/src/ranch/core';
 import { holdStop } from '@/src/ranch/health/withdrawal';
@@ -34,12 +34,12 @@ export function SaleHolds({ form, ranch, animals, date, onChange }: Props): Reac
     <>
       <Notice alert icon="timer-sand" message={stop.message} />
       <ChipBar>
-        <Chip
+        <ChipButton
           label={`Take ${headLabel(held)} off`}
           onPress={() => onChange(animals.filter((animal) => !held.includes(animal)).map(({ id }) => id))}
         />
         {unrecorded.length > 0 && (
-          <Chip
+          <ChipButton
             label="Fill in the days"
             onPress={() => navigator.navigate('WithdrawalForm', { animalIds: unrecorded })}
           />

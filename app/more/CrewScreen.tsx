@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Chip, ListLine, Section, Text, useFeedback } from '@/components';
+import { ChipButton, ListLine, Section, Text, useFeedback } from '@/components';
 import { useRanch } from '@/src/hooks/useRanch';
 import { useSession } from '@/src/hooks/useSession';
 import type { Ranch } from '@/src/ranch/core';
@@ -61,7 +61,12 @@ function MemberLine({ ranch, member }: { ranch: Ranch; member: Member }): ReactN
       detail={dotted(ROLE_WORDS[role], since)}
       action={
         isRemovable && (
-          <Chip label="Remove" spoken={`Remove ${displayName}`} disabled={busy} onPress={() => run(remove)} />
+          <ChipButton
+            label="Remove"
+            spoken={`Remove ${displayName}`}
+            disabled={busy}
+            onPress={() => run(remove)}
+          />
         )
       }
     />

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { FeatureButton, MenuTile, Page, Section, TileGrid } from '@/components';
+import { FeatureButton, MenuTile, Page, Section, MenuGrid } from '@/components';
 import { useRanch } from '@/src/hooks/useRanch';
 import type { EventType } from '@/src/records/schemas/health';
 
@@ -20,14 +20,14 @@ export function RecordScreen({ navigation }: ScreenProps<'Record'>): ReactNode {
         onPress={() => replace('ChuteSetup', {})}
       />
       <Section title="Health">
-        <TileGrid>
+        <MenuGrid>
           <MenuTile icon="needle" label="Vaccination" onPress={event('vaccination')} />
           <MenuTile icon="medical-bag" label="Treatment" onPress={event('treatment')} />
           <MenuTile icon="stethoscope" label="Preg check" onPress={event('pregCheck')} />
-        </TileGrid>
+        </MenuGrid>
       </Section>
       <Section title="Husbandry">
-        <TileGrid>
+        <MenuGrid>
           <MenuTile icon="cow" label="Birth" onPress={() => replace('CalvingForm', {})} />
           <MenuTile icon="scale" label="Weight" onPress={() => replace('WeightForm', {})} />
           <MenuTile icon="call-split" label="Weaning" onPress={event('weaning')} />
@@ -41,10 +41,10 @@ export function RecordScreen({ navigation }: ScreenProps<'Record'>): ReactNode {
           />
           <MenuTile icon="tag-outline" label="Retag" onPress={() => replace('RetagForm', {})} />
           <MenuTile icon="note-outline" label="Other" onPress={event('other')} />
-        </TileGrid>
+        </MenuGrid>
       </Section>
       <Section title="Ranch">
-        <TileGrid>
+        <MenuGrid>
           <MenuTile icon="weather-pouring" label="Rain" onPress={() => replace('RainForm', {})} />
           <MenuTile icon="swap-horizontal" label="Move group" onPress={() => replace('RotationForm', {})} />
           <MenuTile icon="wrench-outline" label="Service" onPress={() => replace('MaintenanceForm', {})} />
@@ -65,7 +65,7 @@ export function RecordScreen({ navigation }: ScreenProps<'Record'>): ReactNode {
               onPress={() => replace('ExpenseForm', {})}
             />
           )}
-        </TileGrid>
+        </MenuGrid>
       </Section>
     </Page>
   );

@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionButton, Chip, ChipBar, FieldFrame, Sheet, TextLink, useFeedback } from '@/components';
+import { ActionButton, ChipButton, ChipBar, FieldFrame, Sheet, TextLink, useFeedback } from '@/components';
 import { SPACE } from '@/constants/theme';
 import type { Ranch } from '@/src/ranch/core';
 import type { Animal } from '@/src/ranch/herd/animal';
@@ -144,7 +144,7 @@ function WholeGroups(props: {
       <FieldFrame label="Add a whole group">
         <ChipBar>
           {selections.map(({ key, label, animals: members }) => (
-            <Chip
+            <ChipButton
               key={key}
               label={dotted(label, `${members.length}`)}
               onPress={() => onPick(members.map(({ id }) => id))}

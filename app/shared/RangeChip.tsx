@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { ActionButton, Chip, ChoiceChips, DayPicker, Inline, Sheet, useCalendar } from '@/components';
+import { ActionButton, ChipButton, ChoiceChips, DayPicker, Inline, Sheet, useCalendar } from '@/components';
 import { FIRST_DAY, formatRange, RANGE_PRESETS, type RangePreset } from '@/src/ranch/reports/ranges';
 import type { Day, DayRange } from '@/src/records/days';
 
@@ -45,7 +45,7 @@ export function RangeChip<Preset extends string>(props: ChosenRange<Preset>): Re
 
   return (
     <>
-      <Chip
+      <ChipButton
         role="button"
         selected
         icon="calendar"

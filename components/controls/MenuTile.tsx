@@ -6,7 +6,7 @@ import { Text } from '../display/Text';
 import { themedStyles } from '../theme/palette';
 import { Touchable, type Action } from './Touchable';
 
-/** A grey tile with an icon over its label, for a `TileGrid`. */
+/** A grey tile with an icon over its label, for a `MenuGrid`. */
 export function MenuTile({ icon, label, onPress }: Required<Action>): ReactNode {
   const styles = useStyles();
   return (
@@ -23,7 +23,7 @@ export function MenuTile({ icon, label, onPress }: Required<Action>): ReactNode 
 const NARROWEST_COLUMN = 104;
 
 /** Lays tiles out three across, or fewer when the text is large. */
-export function TileGrid({ children }: { children: ReactNode }): ReactNode {
+export function MenuGrid({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
   const columns = Math.max(1, Math.min(3, Math.floor(width / (NARROWEST_COLUMN * fontScale))));

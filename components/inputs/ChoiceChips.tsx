@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Chip, ChipBar } from '../controls/Chip';
+import { ChipButton, ChipBar } from '../controls/ChipButton';
 import type { Option } from '../overlays/OptionSheet';
 import { FieldFrame, type FieldWords } from './FieldFrame';
 
@@ -30,7 +30,7 @@ export function ChoiceChips<Value extends string>({
       <View role="radiogroup" aria-label={label}>
         <ChipBar>
           {options.map((option) => (
-            <Chip
+            <ChipButton
               key={option.value}
               role="radio"
               label={option.label}

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { Chip } from '../controls/Chip';
+import { ChipButton } from '../controls/ChipButton';
 import type { IconName } from '../display/Icon';
 import { OptionSheet, type Option } from '../overlays/OptionSheet';
 
@@ -25,7 +25,7 @@ export function MenuChip<Value extends string>({
   const chosen = choice.value ? choice.options.find(({ value }) => value === choice.value) : undefined;
   return (
     <>
-      <Chip
+      <ChipButton
         role="button"
         label={chosen?.label ?? label}
         spoken={chosen && `${label}: ${chosen.label}`}

@@ -1,6 +1,6 @@
 import { use, useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { Chip, ChipBar } from '../controls/Chip';
+import { ChipButton, ChipBar } from '../controls/ChipButton';
 import { IconAction } from '../controls/IconAction';
 import { Icon, type IconName } from '../display/Icon';
 import { Text } from '../display/Text';
@@ -128,7 +128,7 @@ export function TextBox({
       {offered.length > 0 && (
         <ChipBar>
           {offered.map((text) => (
-            <Chip key={text} label={text} onPress={() => onChange?.(text)} />
+            <ChipButton key={text} label={text} onPress={() => onChange?.(text)} />
           ))}
         </ChipBar>
       )}

@@ -5,7 +5,7 @@ import type { Role } from '@/src/records/ranch';
 
 import type { Process } from './disk';
 import type { Row, Server } from './server';
-import type { Timeline } from './timeline';
+import type { SimulatedClock } from './simulatedClock';
 
 /** Firestore gives up on a commit after a minute. */
 const LONGEST_COMMIT_MS = 60_000;
@@ -32,7 +32,7 @@ interface ClientSetup {
   role: Role;
   line: Line;
   server: Server;
-  timeline: Timeline;
+  timeline: SimulatedClock;
   process: Process;
   random: Random;
 }

@@ -8,11 +8,11 @@ import { openRanchStore, type RanchStore, type Receipt, type SyncStatus } from '
 import { Line, simulatedClient } from './client';
 import { Disk, type Platform, type Process } from './disk';
 import { FIRST_SETTINGS, Server } from './server';
-import { Timeline } from './timeline';
+import { SimulatedClock } from './simulatedClock';
 
 /** The real store and sync code on simulated phones, for the soak and for tests. */
 export class World {
-  readonly timeline = new Timeline();
+  readonly timeline = new SimulatedClock();
   readonly random: Random;
   readonly server: Server;
   readonly sizes: Sizes;

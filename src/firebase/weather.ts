@@ -9,7 +9,7 @@ interface CallError {
   details?: { problems?: Problems };
 }
 
-function classifyError({ code, details }: CallError): WeatherResponse {
+function convertCallError({ code, details }: CallError): WeatherResponse {
   // Every error that the function raises has `problems`. Without them, the call got no usable response.
   if (!details?.problems) return { status: 'unreachable' };
   if (code === 'functions/failed-precondition') return { status: 'notConfigured' };
@@ -24,5 +24,5 @@ export function callWeatherHistory(
   const call = httpsCallable<WeatherQuery, WeatherHistory>(functions, 'getWeatherHistory', {
     timeout: timeoutMs,
   });
-  return call(query).then(({ data }) => ({ status: 'loaded', history: data }), classifyError);
+  return call(query).then(({ data }) => ({ status: 'loaded', history: data }), convertCallError);
 }

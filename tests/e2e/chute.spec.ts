@@ -50,7 +50,7 @@ function scanEid(phone: Phone, eid: string) {
   return phone.page.keyboard.type(`${eid.slice(0, 3)} ${eid.slice(3)}\n`);
 }
 
-function pickAnimal(phone: Phone, tag: number) {
+function selectAnimalByTag(phone: Phone, tag: number) {
   return phone.button(new RegExp(`^${tag} `)).click();
 }
 
@@ -110,7 +110,7 @@ test('50 head are worked offline, and a second phone receives exactly their reco
     await pressKeys(phone, 601);
     const tapCount = await countTaps(phone, async () => {
       for (const tag of tags) {
-        await pickAnimal(phone, tag);
+        await selectAnimalByTag(phone, tag);
         await pressKeys(phone, getWeightLb(tag), 'Save and next', tag + 1);
       }
     });
@@ -119,7 +119,7 @@ test('50 head are worked offline, and a second phone receives exactly their reco
   });
 
   await test.step('the gain and dose follow the weight, and a double tap saves once', async () => {
-    await pickAnimal(phone, 625);
+    await selectAnimalByTag(phone, 625);
     await pressKeys(phone, getWeightLb(625));
     await expect(phone.text('+140 lb · 2.0 lb/day')).toBeVisible();
     await expect(page.getByRole('checkbox', { name: 'Pour-on 24.8 mL' })).toBeChecked();
@@ -162,7 +162,7 @@ test('50 head are worked offline, and a second phone receives exactly their reco
   await test.step('an unknown EID is assigned to a known animal', async () => {
     await scanEid(phone, UNKNOWN_EID);
     await pressKeys(phone, 626);
-    await pickAnimal(phone, 626);
+    await selectAnimalByTag(phone, 626);
     await pressKeys(phone, getWeightLb(626), 'Save and next');
     await tapButtons(phone, 'Save anyway');
     await expectSaved(phone, 626);
@@ -243,7 +243,7 @@ test('an open heifer is treated, retagged and sorted in one save on a small phon
   });
   const phone = await openPhone(ranch.hand, { viewport: { width: 320, height: 568 } });
   await tapButtons(phone, /^Resume Fall working/, '6', '0', '2');
-  await pickAnimal(phone, 602);
+  await selectAnimalByTag(phone, 602);
   await phone.page.getByRole('checkbox', { name: 'Open' }).click();
   await tapButtons(phone, 'Treat', 'Oxytet');
   await phone.field('Meat withdrawal').fill('45');

@@ -4,7 +4,7 @@ import type { ScreenProps } from '@/app/navigation/routes';
 import { StackPage } from '@/app/shared/StackPage';
 import {
   ActionButton,
-  Chip,
+  ChipButton,
   EmptyState,
   FigureStrip,
   FigureTile,
@@ -122,7 +122,7 @@ export function FieldScreen({ route, navigation }: ScreenProps<'Field'>): ReactN
                 title={name}
                 detail={formatOpenStay(ranch, stay)}
                 action={
-                  <Chip
+                  <ChipButton
                     label="Move out"
                     spoken={`Move out ${name}`}
                     onPress={() => navigation.navigate('RotationForm', { moveInId: stay.moveIn.id })}

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { AnimalField } from '@/app/shared/AnimalField';
 import { GroupField } from '@/app/shared/GroupField';
-import { Chip, ChipBar } from '@/components';
+import { ChipButton, ChipBar } from '@/components';
 import { PREGNANCY_WORDS } from '@/src/ranch/breeding/words';
 import type { OwnField, WordedField } from '@/src/ranch/health/eventTypes';
 import { earlierAnswers } from '@/src/ranch/health/history';
@@ -99,7 +99,7 @@ function Worded({ form, ranch, name, label, usual }: WordedProps): ReactNode {
       {answers.length > 0 && (
         <ChipBar>
           {answers.map((answer) => (
-            <Chip key={answer} label={answer} onPress={() => form.setFieldValue(name, answer)} />
+            <ChipButton key={answer} label={answer} onPress={() => form.setFieldValue(name, answer)} />
           ))}
         </ChipBar>
       )}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useNavigator } from '@/app/navigation/routes';
 import { StackPage } from '@/app/shared/StackPage';
-import { MenuTile, TileGrid } from '@/components';
+import { MenuTile, MenuGrid } from '@/components';
 import { BIRTHING_WORDS } from '@/src/ranch/breeding/words';
 import type { Ranch } from '@/src/ranch/core';
 import { EVENT_KINDS, getEventName, leftOutBecause, LOGGED_TYPES } from '@/src/ranch/health/eventTypes';
@@ -26,7 +26,7 @@ export function TypeChooser({ ranch, animals, onChoose }: Props): ReactNode {
   );
   return (
     <StackPage title={animals.length > 0 ? `Event for ${headLabel(animals)}` : 'Event'}>
-      <TileGrid>
+      <MenuGrid>
         {types.map((type) => (
           <MenuTile
             key={type}
@@ -42,7 +42,7 @@ export function TypeChooser({ ranch, animals, onChoose }: Props): ReactNode {
             onPress={() => navigator.replace('CalvingForm', { damId: dam.id })}
           />
         )}
-      </TileGrid>
+      </MenuGrid>
     </StackPage>
   );
 }

@@ -5,7 +5,15 @@ import { AnimalsField } from '@/app/shared/AnimalsField';
 import { FormPage } from '@/app/shared/FormPage';
 import { NewTagsField } from '@/app/shared/NewTagsField';
 import { useRecordForm } from '@/app/shared/useRecordForm';
-import { Chip, ChipBar, Notice, TextLink, useFormValues, type EntryForm, type Option } from '@/components';
+import {
+  ChipButton,
+  ChipBar,
+  Notice,
+  TextLink,
+  useFormValues,
+  type EntryForm,
+  type Option,
+} from '@/components';
 import { useRanch } from '@/src/hooks/useRanch';
 import { refuse, type Outcome, type Ranch } from '@/src/ranch/core';
 import type { HoldStop } from '@/src/ranch/health/withdrawal';
@@ -152,10 +160,10 @@ function CullStop({
       <Notice alert icon="timer-sand" message={stop.message} />
       <ChipBar>
         {others.length > 0 && (
-          <Chip label="Leave them out" onPress={() => form.setFieldValue('animalIds', others)} />
+          <ChipButton label="Leave them out" onPress={() => form.setFieldValue('animalIds', others)} />
         )}
         {stop.held.some(({ hold }) => hold.unrecorded.length > 0) && (
-          <Chip
+          <ChipButton
             label="Fill in the days"
             onPress={() => navigator.navigate('WithdrawalForm', { animalIds: heldIds })}
           />

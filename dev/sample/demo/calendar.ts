@@ -7,7 +7,7 @@ import { addDays, daysBetween } from '@/src/records/days';
 import { checkPregnancies, inseminateHeifers, pullBulls, recordDueCalvings, turnBullsIn } from './breeding';
 import { brandCalves, preconditionCalves, selectReplacements, weanCalves, weighWeanedCalves } from './calves';
 import { addExpense, addMonthlyExpenses } from './expenses';
-import { simulateIllness, treatAnimal, vaccinateAnimals, type Ailment } from './health';
+import { simulateIllness, simulateTreatment, vaccinateAnimals, type Ailment } from './health';
 import { composeNote } from './notes';
 import { getCows, getMembers, getNursingCalves, runAsHand, sampleItems, type Simulation } from './simulation';
 import { boostStockers, buyStockers, sellStockers } from './stockers';
@@ -75,7 +75,7 @@ const ANNUAL_TASKS: Record<string, Task> = {
 function treatFirst(simulation: Simulation, animals: readonly Animal[], ailment: Ailment): void {
   // A hold would block the sale of a cull.
   const animal = animals.find(({ toCull }) => !toCull);
-  if (animal) treatAnimal(simulation, animal, ailment);
+  if (animal) simulateTreatment(simulation, animal, ailment);
 }
 
 /** Keyed by the number of days before `endDate`, so that Home shows the same items in any season. */

@@ -63,7 +63,7 @@ export function vaccinateAnimals(simulation: Simulation, animals: readonly Anima
   if (clearsByEndDate(simulation, key)) giveProduct(simulation, animals, key);
 }
 
-export function treatAnimal(simulation: Simulation, animal: Animal, ailment: Ailment): void {
+export function simulateTreatment(simulation: Simulation, animal: Animal, ailment: Ailment): void {
   const { product, temperatureC } = AILMENTS[ailment];
   const weightKg = simulateWeightKg(simulation, animal);
   runAsHand(simulation.draft, () =>
@@ -80,7 +80,7 @@ export function simulateIllness(
 ): void {
   if (!clearsByEndDate(simulation, AILMENTS[ailment].product)) return;
   for (const animal of animals) {
-    if (simulation.random.chance(probability)) treatAnimal(simulation, animal, ailment);
+    if (simulation.random.chance(probability)) simulateTreatment(simulation, animal, ailment);
   }
 }
 

@@ -4,7 +4,7 @@ import { dotted } from '@/src/records/text';
 
 import type { Ranch } from '../core';
 import { doseText, ROUTE_WORDS } from './doses';
-import { getEventName, kindOf } from './eventTypes';
+import { getEventName, getEventKind } from './eventTypes';
 import { lacksWithdrawal } from './withdrawal';
 
 /** "2 of 3". */
@@ -14,7 +14,7 @@ export function doseOfCourse(event: Pick<Fields<'events'>, 'doseNumber' | 'doseC
 
 /** An event's two lines in a history. Its date, cost and notes are the caller's to show. */
 export function describeEvent(ranch: Ranch, event: Saved<'events'>): { title: string; detail: string } {
-  const kind = kindOf(event.type);
+  const kind = getEventKind(event.type);
   const course = doseOfCourse(event);
   return {
     title: kind.title?.(event, ranch) || getEventName(event.type, ranch.animal(event.animalId)?.species),

@@ -244,7 +244,7 @@ export const EVENT_KINDS: Record<EventType, EventKind & Pick<(typeof KINDS)[Even
 export const LOGGED_TYPES = EVENT_TYPES.filter((type) => EVENT_KINDS[type].fields);
 
 /** A newer version of the app can log kinds that this one has never heard of. */
-export function kindOf(type: EventType): (typeof EVENT_KINDS)[EventType] {
+export function getEventKind(type: EventType): (typeof EVENT_KINDS)[EventType] {
   return EVENT_KINDS[type] ?? EVENT_KINDS.other;
 }
 
@@ -252,15 +252,15 @@ export function kindOf(type: EventType): (typeof EVENT_KINDS)[EventType] {
 export function getEventName(type: EventType, species: Species = 'cattle'): string {
   if (type === 'bullIn') return `${SPECIES_WORDS[species].male} in`;
   if (type === 'bullOut') return `${SPECIES_WORDS[species].male} out`;
-  return kindOf(type).name;
+  return getEventKind(type).name;
 }
 
 export function doseFieldsOf(type: EventType): OwnField[] {
-  return DOSE_FIELDS.filter((field) => !kindOf(type).fields?.some(({ name }) => name === field.name));
+  return DOSE_FIELDS.filter((field) => !getEventKind(type).fields?.some(({ name }) => name === field.name));
 }
 
 export function fieldsOf(type: EventType, withDose: boolean): OwnField[] {
-  return [...(kindOf(type).fields ?? []), ...(withDose ? doseFieldsOf(type) : [])];
+  return [...(getEventKind(type).fields ?? []), ...(withDose ? doseFieldsOf(type) : [])];
 }
 
 export function leftOutBecause(type: EventType, animal: Animal, date: Day): string | undefined {

@@ -19,7 +19,7 @@ interface Props extends Action {
 }
 
 /** A pill to tap, filled with ink when selected. */
-export function Chip({
+export function ChipButton({
   label,
   icon,
   trailingIcon,

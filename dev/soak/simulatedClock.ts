@@ -6,7 +6,7 @@ interface Due {
 }
 
 /** Simulated time. Everything that waits, waits here, so a seed replays exactly. */
-export class Timeline {
+export class SimulatedClock {
   now = Date.UTC(2027, 0, 15, 12);
   /** Latest first. */
   private readonly due: Due[] = [];
