@@ -1,9 +1,10 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useState, type ReactNode, type Ref } from 'react';
 
-/** FlashList renders twice this distance beyond the viewport, and again at each change of its data. */
-const DRAW_DISTANCE = 100;
-/** Until the first scroll, so that a keystroke in a search renders little more than the visible rows. */
+/**
+ * Applies until the first scroll, so that a keystroke in a search renders little more than the visible rows.
+ * FlashList's default applies after that: a native fling outruns a smaller buffer and shows blank rows.
+ */
 const INITIAL_DRAW_DISTANCE = 16;
 /** By default, the first screenful is mounted two rows at a time, with a layout pass after each pair. */
 const SCREENFUL_BATCH = { initialDrawBatchSize: 12 };
@@ -17,7 +18,7 @@ export function RecyclingList<Item>(
   const [hasScrolled, setHasScrolled] = useState(false);
   return (
     <FlashList
-      drawDistance={hasScrolled ? DRAW_DISTANCE : INITIAL_DRAW_DISTANCE}
+      drawDistance={hasScrolled ? undefined : INITIAL_DRAW_DISTANCE}
       onScroll={() => setHasScrolled(true)}
       overrideProps={SCREENFUL_BATCH}
       maintainVisibleContentPosition={NO_SCROLL_ANCHOR}

@@ -2,12 +2,12 @@ import { attachDriver } from '@/dev/bench/browser/driver';
 import { returnToTabs, searchHerd } from '@/dev/bench/browser/navigation';
 import { followSteps } from '@/dev/bench/browser/screenScenario';
 import { by } from '@/dev/bench/browser/targets';
-import { REPORT_DEFINITIONS, SCREEN_DEFINITIONS } from '@/dev/bench/scenarios/screens';
+import { REPORT_LIST, SCREEN_DEFINITIONS } from '@/dev/bench/scenarios/screens';
 import { penCalves, startWorking } from '@/dev/sample/chuteDay';
 import { addEdgeCases, LONGEST_TAG } from '@/dev/sample/edgeCases';
 
 import { expect, seed, seedDemo, test } from './support';
-import { auditScreen, tapButtons } from './support/actions';
+import { auditScreen, openTab, tapButtons } from './support/actions';
 
 const { button, heading, tab } = by;
 
@@ -18,7 +18,7 @@ const SMALLEST_PHONE = { viewport: { width: 320, height: 568 }, hasTouch: true }
 /** The benchmarks' visits, then the routes that they leave out. Most of those need `addEdgeCases`. */
 const VISITS: typeof SCREEN_DEFINITIONS = [
   ...SCREEN_DEFINITIONS.filter(([name]) => !name.startsWith('list-') && !name.endsWith('-return')),
-  ...REPORT_DEFINITIONS.slice(0, 1),
+  ['screen-report', REPORT_LIST, button('Cattle inventory'), button('CSV')],
   [
     'screen-duplicates',
     [tab('Home'), button(/^\d+ more$/)],
@@ -74,6 +74,18 @@ test('every route passes the audit on the smallest phone', async ({ openPhone })
     routeNames.filter((name) => !visitedRoutes.has(name)),
     'routes without a visit',
   ).toEqual([]);
+});
+
+test('report rows below the viewport render on scroll on the smallest phone', async ({ openPhone }) => {
+  const ranch = await seed((draft) => draft.addAnimal('41'));
+  const phone = await openPhone(ranch.owner, SMALLEST_PHONE);
+  await openTab(phone, 'More', /^Reports/, /^Cattle inventory/);
+
+  await phone.button('More columns').hover();
+  await phone.page.mouse.wheel(0, 400);
+
+  await expect(phone.button(/^Class Cow/)).toBeInViewport();
+  await auditScreen(phone, 'report-rows');
 });
 
 test('a screen that throws offers a way back and keeps unsent records', async ({ openPhone }) => {
