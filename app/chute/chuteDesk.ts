@@ -6,6 +6,7 @@ import { advance, IDLE_FLOW, type Flow, type FlowInput } from '@/src/ranch/chute
 import { workedAt } from '@/src/ranch/chute/roster';
 import { saveVisit } from '@/src/ranch/chute/visit';
 import { WORKING_GONE, workingOf } from '@/src/ranch/chute/workings';
+import type { Ranch } from '@/src/ranch/core';
 import { dayOf } from '@/src/records/days';
 import type { Id } from '@/src/records/ids';
 import type { RanchStore, Receipt } from '@/src/store/types';
@@ -60,6 +61,18 @@ function hasOpenedRepeat({ ranch, working }: Chute, before: Flow, after: Flow): 
   return !!animal && workedAt(ranch, working, animal) !== undefined;
 }
 
+/** A kill between a save and the write of its Undo state leaves the previous animal's `receipt` in storage. */
+function isLastSaveOfToday(ranch: Ranch, workingId: Id, receipt: Receipt): boolean {
+  const records = [
+    ...ranch.where('events', 'workingId', workingId),
+    ...ranch.where('weights', 'workingId', workingId),
+  ];
+  const hasLaterRecord = records.some(
+    ({ createdBy, createdAt }) => createdBy === ranch.userId && createdAt > receipt.id,
+  );
+  return dayOf(receipt.savedAt) === ranch.today && !hasLaterRecord;
+}
+
 /** Holds the chute's input outside React, so that each key acts on the last one and not on the last frame. */
 export function createChuteDesk(store: RanchStore, haptics: Haptics, workingId: Id): ChuteDesk {
   const state = createStore<DeskState>(() => ({ flow: IDLE_FLOW, stored: [] }));
@@ -97,10 +110,11 @@ export function createChuteDesk(store: RanchStore, haptics: Haptics, workingId: 
     void writeNext();
   }
 
-  function setStored(stored: readonly Stored[]): void {
+  /** Writes to storage first, so that an Undo on screen survives a kill. */
+  async function saveUndoStack(stored: readonly Stored[]): Promise<void> {
+    // The records are already committed, so a failure here must not be reported as a failed save.
+    await store.phoneNotes.set(LAST_STORED_NOTE, { [workingId]: stored.at(-1) }).catch(() => undefined);
     state.setState({ stored });
-    // Losing this note loses no record, only an Undo after a restart.
-    store.phoneNotes.set(LAST_STORED_NOTE, { [workingId]: stored.at(-1) }).catch(() => undefined);
   }
 
   // Planned again here, after the saves before it, so that two quick passes can't both give a dose.
@@ -118,9 +132,12 @@ export function createChuteDesk(store: RanchStore, haptics: Haptics, workingId: 
     if (isWriting || !entry || failure) return;
     isWriting = true;
     const receipt = await write(entry).catch((error: Error) => error);
+    if (receipt instanceof Error) {
+      isWriting = false;
+      return send({ type: 'failed', message: receipt.message });
+    }
+    if (receipt) await saveUndoStack([...state.getState().stored, { entry, receipt }]);
     isWriting = false;
-    if (receipt instanceof Error) return send({ type: 'failed', message: receipt.message });
-    if (receipt) setStored([...state.getState().stored, { entry, receipt }]);
     haptics.tick();
     send({ type: 'settled' });
   }
@@ -131,19 +148,18 @@ export function createChuteDesk(store: RanchStore, haptics: Haptics, workingId: 
     if (!last || isWriting || shielded || flow.entry || flow.outbox.length > 0) return;
     isWriting = true;
     const failure = await store.undo(last.receipt).catch((error: Error) => error);
+    if (!failure) await saveUndoStack(stored.slice(0, -1));
     isWriting = false;
-    if (!failure) {
-      setStored(stored.slice(0, -1));
-      send({ type: 'reopen', entry: last.entry });
-    }
+    if (!failure) send({ type: 'reopen', entry: last.entry });
     void writeNext();
     if (failure) throw failure;
   }
 
   async function recall(): Promise<void> {
     const last = (await store.phoneNotes.get<Record<Id, Stored | undefined>>(LAST_STORED_NOTE))?.[workingId];
-    const isOfToday = last && dayOf(last.receipt.savedAt) === store.ranch.getState().today;
-    if (isOfToday && state.getState().stored.length === 0) state.setState({ stored: [last] });
+    if (!last || state.getState().stored.length > 0) return;
+    if (isLastSaveOfToday(store.ranch.getState(), workingId, last.receipt))
+      state.setState({ stored: [last] });
   }
 
   return { state, send, setTouchedAnimal, undo, recall };

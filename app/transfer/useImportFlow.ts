@@ -106,12 +106,17 @@ export function useImportFlow(): ImportFlow {
         : previewed;
       const { plan } = current.preview;
       if (!plan?.writes.length) return setSession(current);
+      // Precedes the commit, so that a kill cannot leave a saved import without its Undo.
+      await addHistoryEntry({
+        batchId: plan.batchId,
+        fileName: current.file.name,
+        date: current.ranch.today,
+      });
       await store.commit(
         { label: `${formatRecordCounts(plan.counts)} imported`, writes: plan.writes },
         { onProgress: scaleProgress(onProgress, 0.3, 0.9), signal },
       );
       haptics.tick();
-      addHistoryEntry({ batchId: plan.batchId, fileName: current.file.name, date: current.ranch.today });
       setPastedText('');
       setSession({ ...current, isSaved: true });
     });

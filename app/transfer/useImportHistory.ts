@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { useRanchStore } from '@/src/hooks/useRanch';
+import { formatRemainingRecords } from '@/src/ranch/import/undo';
 import type { Day } from '@/src/records/days';
 import type { Id } from '@/src/records/ids';
 
@@ -16,19 +17,22 @@ export interface ImportHistoryEntry {
 /** The latest imports made on this phone, newest first. */
 export function useImportHistory(): [
   entries: ImportHistoryEntry[],
-  addEntry: (entry: ImportHistoryEntry) => void,
+  addEntry: (entry: ImportHistoryEntry) => Promise<void>,
 ] {
-  const { phoneNotes } = useRanchStore();
+  const { phoneNotes, ranch } = useRanchStore();
   const [entries, setEntries] = useState<ImportHistoryEntry[]>([]);
   useEffect(() => {
     void phoneNotes.get<ImportHistoryEntry[]>(NOTE_NAME).then((stored) => setEntries(stored ?? []));
   }, [phoneNotes]);
 
-  function addEntry(entry: ImportHistoryEntry): void {
-    const updated = [entry, ...entries].slice(0, MAX_ENTRY_COUNT);
-    setEntries(updated);
-    // The import itself is already saved, so a failure here must not be reported as its failure.
-    phoneNotes.set(NOTE_NAME, updated).catch(() => {});
+  async function addEntry(entry: ImportHistoryEntry): Promise<void> {
+    const undoableEntries = entries.filter(
+      ({ batchId }) => formatRemainingRecords(ranch.getState(), batchId) !== '',
+    );
+    const updatedEntries = [entry, ...undoableEntries].slice(0, MAX_ENTRY_COUNT);
+    // If storage is failing, the import's own write reports it.
+    await phoneNotes.set(NOTE_NAME, updatedEntries).catch(() => {});
+    setEntries(updatedEntries);
   }
 
   return [entries, addEntry];

@@ -10,22 +10,28 @@ const STORAGE_KEY = 'weatherCache';
 interface CacheState {
   /** Undefined until it has been read from storage. */
   cache: HistoryCache | undefined;
-  addEntry(entry: CachedHistory): void;
+  /** Writes to storage first, so that history on screen is still there after a restart with no signal. */
+  addEntry(entry: CachedHistory): Promise<void>;
 }
 
 // Storage errors are ignored: everything in the cache can be fetched again.
 const getCacheStore = memoOn((phoneNotes: PhoneNotes) =>
   createStore<CacheState>((setState, getState) => {
+    /** Includes entries whose write is in progress. */
+    let latestCache: HistoryCache = [];
     void phoneNotes
       .get<HistoryCache>(STORAGE_KEY)
       .catch(() => undefined)
-      .then((cache = []) => setState({ cache }));
+      .then((cache = []) => {
+        latestCache = cache;
+        setState({ cache });
+      });
     return {
       cache: undefined,
-      addEntry(entry) {
-        const cache = addToCache(getState().cache ?? [], entry);
-        setState({ cache });
-        phoneNotes.set(STORAGE_KEY, cache).catch(() => {});
+      async addEntry(entry) {
+        latestCache = addToCache(latestCache, entry);
+        await phoneNotes.set(STORAGE_KEY, latestCache).catch(() => {});
+        setState({ cache: latestCache });
       },
     };
   }),

@@ -41,7 +41,7 @@ export function useWeatherHistory(query: WeatherQuery, today: Day): HistoryResul
     const sentQuery = { lat, lng, start, end };
     void backend.getWeatherHistory(sentQuery).then((response) => {
       if (response.status === 'loaded')
-        addEntry({ ...response.history, query: sentQuery, fetchedAt: Date.now() });
+        void addEntry({ ...response.history, query: sentQuery, fetchedAt: Date.now() });
       else if (!isCancelled) setFailure(response);
     });
     return () => {
