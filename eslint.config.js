@@ -9,7 +9,7 @@ const LAYERS = [
   ['components', 'src/hooks'],
   ['src/store', 'src/auth'],
   ['src/ranch', 'src/offline'],
-  ['src/records'],
+  ['src/records', 'src/scheduling'],
 ];
 const under = (folder) => [`@/${folder}`, `@/${folder}/**`];
 const REACT = ['react', 'react-native', 'react-native-*', 'expo', 'expo-*', '@react-navigation/*'];
@@ -20,6 +20,7 @@ const ALSO_CLOSED = {
   'src/ranch': [...REACT, ...under('src/offline'), ...under('src/devices')],
   'src/offline': [...REACT, ...under('src/ranch')],
   'src/records': [...REACT, ...under('src/devices')],
+  'src/scheduling': [...REACT, ...under('src/devices')],
 };
 
 const MISSING_FROM_HERMES = 'Hermes does not implement it.';

@@ -1,11 +1,11 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { Unsubscribe } from '@/src/devices';
-import { createTurns } from '@/src/offline/clock';
 import type { Disks } from '@/src/offline/shelf';
 import type { CallInput, Ending, Pointer } from '@/src/records/accounts';
 import type { Id } from '@/src/records/ids';
 import type { RanchSettings } from '@/src/records/ranch';
+import { createSerialQueue } from '@/src/scheduling/serialQueue';
 import type { RanchStore } from '@/src/store/types';
 
 import type { Account, Backend } from './backend';
@@ -37,7 +37,7 @@ export class Session {
   private answer: { pointer: Pointer | undefined } | undefined;
   private farewell: Farewell | undefined;
   private opened: { seat: Seat; store: RanchStore } | undefined;
-  private readonly inTurn = createTurns();
+  private readonly enqueue = createSerialQueue();
 
   private readonly watchPointers = watchEach((userId) =>
     this.backend.watchPointer(userId, (pointer) => this.step(() => this.hearPointer(userId, pointer))),
@@ -67,7 +67,7 @@ export class Session {
     const stopAccount = this.backend.watchAccount((account) => this.step(() => this.hearAccount(account)));
     return () => {
       stopAccount();
-      void this.inTurn(() => {
+      void this.enqueue(() => {
         for (const watch of [this.watchPointers, this.watchNewRanches, this.watchDeletions]) watch([]);
         return this.closeStore();
       });
@@ -117,7 +117,7 @@ export class Session {
 
   /** Changes come from the user, Auth and the server at any moment, and are taken one at a time. */
   private step(change: () => Promise<void>): Promise<void> {
-    return this.inTurn(async () => {
+    return this.enqueue(async () => {
       try {
         await this.remembered.readOnce();
         await change();

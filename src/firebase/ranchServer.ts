@@ -27,7 +27,6 @@ import {
   type Unsubscribe,
 } from 'firebase/firestore';
 
-import { createTurns } from '@/src/offline/clock';
 import {
   Denied,
   MEMBERS,
@@ -42,6 +41,7 @@ import { PATHS } from '@/src/records/accounts';
 import { documentName, type StoredDocument } from '@/src/records/documents';
 import type { Id } from '@/src/records/ids';
 import type { Member, RanchDocument } from '@/src/records/ranch';
+import { createSerialQueue } from '@/src/scheduling/serialQueue';
 
 import { fetchPage, splitMicroseconds } from './fetchPage';
 
@@ -107,7 +107,7 @@ export function createFirestoreRanchServer(
     kind === SETTINGS ? ranch : doc(ranch, kind, name);
 
   // The SDK works in microtasks, so requests that start together would form one long task.
-  const enqueue = createTurns();
+  const enqueue = createSerialQueue();
   const waitForOwnTask = (): Promise<void> => enqueue(() => new Promise((resolve) => setTimeout(resolve)));
 
   function pageAfter(kind: string, after: Position | undefined): Query {

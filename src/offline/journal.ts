@@ -1,4 +1,5 @@
-import type { Pacer } from './clock';
+import type { TimeSlicer } from '@/src/scheduling/timeSlicer';
+
 import { pack, unpack, type Packed } from './packing';
 import type { Mark } from './queue';
 import type { Filed, Position } from './server';
@@ -72,7 +73,11 @@ export class Journal {
   ) {}
 
   /** Reads the index and the entries after it. Returns the queue's marks, oldest first. */
-  async read(names: readonly string[], pacer: Pacer, onRecord: (record: Filed) => void): Promise<Mark[]> {
+  async read(
+    names: readonly string[],
+    slicer: TimeSlicer,
+    onRecord: (record: Filed) => void,
+  ): Promise<Mark[]> {
     const values = inFolders(names, 'index', 'first', 'later');
     const indexName = inFolders(names, 'index').pop();
     const index = await this.readIndex(indexName, inFolders(names, 'first', 'later'));
@@ -106,7 +111,7 @@ export class Journal {
       Object.assign(this.cursors, news.cursors);
       this.lastSaveId = news.lastSaveId;
       this.recordCount += news.records.length;
-      await pacer.breathe();
+      await slicer.yieldIfNeeded();
     }
     if (this.isDamaged) this.cursors = {};
     this.foldable = indexName ? [indexName, ...live] : live;
@@ -115,8 +120,8 @@ export class Journal {
     return marks;
   }
 
-  /** Yields after each shard, while storage reads the following ones. */
-  async readShards(tier: Tier, onRecord: (record: Filed) => void, pause: () => Promise<void>): Promise<void> {
+  /** Yields between shards, while storage reads the following ones. */
+  async readShards(tier: Tier, onRecord: (record: Filed) => void, slicer: TimeSlicer): Promise<void> {
     const names = this.shardNames.filter((name) => name.startsWith(tier));
     const reads = names.slice(0, PREFETCH_COUNT).map((name) => this.shelf.read(name));
     for (const [index, name] of names.entries()) {
@@ -124,7 +129,7 @@ export class Journal {
       const prefetchedName = names[index + PREFETCH_COUNT];
       if (prefetchedName) reads.push(this.shelf.read(prefetchedName));
       if (!this.shards.add(name, text, onRecord)) this.putAside(name);
-      await pause();
+      await slicer.yieldIfNeeded();
     }
   }
 
@@ -135,7 +140,7 @@ export class Journal {
   }
 
   /** Writes what has been added. If that fails, the next call tries it again. */
-  async write(pacer: Pacer): Promise<void> {
+  async write(slicer: TimeSlicer): Promise<void> {
     const taken = [...this.unwritten];
     if (taken.length === 0) return;
     const records = taken.flatMap((news) => news.records);
@@ -157,12 +162,12 @@ export class Journal {
       this.unwritten.splice(0, count, ...(isLast ? [] : [{ ...progress, records: records.slice(end) }]));
       count = isLast ? 0 : 1;
       start = end;
-      if (!isLast) await pacer.breathe();
+      if (!isLast) await slicer.yieldIfNeeded();
     }
   }
 
   /** Folds the journal if it is due, and removes the keys that no index needs. */
-  async tidy(pacer: Pacer, allMarks: () => Mark[]): Promise<void> {
+  async tidy(slicer: TimeSlicer, allMarks: () => Mark[]): Promise<void> {
     const { journalEntries, journalRecords } = this.sizes;
     await this.removeSpent();
     if (!this.isDamaged && this.foldable.length <= journalEntries && this.recordCount < journalRecords)
@@ -171,7 +176,7 @@ export class Journal {
     const marks = allMarks();
     await this.shards.fold(
       (tier) => `${tier}/${++this.lastValue}`,
-      pacer,
+      slicer,
       async (added, removed) => {
         const shards = [...this.shardNames, ...added].filter(
           (name) => !removed.has(name) && !this.setAside.has(name),

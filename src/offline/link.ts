@@ -1,4 +1,5 @@
-import { Alarm, type Clock } from './clock';
+import { Alarm, type Clock } from '@/src/scheduling/clock';
+
 import type { LocalCopy } from './localCopy';
 import { Receiver } from './receiver';
 import { Sender } from './sender';

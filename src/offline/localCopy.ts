@@ -1,7 +1,9 @@
 import type { StoredDocument } from '@/src/records/documents';
 import type { Id } from '@/src/records/ids';
+import type { Clock } from '@/src/scheduling/clock';
+import { createSerialQueue } from '@/src/scheduling/serialQueue';
+import { TimeSlicer } from '@/src/scheduling/timeSlicer';
 
-import { createTurns, Pacer, type Clock } from './clock';
 import { Journal, type Cursor, type Cursors } from './journal';
 import { Queue, type Entry, type Mark } from './queue';
 import { SaveFiles } from './saveFiles';
@@ -19,9 +21,9 @@ export class LocalCopy {
   private readonly shards: Shards;
   private readonly journal: Journal;
   private readonly files: SaveFiles;
-  // Two lines, so that a save never waits for a fold.
-  private readonly fileTurns = createTurns();
-  private readonly journalTurns = createTurns();
+  // Two queues, so that a save never waits for a fold.
+  private readonly enqueueFileTask = createSerialQueue();
+  private readonly enqueueJournalTask = createSerialQueue();
   /** Known from a reply and not yet from a watch, whose pages may lag behind. */
   private readonly aheadOfWatch = new Set<StoredDocument>();
 
@@ -39,22 +41,22 @@ export class LocalCopy {
 
   /** Reads the journal and the queue. Writes nothing. */
   async open(): Promise<void> {
-    const pacer = new Pacer(this.clock);
+    const slicer = new TimeSlicer(this.clock);
     const names = await this.shelf.names();
-    const marks = await this.journal.read(names, pacer, this.onChange);
-    const saves = await this.files.read(names, pacer);
+    const marks = await this.journal.read(names, slicer, this.onChange);
+    const saves = await this.files.read(names, slicer);
     const marksById = new Map(saves.map(({ id }): [number, Mark[]] => [id, []]));
     for (const mark of marks) if (!this.files.damaged.has(mark[0])) marksById.get(mark[0])?.push(mark);
     for (const save of saves) {
-      await this.queue.add(save, marksById.get(save.id) ?? [], pacer, this.onChange);
-      await pacer.breathe();
+      await this.queue.add(save, marksById.get(save.id) ?? [], slicer, this.onChange);
+      await slicer.yieldIfNeeded();
     }
     this.journal.lastSaveId = Math.max(this.journal.lastSaveId, this.files.lastId);
   }
 
   /** Both tiers must be in before anything but `save` changes the copy. */
-  load(tier: Tier, pause: () => Promise<void>): Promise<void> {
-    return this.journal.readShards(tier, this.onChange, pause);
+  load(tier: Tier, slicer: TimeSlicer): Promise<void> {
+    return this.journal.readShards(tier, this.onChange, slicer);
   }
 
   get lastSaveId(): number {
@@ -83,12 +85,12 @@ export class LocalCopy {
 
   /** Disk first, then memory. */
   async save(save: Save, options: SaveOptions): Promise<void> {
-    const pacer = new Pacer(this.clock);
+    const slicer = new TimeSlicer(this.clock);
     this.journal.lastSaveId = save.id;
-    await this.fileTurns(() => this.files.write(save, pacer, options));
-    await this.queue.add(save, [], pacer, this.onChange);
+    await this.enqueueFileTask(() => this.files.write(save, slicer, options));
+    await this.queue.add(save, [], slicer, this.onChange);
     // The saves stay as they are if there is no room to bundle them.
-    this.fileTurns(() => this.files.bundle()).catch(() => {});
+    this.enqueueFileTask(() => this.files.bundle()).catch(() => {});
   }
 
   /** Takes in a page from a watch. */
@@ -134,15 +136,15 @@ export class LocalCopy {
   writeDown(records: readonly Filed[] = [], cursors: Cursors = {}): Promise<void> {
     this.journal.add({ records, marks: this.queue.takeMarks(), cursors });
     return new Promise((resolve) => {
-      void this.journalTurns(async () => {
-        const pacer = new Pacer(this.clock);
+      void this.enqueueJournalTask(async () => {
+        const slicer = new TimeSlicer(this.clock);
         const finished = this.queue.finished();
         try {
-          await this.journal.write(pacer);
+          await this.journal.write(slicer);
           this.isStorageFailing = false;
           resolve();
-          this.queue.forget(await this.fileTurns(() => this.files.release(finished)));
-          await this.journal.tidy(pacer, () => this.queue.allMarks());
+          this.queue.forget(await this.enqueueFileTask(() => this.files.release(finished)));
+          await this.journal.tidy(slicer, () => this.queue.allMarks());
         } catch {
           this.isStorageFailing = true;
           resolve();
@@ -153,7 +155,7 @@ export class LocalCopy {
 
   /** Resolves when every write that has begun has ended. */
   async rest(): Promise<void> {
-    await this.journalTurns(() => this.fileTurns(async () => {}));
+    await this.enqueueJournalTask(() => this.enqueueFileTask(async () => {}));
   }
 
   private inView(kind: string, id: Id, isCorrection: boolean): StoredDocument | undefined {

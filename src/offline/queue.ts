@@ -1,4 +1,5 @@
-import type { Pacer } from './clock';
+import type { TimeSlicer } from '@/src/scheduling/timeSlicer';
+
 import { DocumentMap } from './documentMap';
 import type { Filed } from './server';
 import type { QueuedSave, Save } from './types';
@@ -46,7 +47,7 @@ export class Queue {
   async add(
     save: Save,
     marks: readonly Mark[],
-    pacer: Pacer,
+    slicer: TimeSlicer,
     onEntry: (entry: Entry) => void,
   ): Promise<void> {
     const open = save.records.length;
@@ -54,7 +55,7 @@ export class Queue {
     const states = new Array<State>(open).fill('pending');
     for (const [, start, end, state] of marks) states.fill(state, start, end);
     this.held.set(save.id, held);
-    await pacer.each(save.records, ({ kind, document }, place) => {
+    await slicer.forEach(save.records, ({ kind, document }, place) => {
       const entry: Entry = { kind, document, held, place, state: states[place] as State, earlier: undefined };
       held.entries.push(entry);
       if (entry.state === 'done') return void held.open--;

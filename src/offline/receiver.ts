@@ -1,4 +1,5 @@
-import { Alarm, type Clock } from './clock';
+import { Alarm, type Clock } from '@/src/scheduling/clock';
+
 import type { Cursor } from './journal';
 import type { LocalCopy } from './localCopy';
 import { MEMBERS, SETTINGS, type Page, type Position, type RanchServer } from './server';

@@ -1,4 +1,5 @@
-import type { Pacer } from './clock';
+import type { TimeSlicer } from '@/src/scheduling/timeSlicer';
+
 import { pack, unpack, type Packed } from './packing';
 import type { Filed } from './server';
 import { decode, encode, type Shelf } from './shelf';
@@ -53,7 +54,7 @@ export class SaveFiles {
   }
 
   /** Oldest first. */
-  async read(names: readonly string[], pacer: Pacer): Promise<Save[]> {
+  async read(names: readonly string[], slicer: TimeSlicer): Promise<Save[]> {
     const stored = new Set(names.filter((name) => name.startsWith(FOLDER)));
     const partsById = new Map<number, Part[]>();
     for (const name of new Set([...stored, ...(await this.shelf.spareNames())])) {
@@ -69,18 +70,18 @@ export class SaveFiles {
         known[part.part] = part;
         partsById.set(part.id, known);
       }
-      await pacer.breathe();
+      await slicer.yieldIfNeeded();
     }
     return [...partsById].sort(([a], [b]) => a - b).flatMap(([id, parts]) => this.join(id, parts) ?? []);
   }
 
-  async write(save: Save, pacer: Pacer, { onProgress, signal }: SaveOptions): Promise<void> {
+  async write(save: Save, slicer: TimeSlicer, { onProgress, signal }: SaveOptions): Promise<void> {
     const { id, label, savedAt } = save;
     const names: string[] = [];
     let [records, replaced] = [0, 0];
     try {
       for (let part = 0, isLast = false; !isLast; part++) {
-        if (part > 0) await pacer.breathe();
+        if (part > 0) await slicer.yieldIfNeeded();
         if (signal?.aborted) throw new SaveCancelled();
         const next = pack(save.records, records, this.sizes.valueRecords);
         const before = pack(save.replaced, replaced, this.sizes.valueRecords);

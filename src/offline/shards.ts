@@ -1,7 +1,7 @@
 import type { StoredDocument } from '@/src/records/documents';
 import { loadsFirst } from '@/src/records/kinds';
+import type { TimeSlicer } from '@/src/scheduling/timeSlicer';
 
-import type { Pacer } from './clock';
 import { DocumentMap } from './documentMap';
 import { pack, unpack, type Packed } from './packing';
 import { MEMBERS, SETTINGS, type Filed } from './server';
@@ -73,7 +73,7 @@ export class Shards {
   /** Writes what has changed under new names. It counts only once `flip` has put those in the index. */
   async fold(
     nameFor: (tier: Tier) => string,
-    pacer: Pacer,
+    slicer: TimeSlicer,
     flip: (added: string[], removed: Set<string>) => Promise<void>,
   ): Promise<void> {
     const changed = [...this.unfolded];
@@ -84,12 +84,12 @@ export class Shards {
       const tiers: Record<Tier, Slot[]> = { first: [], later: [] };
       const file = (slot: Slot): void => void tiers[tierOf(slot)].push(slot);
       for (const { shard } of changed) if (shard) this.stale.add(shard);
-      for (const { slots } of this.stale) await pacer.each(slots, file);
-      await pacer.each(changed, (slot) => slot.shard ?? file(slot));
+      for (const { slots } of this.stale) await slicer.forEach(slots, file);
+      await slicer.forEach(changed, (slot) => slot.shard ?? file(slot));
 
       for (const [tier, slots] of Object.entries(tiers) as [Tier, Slot[]][]) {
         for (let start = 0; start < slots.length;) {
-          await pacer.breathe();
+          await slicer.yieldIfNeeded();
           const { packed, end } = pack(slots, start, this.sizes.valueRecords);
           const shard = { name: nameFor(tier), slots: slots.slice(start, end) };
           const isFull = end < slots.length;

@@ -2,7 +2,6 @@ import dayjs from 'dayjs';
 import { createStore } from 'zustand/vanilla';
 
 import type { Devices } from '@/src/devices';
-import { Alarm, Pacer, phoneClock, type Clock } from '@/src/offline/clock';
 import { Link } from '@/src/offline/link';
 import { LocalCopy } from '@/src/offline/localCopy';
 import type { RanchServer } from '@/src/offline/server';
@@ -12,6 +11,8 @@ import { isSame } from '@/src/offline/versions';
 import { dayOf } from '@/src/records/days';
 import { KINDS, mayRead } from '@/src/records/kinds';
 import type { RanchSettings } from '@/src/records/ranch';
+import { Alarm, phoneClock, type Clock } from '@/src/scheduling/clock';
+import { TimeSlicer } from '@/src/scheduling/timeSlicer';
 
 import { createSaving } from './saving';
 import { appNote, unsentOf } from './storedRanch';
@@ -51,14 +52,14 @@ export async function openRanchStore(setup: StoreSetup): Promise<RanchStore> {
   const kinds = KINDS.filter((kind) => mayRead(identity.role, kind));
   const link = new Link({ copy, server, kinds, clock, sizes, onChange: () => void hearLink() });
   const report = new SyncReport(shelf, copy, link);
-  const pacer = new Pacer(clock);
+  const slicer = new TimeSlicer(clock);
   let isRead = false;
   let isImpatient = false;
   let isClosed = false;
 
   await Promise.all([report.open(), copy.open()]);
-  await copy.load('first', () => pacer.breathe());
-  await views.prepare(pacer);
+  await copy.load('first', slicer);
+  await views.prepare(slicer);
 
   let disputes = views.disputes();
   const ranch = createStore(() => views.current());
@@ -84,8 +85,8 @@ export async function openRanchStore(setup: StoreSetup): Promise<RanchStore> {
   }
 
   async function hearLink(): Promise<void> {
-    await views.prepare(pacer);
-    if (isRead && !link.download) await views.prepareLoadedRanch(pacer);
+    await views.prepare(slicer);
+    if (isRead && !link.download) await views.prepareLoadedRanch(slicer);
     if (isClosed) return;
     const { isCaughtUp, download, connection } = link;
     const isCutOff = connection === 'offline' || connection === 'refused';
@@ -112,7 +113,7 @@ export async function openRanchStore(setup: StoreSetup): Promise<RanchStore> {
 
   const whenRead = (async () => {
     await new Promise<void>((resolve) => clock.after(LOAD_DELAY_MS, resolve));
-    await copy.load('later', () => pacer.breathe());
+    await copy.load('later', slicer);
     if (isClosed) return;
     isRead = true;
     void copy.writeDown();

@@ -1,8 +1,10 @@
-import { createTurns, Pacer, type Clock } from '@/src/offline/clock';
 import type { LocalCopy } from '@/src/offline/localCopy';
 import { SETTINGS } from '@/src/offline/server';
 import { SaveCancelled, type Save, type SaveOptions } from '@/src/offline/types';
 import { counted } from '@/src/records/text';
+import type { Clock } from '@/src/scheduling/clock';
+import { createSerialQueue } from '@/src/scheduling/serialQueue';
+import { TimeSlicer } from '@/src/scheduling/timeSlicer';
 
 import { Stamper, type AnyWrite } from './stamping';
 import { discardWrites, undoWrites } from './takeBack';
@@ -25,15 +27,15 @@ type Saving = Pick<RanchStore, 'commit' | 'undo' | 'changeSettings' | 'retry' | 
 
 /** Every change that the user makes. They run one at a time, so each is stamped against the last. */
 export function createSaving({ identity, copy, views, clock, whenRead, onChange }: SavingSetup): Saving {
-  const turns = createTurns();
+  const enqueue = createSerialQueue();
   let isClosed = false;
 
-  function inTurn<Result>(task: (pacer: Pacer) => Promise<Result>): Promise<Result> {
+  function enqueueChange<Result>(task: (slicer: TimeSlicer) => Promise<Result>): Promise<Result> {
     if (isClosed) return Promise.reject(new Error('Not saved: you are signed out.'));
-    return turns(async () => {
-      const pacer = new Pacer(clock);
-      const result = await task(pacer);
-      await views.prepare(pacer);
+    return enqueue(async () => {
+      const slicer = new TimeSlicer(clock);
+      const result = await task(slicer);
+      await views.prepare(slicer);
       onChange();
       return result;
     });
@@ -42,11 +44,11 @@ export function createSaving({ identity, copy, views, clock, whenRead, onChange 
   async function save(
     label: string,
     writes: readonly AnyWrite[],
-    pacer: Pacer,
+    slicer: TimeSlicer,
     options: SaveOptions = {},
   ): Promise<Save> {
     const stamper = new Stamper(identity, label, clock.now(), copy.lastSaveId);
-    await pacer.each(writes, (write) => stamper.add(write, copy.versions(write.kind, write.id)));
+    await slicer.forEach(writes, (write) => stamper.add(write, copy.versions(write.kind, write.id)));
     if (stamper.save.records.length === 0) return stamper.save;
     await copy.save(stamper.save, options).catch((cause: unknown) => {
       throw cause instanceof SaveCancelled ? cause : new Error(NOT_SAVED, { cause });
@@ -55,11 +57,11 @@ export function createSaving({ identity, copy, views, clock, whenRead, onChange 
   }
 
   return {
-    commit: ({ label, writes }, options) => inTurn((pacer) => save(label, writes, pacer, options)),
+    commit: ({ label, writes }, options) => enqueueChange((slicer) => save(label, writes, slicer, options)),
 
     async undo(receipt) {
-      const undone = await inTurn(async (pacer) =>
-        save(`Undone: ${receipt.label}`, await undoWrites(receipt, copy, pacer), pacer),
+      const undone = await enqueueChange(async (slicer) =>
+        save(`Undone: ${receipt.label}`, await undoWrites(receipt, copy, slicer), slicer),
       );
       const left = receipt.records.length - undone.records.length;
       if (left === 0) return;
@@ -72,24 +74,24 @@ export function createSaving({ identity, copy, views, clock, whenRead, onChange 
 
     async changeSettings({ name, units, currency }) {
       const write = { kind: SETTINGS, id: SETTINGS, fields: { name, units, currency } };
-      await inTurn((pacer) => save('Ranch settings', [write], pacer));
+      await enqueueChange((slicer) => save('Ranch settings', [write], slicer));
     },
 
     async retry(saveId) {
       await whenRead;
-      await inTurn(() => copy.decide('retry', copy.queue.find(saveId)?.rejected ?? []));
+      await enqueueChange(() => copy.decide('retry', copy.queue.find(saveId)?.rejected ?? []));
     },
 
     async discard(saveId) {
       await whenRead;
-      await inTurn(async (pacer) => {
+      await enqueueChange(async (slicer) => {
         const found = copy.queue.find(saveId);
         if (!found) return;
         // In this order, a kill between the two leaves the rejected records listed, to discard again.
         await save(
           `Discarded: ${found.save.label}`,
-          await discardWrites(found, copy, views.current(), pacer),
-          pacer,
+          await discardWrites(found, copy, views.current(), slicer),
+          slicer,
         );
         await copy.decide('discard', found.rejected);
       });
@@ -97,7 +99,7 @@ export function createSaving({ identity, copy, views, clock, whenRead, onChange 
 
     close() {
       isClosed = true;
-      return turns(() => copy.rest());
+      return enqueue(() => copy.rest());
     },
   };
 }

@@ -1,4 +1,3 @@
-import type { Pacer } from '@/src/offline/clock';
 import { DocumentMap } from '@/src/offline/documentMap';
 import type { LocalCopy } from '@/src/offline/localCopy';
 import type { Entry } from '@/src/offline/queue';
@@ -10,6 +9,7 @@ import { releaseDependents } from '@/src/ranch/core/dependents';
 import type { StoredDocument } from '@/src/records/documents';
 import type { Id } from '@/src/records/ids';
 import type { Kind } from '@/src/records/kinds';
+import type { TimeSlicer } from '@/src/scheduling/timeSlicer';
 
 import type { AnyWrite } from './stamping';
 
@@ -18,11 +18,11 @@ interface Step extends Filed {
   hasChanged: boolean;
 }
 
-async function stepsOf(save: Save, copy: LocalCopy, pacer: Pacer): Promise<Step[]> {
+async function stepsOf(save: Save, copy: LocalCopy, slicer: TimeSlicer): Promise<Step[]> {
   const replaced = new DocumentMap<StoredDocument>();
   const steps: Step[] = [];
-  await pacer.each(save.replaced, (record) => replaced.set(record, record.document));
-  await pacer.each(save.records, (record) => {
+  await slicer.forEach(save.replaced, (record) => replaced.set(record, record.document));
+  await slicer.forEach(save.records, (record) => {
     const { kind, document } = record;
     const { original, correction } = copy.versions(kind, document.id);
     const isOriginal = document.corrects === undefined;
@@ -55,11 +55,11 @@ function pointsTo(ids: ReadonlySet<unknown>, { document, before }: Step): boolea
 }
 
 /** A record that has changed since is left alone, and so is whatever in the save points to it. */
-export async function undoWrites(save: Save, copy: LocalCopy, pacer: Pacer): Promise<AnyWrite[]> {
-  const steps = await stepsOf(save, copy, pacer);
+export async function undoWrites(save: Save, copy: LocalCopy, slicer: TimeSlicer): Promise<AnyWrite[]> {
+  const steps = await stepsOf(save, copy, slicer);
   const changed = new Set(steps.filter((step) => step.hasChanged).map((step) => step.document.id));
   const writes: AnyWrite[] = [];
-  await pacer.each(steps, (step) => pointsTo(changed, step) || writes.push(reversal(step, copy)));
+  await slicer.forEach(steps, (step) => pointsTo(changed, step) || writes.push(reversal(step, copy)));
   return writes;
 }
 
@@ -68,13 +68,13 @@ export async function discardWrites(
   { save, rejected }: { save: Save; rejected: readonly Entry[] },
   copy: LocalCopy,
   ranch: Ranch,
-  pacer: Pacer,
+  slicer: TimeSlicer,
 ): Promise<AnyWrite[]> {
   const discarded = new Set<Id>(rejected.map(({ document }) => document.id));
   const vanishing = rejected
     .filter((entry) => entry.document.corrects === undefined && !copy.synced(entry) && !hasUntried(entry))
     .map(({ kind, document }) => ({ kind: kind as Kind, id: document.id }));
-  const siblings = (await stepsOf(save, copy, pacer))
+  const siblings = (await stepsOf(save, copy, slicer))
     .filter((step) => !step.hasChanged && pointsTo(discarded, step))
     .filter((step) => step.before || vanishing.length < rejected.length)
     .map((step) => reversal(step, copy));

@@ -1,5 +1,4 @@
 import type { Devices } from '@/src/devices';
-import type { Pacer } from '@/src/offline/clock';
 import { MEMBERS, SETTINGS } from '@/src/offline/server';
 import { fieldsOf, isSame, shownVersion, type Versions } from '@/src/offline/versions';
 import { RanchIndex, type Change, type Ranch, type RanchContext } from '@/src/ranch/core';
@@ -12,6 +11,7 @@ import { createIdSource, type Id } from '@/src/records/ids';
 import { PARENT_KINDS, SCHEMAS, type Kind } from '@/src/records/kinds';
 import { createMeasures } from '@/src/records/measures';
 import type { Member, RanchSettings } from '@/src/records/ranch';
+import type { TimeSlicer } from '@/src/scheduling/timeSlicer';
 
 import type { Identity } from './types';
 
@@ -67,22 +67,22 @@ export class Views {
   }
 
   /** Does in slices the work that the next read of the herd would do at once. */
-  async prepare(pacer: Pacer): Promise<void> {
+  async prepare(slicer: TimeSlicer): Promise<void> {
     this.apply();
-    while (this.index.prepare(ANIMALS_AT_ONCE)) await pacer.breathe();
+    while (this.index.prepare(ANIMALS_AT_ONCE)) await slicer.yieldIfNeeded();
   }
 
   /** Likewise for Home's holds and follow-ups, an animal's cost and the event form's recent products. */
-  async prepareLoadedRanch(pacer: Pacer): Promise<void> {
+  async prepareLoadedRanch(slicer: TimeSlicer): Promise<void> {
     for (const find of [findHold, findFollowUps]) {
-      while (this.index.survey<unknown>(find).refresh(ANIMALS_AT_ONCE)) await pacer.breathe();
+      while (this.index.survey<unknown>(find).refresh(ANIMALS_AT_ONCE)) await slicer.yieldIfNeeded();
     }
-    while (this.index.memberships.refresh(ANIMALS_AT_ONCE)) await pacer.breathe();
+    while (this.index.memberships.refresh(ANIMALS_AT_ONCE)) await slicer.yieldIfNeeded();
     const ranch = this.current();
     if (ranch.loaded) return;
     for (const product of ranch.all('products')) {
       latestUse(ranch, product);
-      await pacer.breathe();
+      await slicer.yieldIfNeeded();
     }
   }
 

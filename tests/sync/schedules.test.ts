@@ -22,10 +22,10 @@ import { randomEntries } from '@/dev/soak/entries';
 import { Ledger, SOAKED_KINDS } from '@/dev/soak/ledger';
 import { Server } from '@/dev/soak/server';
 import { createFirestoreRanchServer } from '@/src/firebase/ranchServer';
-import { phoneClock } from '@/src/offline/clock';
 import type { StoredDocument } from '@/src/records/documents';
 import { POINT_STYLE } from '@/src/records/numbers';
 import type { Role } from '@/src/records/ranch';
+import { phoneClock } from '@/src/scheduling/clock';
 import { openRanchStore, type RanchStore } from '@/src/store/ranchStore';
 
 import { cow, dose, doses, YEAR } from '../unit/store/support';

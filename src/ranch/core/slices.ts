@@ -1,4 +1,5 @@
-const SLICE_MS = 40;
+import { phoneClock } from '@/src/scheduling/clock';
+import { TimeSlicer } from '@/src/scheduling/timeSlicer';
 
 /** Receives the completed fraction of a task, from 0 to 1. It cancels the task by throwing. */
 export type ProgressCallback = (fraction: number) => void;
@@ -11,7 +12,7 @@ export function scaleProgress(onProgress: ProgressCallback, start: number, end: 
 }
 
 // Shared by all calls, so that consecutive short lists cannot add up to one long task.
-let sliceStartTime = 0;
+const slicer = new TimeSlicer(phoneClock);
 
 /** Maps a long list in time slices, yielding to the event loop between them. */
 export async function mapInSlices<Item, Result>(
@@ -22,10 +23,9 @@ export async function mapInSlices<Item, Result>(
   const results: Result[] = [];
   for (const item of items) {
     results.push(convert(item, results.length));
-    if (Math.abs(Date.now() - sliceStartTime) < SLICE_MS) continue;
+    if (!slicer.shouldYield()) continue;
     onYield?.(results.length);
-    await new Promise((resolve) => setTimeout(resolve));
-    sliceStartTime = Date.now();
+    await slicer.yieldToEventLoop();
   }
   return results;
 }
