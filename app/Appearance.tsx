@@ -34,9 +34,9 @@ export function Appearance({ children }: { children: ReactNode }): ReactNode {
   useEffect(() => void setBackgroundColorAsync(PALETTES[scheme].background), [scheme]);
 
   function choose(chosen: ThemeChoice): void {
-    setChoice(chosen);
-    // On a full phone the choice still holds until the app is closed.
-    storage.setItem(THEME_KEY, chosen).catch(() => {});
+    const applyChoice = (): void => setChoice(chosen);
+    // Applied once stored. If the write fails, the choice still holds until the app is closed.
+    storage.setItem(THEME_KEY, chosen).then(applyChoice, applyChoice);
   }
 
   if (!choice) return null;

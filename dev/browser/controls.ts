@@ -7,6 +7,8 @@ declare global {
   interface Window {
     emulatorPorts?: EmulatorPorts;
     faults?: Fault[];
+    /** Storage calls wait until it resolves. */
+    storageGate?: Promise<void>;
     /** The phone's text size, where 2 is 200%. It is read once, before the app starts. */
     fontScale?: number;
   }

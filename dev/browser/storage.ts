@@ -21,6 +21,7 @@ function openTable<Value>(name: string): Table<Value> {
     mode: IDBTransactionMode,
     work: (store: IDBObjectStore) => IDBRequest<Result>[],
   ): Promise<Result[]> {
+    await window.storageGate;
     const transaction = (await database).transaction(name, mode);
     const requests = work(transaction.objectStore(name));
     return new Promise((resolve, reject) => {

@@ -28,6 +28,8 @@ export interface PhoneOptions extends BrowserContextOptions {
 const FIRESTORE_NETWORK_PROBE = '/images/cleardot.gif';
 /** What the full SDK and Firestore Lite log when a request gets no response. */
 const FIRESTORE_OFFLINE_ERROR = /Could not reach Cloud Firestore backend|HTTP error has no status/;
+/** Logged when a busy emulator is slow to answer. The SDK keeps waiting. */
+const FIRESTORE_SLOW_RESPONSE = "Backend didn't respond within";
 const PERMISSIONS: Permission[] = ['camera', 'geolocation'];
 const PHONE: BrowserContextOptions = {
   viewport: { width: 390, height: 844 },
@@ -56,6 +58,7 @@ export class Phone {
   private isNetworkNoise(message: ConsoleMessage): boolean {
     const { url } = message.location();
     if (emulatorFor(url) || url.includes(FIRESTORE_NETWORK_PROBE)) return true;
+    if (message.text().includes(FIRESTORE_SLOW_RESPONSE)) return true;
     return this.hasLostSignal && FIRESTORE_OFFLINE_ERROR.test(message.text());
   }
 
@@ -125,6 +128,27 @@ export class Phone {
   /** Makes these stand-ins fail until the next call or restart. */
   async fail(...faults: Fault[]): Promise<void> {
     await this.page.evaluate((asked) => void (window.faults = asked), faults);
+  }
+
+  /** Blocks every storage call until the returned function is called. */
+  async holdStorage(): Promise<() => Promise<void>> {
+    const gate = await this.page.evaluateHandle(() => {
+      const controls = { open() {} };
+      window.storageGate = new Promise((resolve) => (controls.open = resolve));
+      return controls;
+    });
+    return () => gate.evaluate((controls) => controls.open());
+  }
+
+  /** Until the next restart, a new timer of at least `minDelayMs` never fires. */
+  async disableTimeouts(minDelayMs: number): Promise<void> {
+    await this.page.evaluate((limitMs) => {
+      const setTimer = window.setTimeout.bind(window);
+      Object.assign(window, {
+        setTimeout: (handler: TimerHandler, delayMs = 0, ...args: unknown[]) =>
+          setTimer(delayMs < limitMs ? handler : () => {}, delayMs, ...args),
+      });
+    }, minDelayMs);
   }
 
   async pickDay(opener: Locator, day: string): Promise<void> {

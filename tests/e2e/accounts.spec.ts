@@ -87,6 +87,7 @@ test('an owner creates a ranch, and a hand joins by its code, then leaves', asyn
     await hand.button(/^Name/).click();
     await hand.field('Your name').fill('Night calver');
     await hand.button('Save name').click();
+    await expect(hand.button('Save name')).toBeHidden();
     await expect(owner.text('Night calver')).toBeVisible();
     await auditScreen(owner, 'crew');
     await auditScreen(hand, 'account');
@@ -117,6 +118,18 @@ test('settings changed offline persist across a restart', async ({ openPhone }) 
 
   await phone.restart();
   await expect(phone.text('Wet Creek')).toHaveCSS('color', 'rgb(255, 255, 255)');
+});
+
+test('a theme is applied only once it is stored', async ({ openPhone }) => {
+  const phone = await openPhone((await seed()).owner);
+  await openTab(phone, 'More', /^Theme/);
+  const releaseStorage = await phone.holdStorage();
+  await phone.page.getByRole('radio', { name: /^Dark/ }).click();
+  await expect(phone.page.getByRole('radio')).toHaveCount(0);
+  await expect(phone.button('Theme Match the phone')).toBeVisible();
+
+  await releaseStorage();
+  await expect(phone.button('Theme Dark')).toBeVisible();
 });
 
 test('the More screens open offline', async ({ openPhone }) => {
