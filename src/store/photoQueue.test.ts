@@ -35,11 +35,12 @@ function phone({ hasStore = true } = {}) {
     remove: async (name: string) => void files.delete(name),
   };
   const media = { put: vi.fn(async () => 'key'), getUrl: async () => '', remove: vi.fn(async () => {}) };
+  const syncNow = vi.fn();
   let queue: PhotoQueue;
   let stop = () => {};
   const restart = () => {
     stop();
-    const store = { ranch, sync, commit, phoneNotes, whenLoaded: async () => {}, syncNow() {} };
+    const store = { ranch, sync, commit, phoneNotes, whenLoaded: async () => {}, syncNow };
     queue = new PhotoQueue(store, { photoFiles, mediaStore: hasStore ? media : undefined });
     stop = queue.start();
     return settle();
@@ -48,6 +49,7 @@ function phone({ hasStore = true } = {}) {
     files,
     media,
     sync,
+    syncNow,
     restart,
     retry: () => Promise.all([queue.retry(['p']), settle()]),
     state: () => queue.stateOf(draft.ranch.get('photos', 'p')!),
@@ -80,6 +82,17 @@ test('three failures mark it failed, through a restart, until Retry', async () =
   media.put.mockResolvedValue('key');
   await retry();
   expect(state()).toBe('uploaded');
+});
+
+test('a failure is counted even if the reconnect outlasts the retry delay', async () => {
+  const { photograph, state, media, sync, syncNow } = phone();
+  media.put.mockRejectedValue(new Error('refused'));
+  syncNow.mockImplementation(() => {
+    sync.setState({ connection: 'connecting' });
+    setTimeout(() => sync.setState({ connection: 'online' }), 5_000);
+  });
+  await photograph();
+  expect([state(), media.put.mock.calls.length]).toEqual(['failed', 3]);
 });
 
 test('losing signal during an upload is no failure', async () => {

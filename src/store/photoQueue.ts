@@ -78,6 +78,18 @@ export class PhotoQueue {
     return this.isRunning && this.store.sync.getState().connection === 'online';
   }
 
+  private waitWhileConnecting(): Promise<void> {
+    const { sync } = this.store;
+    return new Promise((resolve) => {
+      if (sync.getState().connection !== 'connecting') return resolve();
+      const unsubscribe = sync.subscribe(({ connection }) => {
+        if (connection === 'connecting') return;
+        unsubscribe();
+        resolve();
+      });
+    });
+  }
+
   /** Resolves to the files whose photos were deleted before this start, and so are past any Undo. */
   private async open(): Promise<Id[]> {
     const held = await this.store.phoneNotes.get<Record<Id, Held>>(PHOTOS_NOTE).catch(() => undefined);
@@ -134,9 +146,10 @@ export class PhotoQueue {
       await this.note(id, { failures: 0, storageKey });
       return storageKey;
     }
-    // Losing signal is no failure, so sync gets a moment to find out before one is counted.
+    // Losing signal is no failure, so one is counted only if a reconnect succeeds.
     this.store.syncNow();
     await new Promise((resolve) => setTimeout(resolve, RETRY_MS));
+    await this.waitWhileConnecting();
     if (this.isOnline()) await this.note(id, { failures: (this.held.getState()[id]?.failures ?? 0) + 1 });
     this.isWanted = true;
     return undefined;
