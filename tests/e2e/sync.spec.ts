@@ -209,8 +209,10 @@ test('a new phone receives all 15,000 records though interrupted twice', async (
   await test.step('progress persists across a restart', async () => {
     await expect.poll(() => getDownloadedCount(phone), pollOptions).toBeGreaterThan(7_000);
     await phone.hang();
+    // The displayed count includes pages that are still being written.
+    await expect.poll(() => countStoredRecords(phone)).toBeGreaterThan(7_000);
     await phone.restart();
-    await expect.poll(() => getDownloadedCount(phone)).toBeGreaterThan(4_000);
+    await expect.poll(() => getDownloadedCount(phone)).toBeGreaterThan(7_000);
     expect(await countStoredRecords(phone)).toBeLessThan(15_000);
     await phone.restore();
   });
@@ -231,6 +233,8 @@ test('a partial first download shows no head count and no duplicate for a reused
     draft.addAnimal('41');
   });
   const phone = await openPhone();
+  // Otherwise the link's timeout would pause the download during the assertions.
+  await phone.disableTimeouts(5_000);
   // The request for the first page of events never completes.
   await phone.page.route(/:runQuery/, async (route) => {
     if (!route.request().postData()?.includes('"events"')) await route.continue();

@@ -112,8 +112,10 @@ test('cancelling the import of a large workbook saves nothing', async ({ openPho
   const rows = Array.from({ length: 10_000 }, (_, index) => [`T${index}`, 'Cow']);
   await openTab(phone, 'More', /^Import/);
   await pickContent(phone, 'herd.xlsx', createWorkbook({ Herd: [['Tag', 'Sex'], ...rows] }));
+  const releaseStorage = await phone.holdStorage();
   await phone.button('Import 10000 animals').click();
-  await phone.button('Cancel').dispatchEvent('click');
+  await phone.button('Cancel').click();
+  await releaseStorage();
   await expect(phone.button('Import 10000 animals')).toBeEnabled();
 
   await phone.restart();
