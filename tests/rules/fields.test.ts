@@ -1,4 +1,4 @@
-import { doc, writeBatch } from 'firebase/firestore';
+import { doc, writeBatch } from 'firebase/firestore/lite';
 import { describe, expect, test } from 'vitest';
 
 import { CORRECTION_SUFFIX } from '@/src/records/documents';

@@ -7,7 +7,7 @@ import {
   serverTimestamp,
   setDoc,
   updateDoc,
-} from 'firebase/firestore';
+} from 'firebase/firestore/lite';
 import { beforeAll, expect, test } from 'vitest';
 
 import { PATHS } from '@/src/records/accounts';

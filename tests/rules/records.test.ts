@@ -7,7 +7,7 @@ import {
   getDocs,
   setDoc,
   Timestamp,
-} from 'firebase/firestore';
+} from 'firebase/firestore/lite';
 import { describe, expect, test } from 'vitest';
 
 import { CORRECTION_SUFFIX } from '@/src/records/documents';

@@ -1,5 +1,16 @@
 import { initializeTestEnvironment, type RulesTestEnvironment } from '@firebase/rules-unit-testing';
-import { doc, serverTimestamp, setDoc, setLogLevel, writeBatch, type Firestore } from 'firebase/firestore';
+import { deleteApp, initializeApp, type FirebaseApp } from 'firebase/app';
+import {
+  connectFirestoreEmulator,
+  doc,
+  getFirestore,
+  serverTimestamp,
+  setDoc,
+  setLogLevel,
+  writeBatch,
+  type EmulatorMockTokenOptions,
+  type Firestore,
+} from 'firebase/firestore/lite';
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { afterAll, beforeAll } from 'vitest';
@@ -17,17 +28,29 @@ export const RANCH = PATHS.ranch('home');
 export const CLOSED_RANCH = PATHS.ranch('closed');
 
 let environment: RulesTestEnvironment;
+let adminDatabase: Firestore;
 const databases = new Map<Actor, Firestore>();
+const apps: FirebaseApp[] = [];
 
 export const as = (actor: Actor) => databases.get(actor)!;
 
+/**
+ * Uses Firestore Lite, where every result comes from the server. The full SDK reads through a Listen stream,
+ * and falls back to its cache when the emulator is slow or corrupts that stream.
+ */
+function connectDatabase(mockUserToken: EmulatorMockTokenOptions | string | undefined) {
+  const app = initializeApp({ projectId: environment.projectId }, randomUUID());
+  apps.push(app);
+  const database = getFirestore(app);
+  const { host, port } = environment.emulators.firestore!;
+  connectFirestoreEmulator(database, host, port, { mockUserToken });
+  return database;
+}
+
 export function seed(documents: Record<string, Content>) {
-  return environment.withSecurityRulesDisabled((context) => {
-    const database = context.firestore() as unknown as Firestore;
-    const batch = writeBatch(database);
-    for (const [path, data] of Object.entries(documents)) batch.set(doc(database, path), data);
-    return batch.commit();
-  });
+  const batch = writeBatch(adminDatabase);
+  for (const [path, data] of Object.entries(documents)) batch.set(doc(adminDatabase, path), data);
+  return batch.commit();
 }
 
 export function stamped(id: string, createdBy: string, content: Content = {}): Content {
@@ -79,12 +102,10 @@ export function setUpRanches(projectPrefix: string) {
     setLogLevel('silent');
     const rules = readFileSync(RULES_FILE, 'utf8');
     environment = await initializeTestEnvironment({ projectId, firestore: { rules } });
+    // The emulator applies no rules to this token.
+    adminDatabase = connectDatabase('owner');
     for (const actor of ACTORS) {
-      const context =
-        actor === 'signedOut'
-          ? environment.unauthenticatedContext()
-          : environment.authenticatedContext(actor);
-      databases.set(actor, context.firestore() as unknown as Firestore);
+      databases.set(actor, connectDatabase(actor === 'signedOut' ? undefined : { user_id: actor }));
     }
     const hand = { role: 'hand' };
     const crew = { owner: { role: 'owner' }, author: hand, hand, removed: { ...hand, leftAt: 2 } };
@@ -94,5 +115,5 @@ export function setUpRanches(projectPrefix: string) {
       ...ranchWith('next-door', { neighbour: { role: 'owner' } }),
     });
   });
-  afterAll(() => environment.cleanup());
+  afterAll(() => Promise.all([...apps.map(deleteApp), environment.cleanup()]));
 }
