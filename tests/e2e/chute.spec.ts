@@ -2,6 +2,7 @@ import { collection, getDocs } from 'firebase/firestore/lite';
 
 import { namedPorts } from '@/dev/emulators/forTests';
 import { asServer } from '@/dev/emulators/seed';
+import { settled } from '@/dev/harness/settled';
 import { eidOf, penCalves, startWorking } from '@/dev/sample/chuteDay';
 import { roundTo, sum } from '@/src/records/numbers';
 
@@ -216,6 +217,8 @@ test('overlapping touches give each digit to the correct animal', async ({ openP
   const ranch = await seed((draft) => startWorking(draft, penCalves(draft, 2)));
   const phone = await openPhone(ranch.hand, { hasTouch: true });
   await tapButtons(phone, /^Resume Fall working/);
+  // Gesture Handler finishes configuring a detector one frame after it mounts.
+  await settled(phone.page);
   await touchOverlapping(phone, ...'601', /^601 /, ...'487', 'Save and next', ...'602');
   await expect(phone.button('Undo 601 · 487 lb')).toBeVisible();
   await expect(phone.page.getByRole('group', { name: 'Tag' })).toHaveText(/EID602$/);
