@@ -5,8 +5,8 @@ import type { Id } from '@/src/records/ids';
 
 import { auth, db, inviteOf, joinCodes, membersOf, pointers, ranches, unlessAccountGone } from './admin';
 import { callable, membershipOf, refusal, requireMember, requireOwner } from './callable';
-import { admitGuess } from './guesses';
 import { replaceJoinCode } from './joinCodes';
+import { checkRateLimit, deleteAccountCounters } from './rateLimits';
 
 const ON_ANOTHER_RANCH = { form: 'This account is already on another ranch.' };
 const OWNER_STAYS = { form: 'The owner stays with the ranch. To close it, request its deletion.' };
@@ -60,7 +60,11 @@ export const createRanch = callable(CALL_INPUTS.createRanch, (userId, { displayN
 
 export const joinRanch = callable(CALL_INPUTS.joinRanch, async (userId, { code, displayName }, request) => {
   const membership = await db.runTransaction(async (transaction) => {
-    const countWrongGuess = await admitGuess(transaction, userId, request);
+    const countWrongGuess = await checkRateLimit(transaction, {
+      limitName: 'wrongJoinCodes',
+      userId,
+      request,
+    });
     const current = await membershipOf(userId, transaction);
     const ranchId = (await transaction.get(joinCodes.doc(code))).data()?.ranchId;
     // Throwing here would roll the count back.
@@ -99,6 +103,7 @@ export const renameMember = callable(CALL_INPUTS.renameMember, async (userId, { 
 
 export const deleteAccount = callable(CALL_INPUTS.deleteAccount, async (userId) => {
   await leave(userId);
+  await deleteAccountCounters(userId);
   await pointers.doc(userId).delete();
   await auth.deleteUser(userId).catch(unlessAccountGone);
 });

@@ -5,6 +5,7 @@ import type { Fields, Kind } from '@/src/records/kinds';
 
 import { auth, db, inviteOf, joinCodes, pointers, ranches, unlessAccountGone } from './admin';
 import { callable, refusal } from './callable';
+import { deleteAccountCounters } from './rateLimits';
 
 /** Long past the life of any sign-in token, and it leaves four weeks of daily runs to finish in. */
 const PURGE_AFTER = 24 * 3_600_000;
@@ -50,6 +51,7 @@ async function purgeAccounts(ranchId: Id, ownerId: Id): Promise<void> {
   for (const pointer of pointing.docs) {
     // An owner who has since started or joined another ranch points elsewhere, and keeps the account.
     if (pointer.id === ownerId) await auth.deleteUser(ownerId).catch(unlessAccountGone);
+    await deleteAccountCounters(pointer.id);
     await pointer.ref.delete({ lastUpdateTime: pointer.updateTime });
   }
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 
 import { auth, db, joinCodes, ranches } from '@/functions/src/admin';
-import { forgetOldGuesses } from '@/functions/src/guesses';
+import { deleteExpiredCounters } from '@/functions/src/rateLimits';
 import { replaceJoinCode } from '@/functions/src/joinCodes';
 import { PATHS } from '@/src/records/accounts';
 
@@ -84,9 +84,9 @@ describe('joining', () => {
     const guess = (code: string) => failure(guesser.call('joinRanch', { code, displayName: 'Guesser' }));
     for (let count = 0; count < 5; count++) expect(await guess(`00000${count}`)).toBe('not-found');
 
-    await forgetOldGuesses(Date.now() + 10 * 60_000);
+    await deleteExpiredCounters(Date.now() + 10 * 60_000);
     expect(await guess(joinCode)).toBe('resource-exhausted');
-    await forgetOldGuesses(Date.now() + 15 * 60_000);
+    await deleteExpiredCounters(Date.now() + 15 * 60_000);
     expect(await guess(joinCode)).toBe('none');
   });
 

@@ -1,7 +1,9 @@
+import type { DocumentReference } from 'firebase-admin/firestore';
 import { expect, test, vi } from 'vitest';
 
 import { auth, db, joinCodes, pointers, ranches } from '@/functions/src/admin';
 import { purgeDueRanches } from '@/functions/src/deletion';
+import { getCounterReference } from '@/functions/src/rateLimits';
 import { PATHS } from '@/src/records/accounts';
 import { KINDS } from '@/src/records/kinds';
 
@@ -27,6 +29,19 @@ async function remains(ranchId: string) {
     codes: (await joinCodes.where('ranchId', '==', ranchId).get()).size,
     pointers: (await pointers.where('ranchId', '==', ranchId).get()).size,
   };
+}
+
+async function createRateLimitCounters(userId: string) {
+  const references = [
+    getCounterReference('weatherYears', userId),
+    getCounterReference('wrongJoinCodes', userId),
+  ];
+  await Promise.all(references.map((reference) => reference.set({ count: 1, until: inDays(1) })));
+  return references;
+}
+
+async function countExistingDocuments(references: DocumentReference[]) {
+  return (await db.getAll(...references)).filter(({ exists }) => exists).length;
 }
 
 const NOTHING = { ranch: false, collections: 0, codes: 0, pointers: 0 };
@@ -104,4 +119,22 @@ test('an owner who has started again keeps their account and their new ranch', a
   expect(await remains(ranchId)).toEqual(NOTHING);
   expect(await failure(auth.getUser(owner.id))).toBe('none');
   expect(await owner.read(PATHS.pointer(owner.id))).toEqual({ ranchId: fresh.ranchId, role: 'owner' });
+});
+
+test('the purge deletes the rate limit counters of every member', async () => {
+  const { owner, hand, ranchId } = await ranchWithHand();
+  const counters = [
+    ...(await createRateLimitCounters(owner.id)),
+    ...(await createRateLimitCounters(hand.id)),
+  ];
+  await owner.call('requestDeletion', { ranchId });
+  await purgeDueRanches(inDays(2));
+  expect(await countExistingDocuments(counters)).toBe(0);
+});
+
+test('deleting an account deletes its rate limit counters', async () => {
+  const { hand } = await ranchWithHand();
+  const counters = await createRateLimitCounters(hand.id);
+  await hand.call('deleteAccount');
+  expect(await countExistingDocuments(counters)).toBe(0);
 });

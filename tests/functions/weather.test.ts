@@ -1,9 +1,11 @@
 import type { CallableRequest } from 'firebase-functions/v2/https';
+import { randomUUID } from 'node:crypto';
 import { createServer, type ServerResponse } from 'node:http';
 import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
 
 import { LOOPBACK } from '@/dev/emulators/project';
 import { listen } from '@/dev/ports';
+import { deleteExpiredCounters, getCounterReference } from '@/functions/src/rateLimits';
 import { getWeatherHistory } from '@/functions/src/weather';
 import { fetchArchiveDays } from '@/functions/src/weatherArchive';
 import { readWeatherSettings } from '@/functions/src/weatherSettings';
@@ -23,6 +25,7 @@ const DAILY = {
 };
 
 let memberId: string;
+let ownerId: string;
 let archiveOrigin: string;
 let requestUrls: URL[];
 let handleRequest: (response: ServerResponse) => void;
@@ -38,18 +41,22 @@ function stubResponse(status: number, body: unknown) {
 }
 
 /** Runs the handler in this process, so that it reads the stubbed settings. */
-async function callAs(userId: string | undefined, data: unknown) {
-  return getWeatherHistory.run({ data, auth: userId && { uid: userId } } as CallableRequest);
+async function callAs(userId: string | undefined, data: unknown, address?: string) {
+  const rawRequest = { get: (header: string) => (header === 'x-forwarded-for' ? address : undefined) };
+  return getWeatherHistory.run({ data, rawRequest, auth: userId && { uid: userId } } as CallableRequest);
 }
 
 const callAsMember = (overrides: object = {}) => callAs(memberId, { ...QUERY, ...overrides });
 
 beforeAll(async () => {
   archiveOrigin = `http://${LOOPBACK}:${await listen(archiveServer)}`;
-  memberId = (await ranchWithHand()).hand.id;
+  const { owner, hand } = await ranchWithHand();
+  ownerId = owner.id;
+  memberId = hand.id;
 });
 
-beforeEach(() => {
+beforeEach(async () => {
+  await getCounterReference('weatherYears', memberId).delete();
   requestUrls = [];
   stubResponse(200, { daily: DAILY });
   vi.stubEnv('WEATHER_API_URL', archiveOrigin);
@@ -74,6 +81,72 @@ describe('access', () => {
     const { owner, hand } = await ranchWithHand();
     await owner.call('removeMember', { userId: hand.id });
     await expect(callAs(hand.id, QUERY)).rejects.toMatchObject({ code: 'permission-denied' });
+  });
+});
+
+describe('the rate limit', () => {
+  const HOUR_MS = 3_600_000;
+  const LIMIT_ERROR = { code: 'resource-exhausted' };
+
+  function setUsedYears(caller: string, count: number, remainingMs = 5 * HOUR_MS) {
+    return getCounterReference('weatherYears', caller).set({ count, until: Date.now() + remainingMs });
+  }
+
+  async function getUsedYears(caller: string) {
+    return (await getCounterReference('weatherYears', caller).get()).data()?.count;
+  }
+
+  test('allows an account its 100th year in a day', async () => {
+    await setUsedYears(memberId, 99);
+    await callAsMember();
+    expect(await getUsedYears(memberId)).toBe(100);
+  });
+
+  test('rejects the 101st year without a request, and states the delay', async () => {
+    await setUsedYears(memberId, 100);
+    const form = 'That’s more weather history than you can look up in one day. Try again in 5 hours.';
+    await expect(callAsMember()).rejects.toMatchObject({ ...LIMIT_ERROR, details: { problems: { form } } });
+    expect(requestUrls).toEqual([]);
+  });
+
+  test.each([
+    ['2024-01-01', 1],
+    ['2023-12-31', 2],
+    ['2014-12-31', 10],
+  ])('counts a request from %s to the end of 2024 as %i, even if it fails', async (start, expected) => {
+    stubResponse(503, '');
+    await expect(callAsMember({ start, end: '2024-12-31' })).rejects.toMatchObject({ code: 'unavailable' });
+    expect(await getUsedYears(memberId)).toBe(expected);
+  });
+
+  test('allows only one of two concurrent calls for the last year', async () => {
+    await setUsedYears(memberId, 99);
+    await Promise.allSettled([callAsMember(), callAsMember()]);
+    expect(requestUrls).toHaveLength(1);
+  });
+
+  test('does not limit another member of the ranch', async () => {
+    await setUsedYears(memberId, 100);
+    expect((await callAs(ownerId, QUERY)).days).toHaveLength(2);
+  });
+
+  test('rejects an unused account at an address that has used 200 years', async () => {
+    const address = randomUUID();
+    await setUsedYears(address, 199);
+    await callAs(ownerId, QUERY, address);
+    await expect(callAs(memberId, QUERY, address)).rejects.toMatchObject(LIMIT_ERROR);
+  });
+
+  test('restarts the count after the window ends', async () => {
+    await setUsedYears(memberId, 100, -1);
+    await callAsMember();
+    expect(await getUsedYears(memberId)).toBe(1);
+  });
+
+  test('has its expired counter deleted by the daily purge', async () => {
+    await setUsedYears(memberId, 100, -1);
+    await deleteExpiredCounters(Date.now());
+    expect(await getUsedYears(memberId)).toBeUndefined();
   });
 });
 

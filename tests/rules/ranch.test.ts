@@ -22,7 +22,7 @@ beforeAll(() =>
     [PATHS.pointer('removed')]: { ranchId: 'home', role: 'hand', ended: 'removed' },
     [PATHS.deletionMarker('closed')]: {},
     'joinCodes/ACDEFH': { ranchId: 'home' },
-    'wrongGuesses/hand': { count: 5, until: 9 },
+    'rateLimits/hand': { count: 5, until: 9 },
     [`${RANCH}/plans/pro`]: stamped('pro', 'owner'),
   }),
 );
@@ -39,7 +39,7 @@ test.each([
   { path: PATHS.pointer('removed'), change: { ended: deleteField() }, get: ['removed'] },
   { path: PATHS.deletionMarker('closed'), change: { note: 'x' }, get: [...ACTORS] },
   { path: 'joinCodes/ACDEFH', change: { ranchId: 'next-door' } },
-  { path: 'wrongGuesses/hand', change: { count: 0 } },
+  { path: 'rateLimits/hand', change: { count: 0 } },
   { path: `${RANCH}/plans/pro`, change: { updatedAt: 101 } },
   { path: CLOSED_RANCH, change: RENAMED },
   { path: CLOSED_RANCH, change: { deletionRequestedAt: null } },
