@@ -4,9 +4,8 @@ import { Notice, ResultsBox, useFormValues, type EntryForm } from '@/components'
 import { useRanch } from '@/src/hooks/useRanch';
 import { refuse, type Outcome, type Ranch } from '@/src/ranch/core';
 import { getMachines } from '@/src/ranch/equipment/machines';
-import { groupMembers } from '@/src/ranch/herd/counts';
 import { saveExpense } from '@/src/ranch/money/expenses';
-import { findLastOccupiedDay } from '@/src/ranch/money/shares';
+import { findLastOccupiedDay, listExpenseMembers } from '@/src/ranch/money/shares';
 import { formatDay } from '@/src/records/days';
 import type { Id } from '@/src/records/ids';
 import type { ExpenseCategory } from '@/src/records/schemas/money';
@@ -85,7 +84,7 @@ export function ExpenseFormScreen({ route }: ScreenProps<'ExpenseForm'>): ReactN
 function Target({ form, ranch }: { form: EntryForm<Values>; ranch: Ranch }): ReactNode {
   const { target, groupId, equipmentId, date, amount } = useFormValues(form);
   const { money } = ranch.measures;
-  const head = groupId ? groupMembers(ranch, groupId, date).length : undefined;
+  const head = groupId ? listExpenseMembers(ranch, groupId, date).length : undefined;
   const lastOccupiedDay = head === 0 ? findLastOccupiedDay(ranch, groupId, date) : undefined;
   switch (target) {
     case 'ranch':
@@ -117,7 +116,7 @@ function Target({ form, ranch }: { form: EntryForm<Values>; ranch: Ranch }): Rea
           />
           {lastOccupiedDay && (
             <Notice
-              message="To charge it to the animals that left, date it on their last full day."
+              message="To charge it to the animals that left, date it on their last day in the group."
               action={{
                 label: `Use ${formatDay(lastOccupiedDay, ranch.today)}`,
                 onPress: () => form.setFieldValue('date', lastOccupiedDay),

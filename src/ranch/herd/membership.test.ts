@@ -5,6 +5,7 @@ import { createDraft } from '@/dev/sample/draft';
 import { deleteRecords } from '../core';
 
 const today = '2026-10-15';
+const tomorrow = '2026-10-16';
 const arrivalDate = '2026-03-01';
 
 /** Two animals in one group. The index is read once, so each test exercises an incremental update. */
@@ -24,18 +25,18 @@ test('a new animal is inserted in id order on the day it joined', () => {
   expect(getChange(arrivalDate)?.joinedIds).toEqual([firstId, secondId, thirdId].sort());
 });
 
-test('a death is indexed as leaving the group', () => {
+test('a death is indexed as leaving the group on the next day', () => {
   const { draft, firstId, getChange } = createGroup();
   draft.add('events', { animalId: firstId, type: 'statusChange', status: 'dead', date: today });
-  expect(getChange(today)).toEqual({ joinedIds: [], leftIds: [firstId] });
+  expect(getChange(tomorrow)).toEqual({ joinedIds: [], leftIds: [firstId] });
 });
 
 test('deleting a death removes it from the index', () => {
   const { draft, firstId, getChange } = createGroup();
   const death = draft.add('events', { animalId: firstId, type: 'statusChange', status: 'dead', date: today });
-  getChange(today);
+  getChange(tomorrow);
   draft.run(deleteRecords, { kind: 'events', ids: [death.id], what: 'Death' });
-  expect(getChange(today)?.leftIds).toEqual([]);
+  expect(getChange(tomorrow)?.leftIds).toEqual([]);
 });
 
 test('merged records are indexed once, under the kept id', () => {

@@ -1,4 +1,4 @@
-import type { Day } from '@/src/records/days';
+import { addDays, type Day } from '@/src/records/days';
 import type { Id } from '@/src/records/ids';
 
 import { countPrefix } from '../core/lists';
@@ -6,7 +6,7 @@ import { memoOn } from '../core/memo';
 import { groupOn, statusOn, type Animal } from './animal';
 import type { HerdReader } from './herdIndex';
 
-/** A period as an active member of a group, up to but not including `until`. */
+/** A period in which an animal shares a group's expenses, up to but not including `until`. */
 export interface MembershipStay {
   groupId: Id;
   from: Day;
@@ -16,19 +16,32 @@ export interface MembershipStay {
 const BEFORE_ANY_DAY = '0';
 const AFTER_ANY_DAY = '9';
 
+/**
+ * The one group whose expenses the animal shares on `day`: its last group that day, if it was active for any
+ * part of the day. So the day of a sale or a death counts, and the day of a move counts for the new group only.
+ */
+export function getExpenseGroupId(animal: Animal, day: Day): Id | undefined {
+  const wasActive =
+    statusOn(animal, day) === 'active' ||
+    animal.statusShifts.some(({ date, from }) => date === day && from === 'active');
+  return wasActive ? groupOn(animal, day) : undefined;
+}
+
 export const getMembershipStays = memoOn((animal: Animal): MembershipStay[] => {
   const changeDays = [animal.enteredOn ?? BEFORE_ANY_DAY];
   for (const { date } of animal.groupShifts) changeDays.push(date);
-  for (const { date } of animal.statusShifts) changeDays.push(date);
+  for (const { date, from } of animal.statusShifts) {
+    changeDays.push(from === 'active' ? addDays(date, 1) : date);
+  }
   const stays: MembershipStay[] = [];
   changeDays.sort().forEach((from, index) => {
-    const groupId = statusOn(animal, from) === 'active' && groupOn(animal, from);
+    const groupId = getExpenseGroupId(animal, from);
     if (groupId) stays.push({ groupId, from, until: changeDays[index + 1] ?? AFTER_ANY_DAY });
   });
   return stays;
 });
 
-/** The animals whose stay in a group began or ended on one day. Both lists are sorted. */
+/** The animals whose stay in a group has one day as its `from` or its `until`. Both lists are sorted. */
 export interface MembershipChange {
   joinedIds: Id[];
   leftIds: Id[];

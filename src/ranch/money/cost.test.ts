@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { createDraft } from '@/dev/sample/draft';
 import { addDays } from '@/src/records/days';
@@ -8,7 +8,7 @@ import { sum } from '@/src/records/numbers';
 import { calculateCosts, calculateAnimalCost } from './cost';
 import { saveExpense } from './expenses';
 import { saveTrade } from './saveTrade';
-import { findLastOccupiedDay, shareOf } from './shares';
+import { findLastOccupiedDay, listExpenseMembers, shareOf } from './shares';
 
 const today = '2026-10-15';
 const sharesOf = (amount: number, length: number) =>
@@ -98,12 +98,15 @@ it('splits a group expense over those active in the group on its date, whatever 
       // Deals each bill out a cent at a time.
       for (const bill of bills) {
         const members = herd
-          .filter(({ came, lived }) => came <= bill.day && bill.day < came + lived)
+          .filter(({ came, lived }) => came <= bill.day && bill.day <= came + lived)
           .filter(({ group, moves }) => {
             const made = moves.filter(({ day }) => day <= bill.day).sort((x, y) => x.day - y.day);
             return (made.at(-1)?.group ?? group) === bill.group;
           })
           .sort((x, y) => (x.animalId < y.animalId ? -1 : 1));
+        expect(listExpenseMembers(draft.ranch, groupIds[bill.group]!, on(bill.day))).toHaveLength(
+          members.length,
+        );
         for (let cent = 0; members.length > 0 && cent < bill.amount; cent++)
           members[cent % members.length]!.owed++;
       }
@@ -134,10 +137,52 @@ it('asks before an expense for an empty group, and refuses one for two things at
   expect(saveExpense(draft.ranch, { ...expense, animalId: draft.addAnimal('1') }).ok).toBe(false);
 });
 
-it('finds the day before shipping as the last occupied day of a sold group', () => {
+it('finds shipping day as the last occupied day of a sold group', () => {
   const draft = createDraft({ today });
   const groupId = draft.add('groups', { name: 'Stockers' }).id;
   const animalIds = [draft.addAnimal('1', { groupId })];
   draft.run(saveTrade, { kind: 'sale', date: '2026-09-30', animalIds, priceBasis: 'head', price: 1_00 });
-  expect(findLastOccupiedDay(draft.ranch, groupId, today)).toBe('2026-09-29');
+  expect(findLastOccupiedDay(draft.ranch, groupId, today)).toBe('2026-09-30');
+});
+
+describe('a group expense on shipping day', () => {
+  const date = '2026-09-30';
+
+  /** Three stockers, of which the first `soldCount` are sold on `date`. */
+  function createSoldGroup(soldCount: number) {
+    const draft = createDraft({ today });
+    const groupId = draft.add('groups', { name: 'Stockers' }).id;
+    const animalIds = ['1', '2', '3'].map((tag) => draft.addAnimal(tag, { groupId })).sort();
+    const soldIds = animalIds.slice(0, soldCount);
+    draft.run(saveTrade, { kind: 'sale', date, animalIds: soldIds, priceBasis: 'head', price: 1_00 });
+    const expense = { category: 'other', date, groupId, amount: 100_00 } as const;
+    const getCosts = () => animalIds.map((id) => calculateAnimalCost(draft.ranch, draft.animal(id)).total);
+    return { draft, soldIds, expense, getCosts };
+  }
+
+  it.each([2, 3])('is shared by all three head when %i are sold', (soldCount) => {
+    const { draft, expense, getCosts } = createSoldGroup(soldCount);
+    draft.run(saveExpense, expense);
+    expect(getCosts()).toEqual([33_34, 33_33, 33_33]);
+  });
+
+  it('does not report the sold group as empty', () => {
+    const { draft, expense } = createSoldGroup(3);
+    expect(draft.run(saveExpense, expense).questions).toEqual([]);
+  });
+
+  it('excludes the sold animals when it is dated one day later', () => {
+    const { draft, expense, getCosts } = createSoldGroup(2);
+    draft.run(saveExpense, { ...expense, date: addDays(date, 1) });
+    expect(getCosts()).toEqual([undefined, undefined, 100_00]);
+  });
+
+  it('counts an animal that was moved and sold that day in its new group only', () => {
+    const { draft, soldIds, expense, getCosts } = createSoldGroup(1);
+    const groupId = draft.add('groups', { name: 'Sale pen' }).id;
+    draft.add('events', { animalId: soldIds[0]!, type: 'move', date, groupId });
+    draft.run(saveExpense, expense);
+    draft.run(saveExpense, { ...expense, groupId, amount: 7_00 });
+    expect(getCosts()).toEqual([7_00, 50_00, 50_00]);
+  });
 });

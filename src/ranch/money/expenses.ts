@@ -4,9 +4,9 @@ import type { Id } from '@/src/records/ids';
 import type { Fields } from '@/src/records/kinds';
 
 import { inOrder, propose, upsert, type Outcome, type Ranch } from '../core';
-import { groupMembers } from '../herd/counts';
 import { groupName } from '../herd/groups';
 import { fullName } from '../herd/words';
+import { listExpenseMembers } from './shares';
 import { CATEGORY_WORDS } from './words';
 
 export type Expense = Saved<'expenses'>;
@@ -28,7 +28,7 @@ export function saveExpense(ranch: Ranch, { id, ...input }: ExpenseInput): Outco
     },
     questions: [
       !!groupId &&
-        groupMembers(ranch, groupId, date).length === 0 && {
+        listExpenseMembers(ranch, groupId, date).length === 0 && {
           title: `${groupName(ranch, groupId)} was empty on ${formatDay(date, ranch.today)}`,
           message: 'This will count in the ranch’s total, but in no animal’s cost.',
           confirm: 'Save anyway',

@@ -6,7 +6,7 @@ import { compareText } from '@/src/records/text';
 
 import { countPrefix, inOrder, memoOn, memoOnInputs, type Ranch } from '../core';
 import type { Animal } from '../herd/animal';
-import { getMembershipStays, type MembershipStay } from '../herd/membership';
+import { getExpenseGroupId, getMembershipStays, type MembershipStay } from '../herd/membership';
 import type { Trade } from './trades';
 
 /** One of `count` even shares. The first places take the odd cents, so that the shares add up. */
@@ -21,7 +21,12 @@ export function tradeShare({ amount, head, animalIds }: Trade, animal: Animal): 
   return sum(places.map((place) => shareOf(amount, Math.max(head, animalIds.length), place)));
 }
 
-/** The last day before `day` that ended with an active animal in the group. */
+/** The animals that share a group's expense dated `day`. */
+export function listExpenseMembers(ranch: Ranch, groupId: Id, day: Day): Animal[] {
+  return ranch.animals().filter((animal) => getExpenseGroupId(animal, day) === groupId);
+}
+
+/** For a group that is empty on `day`, the latest earlier day on which an animal shared its expenses. */
 export function findLastOccupiedDay(ranch: Ranch, groupId: Id, day: Day): Day | undefined {
   const exitDays = [...ranch.getMembershipChanges(groupId)]
     .filter(([date, { leftIds }]) => date <= day && leftIds.length > 0)

@@ -3,9 +3,9 @@ import { sumKnown } from '@/src/records/numbers';
 
 import type { Ranch } from '../core';
 import { isFinal, type Animal } from '../herd/animal';
-import { groupMembers } from '../herd/counts';
 import { callName, STATUS_WORDS } from '../herd/words';
 import { calculateCosts, type Cost } from '../money/cost';
+import { listExpenseMembers } from '../money/shares';
 import { moneyColumn, shown, type Figure, type ReportBody, type ReportScope } from './report';
 import { isInScope } from './scope';
 
@@ -45,7 +45,7 @@ function sumUnallocatedExpenses(ranch: Ranch, { groupId, range }: ReportScope): 
   return sumKnown(
     ranch
       .where('expenses', 'groupId', groupId)
-      .filter(({ date }) => isWithin(date, range) && groupMembers(ranch, groupId, date).length === 0)
+      .filter(({ date }) => isWithin(date, range) && listExpenseMembers(ranch, groupId, date).length === 0)
       .map(({ amount }) => amount),
   );
 }
