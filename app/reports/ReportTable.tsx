@@ -5,9 +5,8 @@ import { FontScaleLimit, IconAction, RecyclingList, Text, themedStyles, Touchabl
 import { LAYOUT, SIZE, SPACE } from '@/constants/theme';
 import type { Ranch } from '@/src/ranch/core';
 import { cellText, longestCells, type Report, type ReportRow } from '@/src/ranch/reports/report';
-import { dotted } from '@/src/records/text';
 
-import { COLUMN_GAP, paginateColumns, type PlacedColumn } from './columnPages';
+import { COLUMN_GAP, formatRemainingColumns, paginateColumns, type PlacedColumn } from './columnPages';
 import { ReportSummary } from './ReportSummary';
 import { RowSheet } from './RowSheet';
 
@@ -37,12 +36,15 @@ export function ReportTable({ ranch, report }: { ranch: Ranch; report: Report })
           {pages.length > 1 && (
             <View style={styles.pager}>
               <FontScaleLimit>
-                <Text variant="section" tone="muted" style={styles.pagerWords}>
-                  {dotted(
-                    `${number.figure(rows.length)} ${rows.length === 1 ? 'row' : 'rows'}`,
-                    `Columns ${pageNumber + 1} of ${pages.length}`,
-                  )}
-                </Text>
+                <View style={styles.pagerLabels}>
+                  <Text
+                    variant="section"
+                    tone="muted"
+                  >{`${number.figure(rows.length)} ${rows.length === 1 ? 'row' : 'rows'}`}</Text>
+                  <Text variant="detail" tone="muted">
+                    {formatRemainingColumns(pages, pageNumber)}
+                  </Text>
+                </View>
               </FontScaleLimit>
               <IconAction
                 icon="chevron-left"
@@ -134,7 +136,14 @@ function Cells({ page, look, textOf }: CellsProps): ReactNode {
 const useStyles = themedStyles((palette) => ({
   heading: { backgroundColor: palette.background },
   pager: { flexDirection: 'row', alignItems: 'center' },
-  pagerWords: { flex: 1 },
+  pagerLabels: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: SPACE.sm,
+  },
   cells: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -2,7 +2,7 @@ import { expect, it } from 'vitest';
 
 import type { Report } from '@/src/ranch/reports/report';
 
-import { paginateColumns } from './columnPages';
+import { formatRemainingColumns, paginateColumns } from './columnPages';
 
 const report: Report = {
   title: 'Weight gain',
@@ -26,4 +26,10 @@ it('puts a leading column on the first page when the columns do not fit', () => 
     ['Tag', 'First', 'Gain'],
     ['Tag', 'Last'],
   ]);
+});
+
+it('counts the columns that follow each page, without the repeated key column', () => {
+  const pages = paginateColumns(report, ['601', '231', '628', '2.61'], 110, 1);
+  const labels = pages.map((_, pageIndex) => formatRemainingColumns(pages, pageIndex));
+  expect(labels).toEqual(['2 more columns', '1 more column', 'Last columns']);
 });

@@ -1,5 +1,6 @@
 import type { Column, Report } from '@/src/ranch/reports/report';
 import { sum } from '@/src/records/numbers';
+import { counted } from '@/src/records/text';
 
 export interface PlacedColumn {
   column: Column;
@@ -69,4 +70,11 @@ export function paginateColumns(
     else pages.push([...placed.slice(0, keyColumns), next]);
   }
   return pages.map((page) => page.sort((a, b) => a.index - b.index));
+}
+
+/** "5 more columns": those on the pages after `pageIndex`, excluding the key columns that every page repeats. */
+export function formatRemainingColumns(pages: readonly PlacedColumn[][], pageIndex: number): string {
+  const laterColumns = pages.slice(pageIndex + 1).flat();
+  const remainingCount = laterColumns.filter((column) => !pages[pageIndex]?.includes(column)).length;
+  return remainingCount > 0 ? counted(remainingCount, 'more column') : 'Last columns';
 }
