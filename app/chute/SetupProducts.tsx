@@ -6,8 +6,9 @@ import { describeProduct } from '@/src/ranch/health/products';
 import type { Id } from '@/src/records/ids';
 
 import { ProductPicker } from '../health/ProductPicker';
+import { useLotExpiry } from '../health/useLotExpiry';
 import type { SetupPartProps } from './SetupTasks';
-import { openBottle } from './setupValues';
+import { openBottle, type SetupValues } from './setupValues';
 
 export function SetupProducts({ ranch, form }: SetupPartProps): ReactNode {
   const { products } = useFormValues(form);
@@ -32,21 +33,7 @@ export function SetupProducts({ ranch, form }: SetupPartProps): ReactNode {
                   />
                 }
               />
-              <Inline>
-                <form.Text
-                  name={`products[${index}].lot`}
-                  label="Lot"
-                  aria-label={`Lot of ${product.name}`}
-                  autoCapitalize="characters"
-                />
-                <form.Day
-                  name={`products[${index}].lotExpiry`}
-                  label={isExpired(bottle, ranch.today) ? 'Expired' : 'Expires'}
-                  look="box"
-                  future
-                  clearable
-                />
-              </Inline>
+              <LotFields {...{ ranch, form, bottle, index }} productName={product.name} />
             </Fragment>
           )
         );
@@ -63,5 +50,36 @@ export function SetupProducts({ ranch, form }: SetupPartProps): ReactNode {
         />
       )}
     </>
+  );
+}
+
+interface LotFieldsProps extends SetupPartProps {
+  bottle: SetupValues['products'][number];
+  index: number;
+  productName: string;
+}
+
+function LotFields({ ranch, form, bottle, index, productName }: LotFieldsProps): ReactNode {
+  const { handleLotChange, handleExpiryChange } = useLotExpiry(bottle, (day) =>
+    form.setFieldValue(`products[${index}].lotExpiry`, day),
+  );
+  return (
+    <Inline>
+      <form.Text
+        name={`products[${index}].lot`}
+        label="Lot"
+        aria-label={`Lot of ${productName}`}
+        autoCapitalize="characters"
+        onChange={handleLotChange}
+      />
+      <form.Day
+        name={`products[${index}].lotExpiry`}
+        label={isExpired(bottle, ranch.today) ? 'Expired' : 'Expires'}
+        look="box"
+        future
+        clearable
+        onChange={handleExpiryChange}
+      />
+    </Inline>
   );
 }

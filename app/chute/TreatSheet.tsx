@@ -25,6 +25,7 @@ import type { Id } from '@/src/records/ids';
 import { PatientHistory } from '../health/PatientHistory';
 import { ProductPicker } from '../health/ProductPicker';
 import { RecentProducts } from '../health/RecentProducts';
+import { useLotExpiry } from '../health/useLotExpiry';
 import type { SheetProps } from './sheetProps';
 
 const USUAL_AILMENTS =
@@ -72,6 +73,9 @@ export function TreatSheet({ ranch, working, animal, entry, onChange, onClose }:
   const { weightKg } = visitOfEntry({ ranch, working }, entry);
   const labelDose = product && doseFor(ranch, animal, product, today, weightKg).dose;
   const expiryWarning = expiredLot(ranch, { type: 'treatment', date: today, lot, lotExpiry });
+  const { handleLotChange, handleExpiryChange } = useLotExpiry({ lot, lotExpiry }, (day) =>
+    form.setFieldValue('lotExpiry', day),
+  );
 
   function selectProduct(id: Id, currentRanch: Ranch = ranch): void {
     const selected = currentRanch.get('products', id);
@@ -125,7 +129,7 @@ export function TreatSheet({ ranch, working, animal, entry, onChange, onClose }:
             <form.Number name="withdrawalDays" label="Meat withdrawal" unit="days" whole />
           </Inline>
           <Inline>
-            <form.Text name="lot" label="Lot" autoCapitalize="characters" />
+            <form.Text name="lot" label="Lot" autoCapitalize="characters" onChange={handleLotChange} />
             <form.Day
               name="lotExpiry"
               label="Lot expires"
@@ -133,6 +137,7 @@ export function TreatSheet({ ranch, working, animal, entry, onChange, onClose }:
               placeholder="Not noted"
               future
               clearable
+              onChange={handleExpiryChange}
             />
           </Inline>
         </>

@@ -5,6 +5,7 @@ import { earlyRepeat, expiredLot } from '@/src/ranch/health/eventChecks';
 import { doseFieldsOf } from '@/src/ranch/health/eventTypes';
 
 import { ROUTE_OPTIONS } from '../labelValues';
+import { useLotExpiry } from '../useLotExpiry';
 import { OwnFields } from './OwnFields';
 import { usePreview } from './usePreview';
 import type { FieldGroupProps } from './values';
@@ -12,16 +13,18 @@ import { DosingWeights } from './WeightFields';
 
 /** What the product already answers stays folded away until it is asked for. */
 export function DoseFields({ form, ranch }: FieldGroupProps): ReactNode {
-  const { type, productId, doseUnit, dosePerKg, context } = useFormValues(form);
+  const { type, productId, doseUnit, dosePerKg, lot, lotExpiry, context } = useFormValues(form);
   const [showsAll, setShowsAll] = useState(!!context.correcting);
   const [isNewLot, setNewLot] = useState(false);
   const weightUnit = ranch.measures.weight.unit;
   const product = ranch.get('products', productId);
   const isLabelled = product?.dose !== undefined && product.withdrawalDays !== undefined;
+  const { handleLotChange, handleExpiryChange } = useLotExpiry({ lot, lotExpiry }, (day) =>
+    form.setFieldValue('lotExpiry', day),
+  );
 
-  // The expiry that was offered is the last bottle's.
-  function startLot(): void {
-    if (!isNewLot && !showsAll) form.setFieldValue('lotExpiry', '');
+  function startLot(newLot: string): void {
+    handleLotChange(newLot);
     setNewLot(true);
   }
 
@@ -46,6 +49,7 @@ export function DoseFields({ form, ranch }: FieldGroupProps): ReactNode {
             placeholder="Not noted"
             future
             clearable
+            onChange={handleExpiryChange}
           />
         </Inline>
       )}

@@ -14,11 +14,17 @@ import { chosenProductValues, type FieldGroupProps } from './values';
 /** Fills in everything that the product knows, or with no product empties it. */
 export function fillFromProduct(form: FieldGroupProps['form'], ranch: Ranch, id?: Id): void {
   const product = ranch.get('products', id);
-  const filled = chosenProductValues(ranch, product && productDetails(ranch, product));
+  const { lot, lotExpiry, ...filled } = chosenProductValues(ranch, product && productDetails(ranch, product));
   // What was typed before any product was chosen stays, where the product has nothing to say.
   const keepsTyped = !!product && !form.state.values.product;
   for (const name of Object.keys(filled) as (keyof typeof filled)[]) {
     if (filled[name] || !keepsTyped) form.setFieldValue(name, filled[name]);
+  }
+  // A lot and its expiry date are replaced or kept as a pair.
+  const hasTypedLot = !!(form.state.values.lot || form.state.values.lotExpiry);
+  if (!keepsTyped || !hasTypedLot) {
+    form.setFieldValue('lot', lot);
+    form.setFieldValue('lotExpiry', lotExpiry);
   }
   if (product?.unitPrice !== undefined) form.setFieldValue('cost', null);
 }
