@@ -61,7 +61,7 @@ function EventForm({ ranch, params }: { ranch: Ranch; params: Routes['EventForm'
       saveLabel={(values) => saveLabel(ranch, values)}
       action={saveEvent}
     >
-      <WhoFields {...group} />
+      <WhoFields {...group} wholeGroupId={params.wholeGroupId} />
       {type === 'treatment' && !params.id && <Patient {...group} />}
       {type === 'treatment' && <RecheckOnly {...group} />}
       <form.Day name="date" label="Date" />

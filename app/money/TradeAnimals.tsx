@@ -19,10 +19,11 @@ import { followingWeight, type TradeValues } from './tradeValues';
 interface Props {
   form: EntryForm<TradeValues>;
   ranch: Ranch;
+  wholeGroupId: Id | undefined;
 }
 
 /** Who is sold or bought and when, with whatever stands in the way. */
-export function TradeAnimals({ form, ranch }: Props): ReactNode {
+export function TradeAnimals({ form, ranch, wholeGroupId }: Props): ReactNode {
   const navigator = useNavigator();
   const { id, kind, date, animalIds } = useFormValues(form);
   const animals = animalsOf(ranch, animalIds);
@@ -52,7 +53,7 @@ export function TradeAnimals({ form, ranch }: Props): ReactNode {
   return (
     <>
       <form.AppField name="animalIds">
-        {() => <AnimalsField ranch={ranch} only={canJoin} onChange={follow} />}
+        {() => <AnimalsField {...{ ranch, date, wholeGroupId }} only={canJoin} onChange={follow} />}
       </form.AppField>
       {kind === 'purchase' && !id && animals.length === 0 && (
         <Notice

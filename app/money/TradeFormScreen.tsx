@@ -68,7 +68,7 @@ export function TradeFormScreen({ route }: ScreenProps<'TradeForm'>): ReactNode 
       action={saveValues}
       deletion={id ? { label: `Void ${kind}`, action: (current) => voidIt(current, id) } : undefined}
     >
-      <TradeAnimals form={form} ranch={ranch} />
+      <TradeAnimals form={form} ranch={ranch} wholeGroupId={route.params.wholeGroupId} />
       <form.Text
         name="counterparty"
         label={words.party}

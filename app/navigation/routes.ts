@@ -41,7 +41,7 @@ export type Routes = {
   WeightForm: { id?: Id; animalId?: Id };
   StatusForm: { id?: Id; animalIds?: Id[]; status?: HerdStatus | 'toCull' };
   RetagForm: { id?: Id; animalId?: Id };
-  MoveForm: { id?: Id; animalIds?: Id[]; groupId?: Id };
+  MoveForm: { id?: Id; animalIds?: Id[]; wholeGroupId?: Id; groupId?: Id };
   NoteForm: { id?: Id; animalIds?: Id[] };
   ReturnForm: { eventIds: Id[] };
   Photo: { id: Id };
@@ -55,6 +55,8 @@ export type Routes = {
   EventForm: {
     id?: Id;
     wholeBatch?: boolean;
+    /** Set when `animalIds` are this group's members, so that they follow the form's date. */
+    wholeGroupId?: Id;
     type?: EventType;
     animalIds?: Id[];
     followUpIds?: Id[];
@@ -78,7 +80,7 @@ export type Routes = {
   Report: { name: ReportName; groupId?: Id };
   Trades: undefined;
   Expenses: { targetId: Id } | undefined;
-  TradeForm: { id?: Id; kind: 'sale' | 'purchase'; animalIds?: Id[] };
+  TradeForm: { id?: Id; kind: 'sale' | 'purchase'; animalIds?: Id[]; wholeGroupId?: Id };
   ExpenseForm: { id?: Id; animalId?: Id; groupId?: Id; equipmentId?: Id };
 
   // Fields

@@ -1,15 +1,13 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { ActionButton, ChipButton, ChipBar, FieldFrame, Sheet, TextLink, useFeedback } from '@/components';
-import { SPACE } from '@/constants/theme';
+import { ActionButton, Sheet, TextLink, useFeedback } from '@/components';
 import type { Ranch } from '@/src/ranch/core';
 import type { Animal } from '@/src/ranch/herd/animal';
-import { listGroupSelections } from '@/src/ranch/herd/groupSelections';
+import type { GroupChoice } from '@/src/ranch/herd/groupSelections';
 import { ACTIVE_ANIMALS, EVERY_ANIMAL } from '@/src/ranch/herd/listing';
 import { fullName } from '@/src/ranch/herd/words';
+import type { Day } from '@/src/records/days';
 import type { Id } from '@/src/records/ids';
-import { dotted } from '@/src/records/text';
 
 import { AnimalLine } from './AnimalLine';
 import { AnimalList } from './finding/AnimalList';
@@ -20,6 +18,7 @@ import { NoMatch } from './finding/NoMatch';
 import { useAddedAnimals } from './finding/useAddedAnimals';
 import { useListing } from './finding/useListing';
 import { selectAllAction, useSelection } from './finding/useSelection';
+import { WholeGroups } from './WholeGroups';
 
 export interface PickerOptions {
   ranch: Ranch;
@@ -33,7 +32,11 @@ interface Props extends PickerOptions {
   title: string;
   /** Those chosen already, in a picker of several. Without it, the first tap chooses. */
   several?: readonly Id[];
+  /** A whole group is added with its members of this date. Defaults to today. */
+  date?: Day;
   onPick(ids: Id[]): void;
+  /** Called before `onPick` when a whole group is added. */
+  onPickGroup?(choice: GroupChoice): void;
   onClose(): void;
 }
 
@@ -41,7 +44,8 @@ interface Props extends PickerOptions {
 const MAX_BROWSABLE_ROWS = 12;
 
 /** The sheet for choosing animals. Mount it to open it. */
-export function AnimalPicker({ ranch, only, anyStatus, title, several, onPick, onClose }: Props): ReactNode {
+export function AnimalPicker(props: Props): ReactNode {
+  const { ranch, only, anyStatus, title, several, date, onPick, onPickGroup, onClose } = props;
   const { toast } = useFeedback();
   const watchAddedAnimals = useAddedAnimals();
   const selection = useSelection(several);
@@ -96,9 +100,12 @@ export function AnimalPicker({ ranch, only, anyStatus, title, several, onPick, o
         ListHeaderComponent={
           several && !query ? (
             <WholeGroups
-              ranch={ranch}
-              animals={matches}
-              onPick={(ids) => finish([...new Set([...selection.ids, ...ids])])}
+              {...{ ranch, only, filter }}
+              date={date ?? ranch.today}
+              onPick={({ choice, animals }) => {
+                onPickGroup?.(choice);
+                finish([...new Set([...selection.ids, ...animals.map(({ id }) => id)])]);
+              }}
             />
           ) : undefined
         }
@@ -129,31 +136,3 @@ function chosenFirst(
     ...animals.filter((animal) => !chosen.has(animal.id) && (!only || only(animal))),
   ];
 }
-
-/** One tap takes a whole group and closes the sheet. */
-function WholeGroups(props: {
-  ranch: Ranch;
-  animals: readonly Animal[];
-  onPick(ids: Id[]): void;
-}): ReactNode {
-  const { ranch, animals, onPick } = props;
-  const selections = listGroupSelections(ranch, animals);
-  if (selections.length === 0) return null;
-  return (
-    <View style={styles.groups}>
-      <FieldFrame label="Add a whole group">
-        <ChipBar>
-          {selections.map(({ key, label, animals: members }) => (
-            <ChipButton
-              key={key}
-              label={dotted(label, `${members.length}`)}
-              onPress={() => onPick(members.map(({ id }) => id))}
-            />
-          ))}
-        </ChipBar>
-      </FieldFrame>
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({ groups: { paddingBottom: SPACE.sm } });

@@ -6,6 +6,7 @@ import { Notice, type Option } from '@/components';
 import { batchOf } from '@/src/ranch/health/corrections';
 import { getEventName, leftOutBecause } from '@/src/ranch/health/eventTypes';
 import { callName, SPECIES_WORDS } from '@/src/ranch/herd/words';
+import type { Id } from '@/src/records/ids';
 import type { EventType } from '@/src/records/schemas/health';
 
 import { groupCoveredBy } from './startingValues';
@@ -14,8 +15,9 @@ import { usePreview } from './usePreview';
 import type { FieldGroupProps } from './values';
 
 /** The animals of a new event, or how far a correction reaches. */
-export function WhoFields({ form, ranch }: FieldGroupProps): ReactNode {
+export function WhoFields({ form, ranch, wholeGroupId }: FieldGroupProps & { wholeGroupId?: Id }): ReactNode {
   const type = useSelector(form.store, ({ values }) => values.type);
+  const date = useSelector(form.store, ({ values }) => values.date);
   const correcting = useSelector(form.store, ({ values }) => values.context.correcting);
   const species = useEventSpecies({ form, ranch });
   const event = ranch.get('events', correcting?.id);
@@ -61,7 +63,7 @@ export function WhoFields({ form, ranch }: FieldGroupProps): ReactNode {
       <form.AppField name="animalIds">
         {() => (
           <AnimalsField
-            ranch={ranch}
+            {...{ ranch, date, wholeGroupId }}
             label={isForBulls ? `${SPECIES_WORDS[species].male}s` : undefined}
             only={isForBulls ? (bull) => !leftOutBecause(type, bull, ranch.today) : undefined}
             disabled={!!correcting}

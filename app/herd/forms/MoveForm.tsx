@@ -46,7 +46,9 @@ export function MoveForm({ route: { params } }: ScreenProps<'MoveForm'>): ReactN
       saveLabel={id || animalIds.length === 0 ? 'Save move' : `Move ${animalIds.length} head`}
       action={(now, values) => saveMove(now, values, id)}
     >
-      <form.AppField name="animalIds">{() => <AnimalsField ranch={ranch} disabled={!!id} />}</form.AppField>
+      <form.AppField name="animalIds">
+        {() => <AnimalsField ranch={ranch} date={date} wholeGroupId={params.wholeGroupId} disabled={!!id} />}
+      </form.AppField>
       <form.AppField name="scope">{() => <BatchScopeField ranch={ranch} eventId={id} />}</form.AppField>
       {!id && (
         <CalvesOffer

@@ -1,3 +1,4 @@
+import { useSelector } from '@tanstack/react-form';
 import type { ReactNode } from 'react';
 
 import type { ScreenProps } from '@/app/navigation/routes';
@@ -13,6 +14,7 @@ export function NoteForm({ route: { params } }: ScreenProps<'NoteForm'>): ReactN
   const ranch = useRanch();
   const { id } = params;
   const form = useRecordForm(() => entryValues(ranch, params));
+  const date = useSelector(form.store, ({ values }) => values.date);
   return (
     <FormPage
       form={form}
@@ -20,7 +22,9 @@ export function NoteForm({ route: { params } }: ScreenProps<'NoteForm'>): ReactN
       saveLabel="Save note"
       action={(now, values) => addNote(now, { ...values, id })}
     >
-      <form.AppField name="animalIds">{() => <AnimalsField ranch={ranch} disabled={!!id} />}</form.AppField>
+      <form.AppField name="animalIds">
+        {() => <AnimalsField ranch={ranch} date={date} disabled={!!id} />}
+      </form.AppField>
       <form.Text name="notes" label="Note" multiline autoFocus />
       <form.Day name="date" label="Date" />
     </FormPage>

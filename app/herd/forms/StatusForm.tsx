@@ -106,7 +106,7 @@ export function StatusForm({ route: { params }, navigation }: ScreenProps<'Statu
       action={(now, values) => saveValues(now, values, id)}
     >
       <form.AppField name="animalIds">
-        {() => <AnimalsField ranch={ranch} disabled={!!id} anyStatus={status === 'active'} />}
+        {() => <AnimalsField ranch={ranch} date={date} disabled={!!id} anyStatus={status === 'active'} />}
       </form.AppField>
       <form.AppField name="scope">{() => <BatchScopeField ranch={ranch} eventId={id} />}</form.AppField>
       <form.Choice

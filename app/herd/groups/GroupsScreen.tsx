@@ -26,6 +26,7 @@ export function GroupsScreen({ navigation }: ScreenProps<'Groups'>): ReactNode {
   const groups = [...new Set([...inUse, ...allGroups(ranch)])];
   const opened = ranch.get('groups', groupId);
   const animalIds = opened ? groupMembers(ranch, opened.id).map(({ id }) => id) : [];
+  const wholeGroup = { animalIds, wholeGroupId: groupId };
   return (
     <StackPage
       title="Groups"
@@ -75,7 +76,7 @@ export function GroupsScreen({ navigation }: ScreenProps<'Groups'>): ReactNode {
             animalIds.length > 0 && {
               label: 'Move all to another group',
               icon: 'location-exit',
-              onPress: () => navigation.navigate('MoveForm', { animalIds }),
+              onPress: () => navigation.navigate('MoveForm', wholeGroup),
             },
             inUse.has(opened) &&
               ranch.all('fields').length > 0 && {
@@ -86,13 +87,13 @@ export function GroupsScreen({ navigation }: ScreenProps<'Groups'>): ReactNode {
             animalIds.length > 0 && {
               label: 'Log an event',
               icon: 'needle',
-              onPress: () => navigation.navigate('EventForm', { animalIds }),
+              onPress: () => navigation.navigate('EventForm', wholeGroup),
             },
             ranch.role === 'owner' &&
               animalIds.length > 0 && {
                 label: 'Record sale',
                 icon: 'cash-plus',
-                onPress: () => navigation.navigate('TradeForm', { kind: 'sale', animalIds }),
+                onPress: () => navigation.navigate('TradeForm', { kind: 'sale', ...wholeGroup }),
               },
             ranch.role === 'owner' &&
               inUse.has(opened) && {

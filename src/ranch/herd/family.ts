@@ -1,4 +1,4 @@
-import { dayOf, daysBetween, type Day } from '@/src/records/days';
+import { dayOf, daysBetween, wholeMonthsBetween, type Day } from '@/src/records/days';
 import type { Id } from '@/src/records/ids';
 import type { Fields } from '@/src/records/kinds';
 import type { Problems } from '@/src/records/problems';
@@ -52,6 +52,12 @@ export function nursingDam(ranch: Ranch, calf: Animal, day: Day = ranch.today): 
   if (statusOn(calf, day) !== 'active') return undefined;
   if (isPastNursingAge(calf, day)) return undefined;
   return ranch.animal(calf.fosterDamId ?? record.damId);
+}
+
+/** Under a year old on `day` or, without a birth date, still on its dam. */
+export function isYoungStock(ranch: Ranch, animal: Animal, day: Day = ranch.today): boolean {
+  const { birthDate } = animal.record;
+  return birthDate ? wholeMonthsBetween(birthDate, day) < 12 : !!nursingDam(ranch, animal, day);
 }
 
 /** The calves at side of these animals, less any that are among them already. */

@@ -5,7 +5,7 @@ import { pregnancyOf } from '../breeding/pregnancy';
 import type { Ranch } from '../core';
 import { holdOn } from '../health/withdrawal';
 import type { Animal } from './animal';
-import { isYoungStock } from './groupSelections';
+import { isYoungStock } from './family';
 import { lastWeight } from './weights';
 
 const FLAGS = {
