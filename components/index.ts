@@ -47,6 +47,7 @@ export { CrashBoundary } from './layout/CrashBoundary';
 export { Inline } from './layout/Inline';
 export { Page } from './layout/Page';
 export { RecyclingList } from './layout/RecyclingList';
+export { useColumnWidth } from './layout/useColumnWidth';
 
 export { ActionSheet, type MenuAction } from './overlays/ActionSheet';
 export { useFeedback } from './overlays/feedback';

@@ -1,8 +1,9 @@
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { SPACE } from '@/constants/theme';
 import { Decoration } from '../display/Decoration';
 import { Text } from '../display/Text';
+import { useColumnWidth } from '../layout/useColumnWidth';
 import { themedStyles } from '../theme/palette';
 
 /** The blank above the highest value, where the top of its dot falls. */
@@ -36,10 +37,11 @@ interface Props {
   children: (width: number) => ReactNode;
 }
 
-/** Holds a chart's place, and draws it once its width is known. */
+/** Reserves a chart's area. The plot renders in the background, so it delays neither a screen nor a save. */
 export function ChartFrame({ summary, height, legend, children }: Props): ReactNode {
   const styles = useStyles();
-  const [width, setWidth] = useState(0);
+  const [width, setWidth] = useState(useColumnWidth());
+  const renderPlot = useDeferredValue<Props['children'] | null>(children, null);
   return (
     <View
       accessible
@@ -47,7 +49,7 @@ export function ChartFrame({ summary, height, legend, children }: Props): ReactN
       aria-label={summary}
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
     >
-      <Decoration style={[styles.plot, { height }]}>{width > 0 && children(width)}</Decoration>
+      <Decoration style={[styles.plot, { height }]}>{renderPlot?.(width)}</Decoration>
       {legend && (
         <View style={styles.legend}>
           {legend.map((name, index) => (

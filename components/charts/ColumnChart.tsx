@@ -29,6 +29,8 @@ const MAX_COLUMN_WIDTH = 64;
 const TEXT_WIDTH = 96;
 const CHARACTER_WIDTH = 6.5;
 const DASH = 2;
+/** Without a stable `focusedBarIndex` array, gifted-charts renders every bar again after mounting. */
+const NO_FOCUSED_BARS: number[] = [];
 
 /** Columns with their labels below and their values above, as far as there is room for them. */
 export function ColumnChart({
@@ -108,6 +110,7 @@ export function ColumnChart({
             spacing={gap}
             initialSpacing={0}
             barBorderRadius={paired ? 3 : 4}
+            focusedBarIndex={NO_FOCUSED_BARS}
             disablePress
           />
         </View>

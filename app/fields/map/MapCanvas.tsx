@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
+import { View, type LayoutChangeEvent } from 'react-native';
 
-import { themedStyles, usePalette } from '@/components';
-import { CORNER, LAYOUT } from '@/constants/theme';
+import { themedStyles, useColumnWidth, usePalette } from '@/components';
+import { CORNER } from '@/constants/theme';
 import type { MapScene } from '@/src/devices';
 import { isSketchPoint, type Bounds } from '@/src/ranch/fields/geometry';
 import type { UnitSystem } from '@/src/records/measures';
@@ -42,7 +42,7 @@ const ZOOM_STEP = 2;
 export function MapCanvas(props: Props): ReactNode {
   const styles = useStyles();
   // A preview fills the page's column, so it can be drawn without waiting for a layout pass.
-  const columnWidth = Math.min(useWindowDimensions().width, LAYOUT.column) - 2 * LAYOUT.gutter;
+  const columnWidth = useColumnWidth();
   const [size, setSize] = useState<Size | undefined>(
     props.previewHeight ? { width: columnWidth, height: props.previewHeight } : undefined,
   );
