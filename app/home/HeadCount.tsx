@@ -40,14 +40,20 @@ export function HeadCount({ ranch }: { ranch: Ranch }): ReactNode {
         {COLUMNS.map((column) => (
           <View key={column.join()} style={styles.column}>
             {column.map((status) => (
-              <Text key={status} variant="detail" tone="muted">
-                <Strong tone="ink">{count(status)}</Strong> {status}
-              </Text>
+              <StatusCount key={status} status={status} count={count(status)} />
             ))}
           </View>
         ))}
       </View>
     </Touchable>
+  );
+}
+
+function StatusCount({ status, count }: { status: HerdStatus; count: string }): ReactNode {
+  return (
+    <Text variant="detail" tone="muted">
+      <Strong tone="ink">{count}</Strong> {status}
+    </Text>
   );
 }
 

@@ -21,19 +21,21 @@ export function ResultsBox({
   if (!lines.some(Boolean)) return null;
   return (
     <View role="list" style={styles.box}>
-      {lines.map(
-        (line, index) =>
-          line && (
-            <View key={index} role="listitem" accessible style={styles.line}>
-              <Text variant="detail" tone="muted" style={styles.label}>
-                {line.label}
-              </Text>
-              <Text variant="strong" tone={line.alert ? 'alert' : 'ink'} align="right" style={styles.value}>
-                {line.value}
-              </Text>
-            </View>
-          ),
-      )}
+      {lines.map((line, index) => line && <ResultRow key={index} {...line} />)}
+    </View>
+  );
+}
+
+function ResultRow({ label, value, alert }: ResultLine): ReactNode {
+  const styles = useStyles();
+  return (
+    <View role="listitem" accessible style={styles.line}>
+      <Text variant="detail" tone="muted" style={styles.label}>
+        {label}
+      </Text>
+      <Text variant="strong" tone={alert ? 'alert' : 'ink'} align="right" style={styles.value}>
+        {value}
+      </Text>
     </View>
   );
 }
