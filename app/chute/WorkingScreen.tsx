@@ -72,6 +72,7 @@ function Summary({ ranch, working, list: firstList }: Chute & Pick<Routes['Worki
 
   return (
     <StackPage
+      hasInputs={false}
       title={working.name}
       scroll={false}
       actions={

@@ -15,6 +15,7 @@ export function WorkingsScreen({ navigation }: ScreenProps<'Workings'>): ReactNo
   const workings = workingsOf(ranch);
   return (
     <StackPage
+      hasInputs={false}
       title="Chute workings"
       scroll={false}
       footer={<ActionButton label="Work the chute" onPress={() => navigation.navigate('ChuteSetup', {})} />}

@@ -42,6 +42,7 @@ export function MachineScreen({ route, navigation }: ScreenProps<'Machine'>): Re
   if (!machine) return <DeletedMachinePage />;
   return (
     <StackPage
+      hasInputs={false}
       actions={
         mayEdit(ranch, machine) && (
           <IconAction

@@ -35,7 +35,7 @@ export function DueScreen({ navigation }: ScreenProps<'Due'>): ReactNode {
       ? { label: 'Log a preg check', onPress: () => navigation.navigate('EventForm', { type: 'pregCheck' }) }
       : { label: 'Log an event', onPress: () => navigation.navigate('EventForm', {}) };
   return (
-    <StackPage title="What is due" scroll={false}>
+    <StackPage hasInputs={false} title="What is due" scroll={false}>
       <ChoiceChips label="Show" hideLabel options={FILTERS} value={shown} onChange={setShown} />
       <RecyclingList
         data={rows}

@@ -54,6 +54,7 @@ export function EventScreen({ route, navigation }: ScreenProps<'Event'>): ReactN
   );
   return (
     <StackPage
+      hasInputs={false}
       title={describeEvent(ranch, event).title}
       actions={
         isOwn && (

@@ -36,7 +36,7 @@ export function ProductsScreen({ navigation }: ScreenProps<'Products'>): ReactNo
     );
   }
   return (
-    <StackPage title="Products" scroll={false} footer={<ActionButton {...add} />}>
+    <StackPage hasInputs={false} title="Products" scroll={false} footer={<ActionButton {...add} />}>
       <RecyclingList
         data={products}
         keyExtractor={({ id }) => id}

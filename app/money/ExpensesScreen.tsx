@@ -57,6 +57,7 @@ export function ExpensesScreen({ route, navigation }: ScreenProps<'Expenses'>): 
 
   return (
     <StackPage
+      hasInputs={false}
       title="Expenses"
       scroll={false}
       footer={

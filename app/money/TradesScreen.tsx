@@ -31,6 +31,7 @@ export function TradesScreen(): ReactNode {
 
   return (
     <StackPage
+      hasInputs={false}
       title="Sales and purchases"
       scroll={false}
       footer={

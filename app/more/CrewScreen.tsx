@@ -21,7 +21,7 @@ export function CrewScreen(): ReactNode {
     <MemberLine key={member.userId} ranch={ranch} member={member} />
   );
   return (
-    <StackPage title="Crew">
+    <StackPage hasInputs={false} title="Crew">
       {ranch.role === 'owner' && <JoinCode ranchId={ranch.id} ranchName={ranch.settings.name} />}
       <Section title="On the crew">{members.filter((member) => !member.leftAt).map(line)}</Section>
       <Text variant="detail" tone="muted">

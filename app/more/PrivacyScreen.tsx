@@ -23,7 +23,7 @@ export function PrivacyScreen(): ReactNode {
       'The owner can request the ranch’s deletion: it closes at once and is erased within 30 days. A hand can delete their own account; what they recorded stays with the ranch, under their name.',
   };
   return (
-    <StackPage title="What is stored where">
+    <StackPage hasInputs={false} title="What is stored where">
       {Object.entries(topics).map(([title, words]) => (
         <Section key={title} title={title}>
           <Text>{words}</Text>

@@ -14,7 +14,7 @@ export function ReportsScreen(): ReactNode {
   const navigator = useNavigator();
   const sections = groupBy(reportsFor(ranch.role), (name) => (REPORTS[name].isFinancial ? 'Money' : 'Herd'));
   return (
-    <StackPage title="Reports">
+    <StackPage hasInputs={false} title="Reports">
       {[...sections].map(([title, names]) => (
         <Section key={title} title={title}>
           {names.map((name) => (

@@ -43,6 +43,7 @@ export function SyncScreen(): ReactNode {
   const saves = useSync((status) => status.saves);
   return (
     <StackPage
+      hasInputs={false}
       title="Sync"
       scroll={false}
       footer={<ActionButton label="Sync now" icon="sync" onPress={store.syncNow} />}

@@ -51,7 +51,7 @@ export function ExportScreen(): ReactNode {
     </>
   );
   return (
-    <StackPage title="Export everything" footer={footer}>
+    <StackPage hasInputs={false} title="Export everything" footer={footer}>
       {!isCaughtUp && (
         <Notice
           icon="cloud-off-outline"

@@ -37,6 +37,7 @@ export function GaugeScreen({ route, navigation }: ScreenProps<'Gauge'>): ReactN
   const location = gauge?.name ?? route.params.location;
   return (
     <StackPage
+      hasInputs={false}
       title={location}
       scroll={false}
       actions={

@@ -16,7 +16,7 @@ export function WeatherScreen(): ReactNode {
   const ranch = useRanch();
   const [panel, setPanel] = useState<(typeof PANELS)[number]['value']>('gauges');
   return (
-    <TabPage title="Weather">
+    <TabPage hasInputs={false} title="Weather">
       <ChoiceChips label="Show" hideLabel options={PANELS} value={panel} onChange={setPanel} />
       {panel === 'gauges' ? <GaugesPanel ranch={ranch} /> : <HistoryPanel ranch={ranch} />}
     </TabPage>

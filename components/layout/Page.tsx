@@ -1,5 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { View, type LayoutChangeEvent } from 'react-native';
+import {
+  View,
+  type LayoutChangeEvent,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+} from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZE, SPACE } from '@/constants/theme';
@@ -13,21 +18,27 @@ import { Header, type HeaderProps } from './Header';
 import { ScrollArea } from './ScrollArea';
 
 interface Props extends HeaderProps {
+  /** Replaces `title` once the heading at the top of the content has scrolled out of view. */
+  scrolledTitle?: string;
   /** Pinned at the bottom, and above the keyboard. */
   footer?: ReactNode;
   /** Turn off to leave out the hairline over the footer. */
   footerRule?: boolean;
   /** Turn off when a child, such as a FlashList, does the scrolling. */
   scroll?: boolean;
-  /** Turn off on a scrolling page with no text input, to skip the cost of tracking the keyboard. */
+  /** Turn off on a page with no text input outside its sheets, to skip the cost of tracking the keyboard. */
   hasInputs?: boolean;
   /** A page above the tab bar: a large title, and room for the "+". */
   tab?: boolean;
   children: ReactNode;
 }
 
+const SCROLLED_TITLE_OFFSET = 64;
+
 /** The frame of every screen: safe areas, a header, spaced content and a pinned footer. */
 export function Page({
+  title,
+  scrolledTitle,
   footer,
   footerRule,
   scroll = true,
@@ -44,6 +55,7 @@ export function Page({
   // Most footers measure exactly this, which spares their page a second render.
   const [footerHeight, setFooterHeight] = useState(SINGLE_ROW_FOOTER_HEIGHT);
   const [tabBarHeight, setTabBarHeight] = useState(0);
+  const [isScrolled, setScrolled] = useState(false);
   const footerPadding = tab ? 0 : homeBarRoom;
   const bottomInset = tab || footer ? 0 : insets.bottom;
   const onBodyLayout = useToastFloor(tab ? RECORD_CLEARANCE - SPACE.sm : bottomInset);
@@ -56,39 +68,63 @@ export function Page({
     if (tab) setTabBarHeight(screen.height - layout.y - layout.height);
   }
 
-  return (
-    <View
-      style={[styles.page, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}
-    >
-      <Header large={large ?? tab} {...header} />
-      {scroll ? (
-        <View style={[frame.fill, tab && styles.tabBody]} onLayout={onBodyLayout}>
+  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    setScrolled(nativeEvent.contentOffset.y > SCROLLED_TITLE_OFFSET);
+  }
+
+  function renderBody(): ReactNode {
+    const bodyProps = { style: [frame.fill, tab && styles.tabBody], onLayout: onBodyLayout };
+    if (scroll) {
+      return (
+        <View {...bodyProps}>
           <ScrollArea
             paddingBottom={tab ? RECORD_CLEARANCE : bottomInset + SPACE.lg}
             keyboardGap={hasInputs ? liftedFooter + SIZE.touch : undefined}
+            onScroll={scrolledTitle ? handleScroll : undefined}
           >
             {children}
           </ScrollArea>
         </View>
-      ) : (
-        <KeyboardAvoidingView
-          behavior="padding"
-          keyboardVerticalOffset={liftedFooter - bottomInset}
-          style={[frame.fill, tab && styles.tabBody]}
-          onLayout={onBodyLayout}
-        >
-          <View style={[frame.fill, frame.column, frame.content, { paddingBottom: bottomInset }]}>
-            {children}
-          </View>
-        </KeyboardAvoidingView>
-      )}
-      {footer ? (
-        <AboveKeyboard clearance={underFooter} onLayout={handleFooterLayout}>
-          <Footer ruled={footerRule} paddingBottom={footerPadding}>
-            {footer}
-          </Footer>
-        </AboveKeyboard>
-      ) : null}
+      );
+    }
+    const content = (
+      <View style={[frame.fill, frame.column, frame.content, { paddingBottom: bottomInset }]}>
+        {children}
+      </View>
+    );
+    if (!hasInputs) return <View {...bodyProps}>{content}</View>;
+    return (
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={liftedFooter - bottomInset}
+        {...bodyProps}
+      >
+        {content}
+      </KeyboardAvoidingView>
+    );
+  }
+
+  function renderFooter(): ReactNode {
+    const content = (
+      <Footer ruled={footerRule} paddingBottom={footerPadding}>
+        {footer}
+      </Footer>
+    );
+    if (!hasInputs) return content;
+    return (
+      <AboveKeyboard clearance={underFooter} onLayout={handleFooterLayout}>
+        {content}
+      </AboveKeyboard>
+    );
+  }
+
+  return (
+    <View
+      style={[styles.page, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}
+    >
+      <Header title={isScrolled ? scrolledTitle : title} large={large ?? tab} {...header} />
+      {renderBody()}
+      {footer ? renderFooter() : null}
     </View>
   );
 }

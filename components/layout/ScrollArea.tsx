@@ -1,5 +1,5 @@
 import { createContext, useRef, useState, type ReactNode, type RefObject } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { MaxFontScaleContext } from '../display/fontScale';
 import { frame } from './frame';
@@ -16,7 +16,7 @@ export const ProblemFinderContext = createContext<ProblemFinder | null>(null);
 /** Shows the field, and a little of what comes before it, above its message. */
 const ROOM_ABOVE_PROBLEM = 140;
 
-interface Props {
+interface Props extends Pick<ScrollViewProps, 'onScroll'> {
   paddingBottom: number;
   /** How far above the keyboard to keep the caret. Omit it if the parent avoids the keyboard, or there is no input. */
   keyboardGap?: number;
@@ -24,7 +24,7 @@ interface Props {
 }
 
 /** The scrolling body of a page or sheet. */
-export function ScrollArea({ paddingBottom, keyboardGap, children }: Props): ReactNode {
+export function ScrollArea({ paddingBottom, keyboardGap, onScroll, children }: Props): ReactNode {
   const scroller = useRef<KeyboardAwareScrollViewRef>(null);
   const content = useRef<View>(null);
   const [messages] = useState(() => new Set<RefObject<View | null>>());
@@ -46,6 +46,8 @@ export function ScrollArea({ paddingBottom, keyboardGap, children }: Props): Rea
     keyboardShouldPersistTaps: 'handled',
     tabIndex: 0,
     contentContainerStyle: frame.grow,
+    scrollEventThrottle: 16,
+    onScroll,
   } as const;
   const body = (
     <View

@@ -129,6 +129,16 @@ test('the list keeps its scroll position on return from an animal', async ({ ope
   await expect(phone.button('R33 Cow')).toBeInViewport();
 });
 
+test('an animal’s page shows its tag in the header once it is scrolled', async ({ openPhone }) => {
+  const ranch = await seed((draft) => void draft.addAnimal('R7'));
+  const phone = await openPhone(ranch.owner, { viewport: { width: 320, height: 568 } });
+  await openTab(phone, 'Herd', 'R7 Cow');
+  await expect(phone.text('Added by')).toBeVisible();
+  await expect(getHeading(phone, 'R7')).toBeHidden();
+  await phone.text('Added by').scrollIntoViewIfNeeded();
+  await expect(getHeading(phone, 'R7')).toBeInViewport();
+});
+
 test('all matches of a search move to a new group', async ({ openPhone }) => {
   const ranch = await seed((draft) => ['R4', 'R5', 'R50'].map((tag) => draft.addAnimal(tag)));
   const phone = await openPhone(ranch.hand);

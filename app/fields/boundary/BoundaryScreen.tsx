@@ -83,6 +83,7 @@ export function BoundaryScreen({ route, navigation }: ScreenProps<'FieldBoundary
 
   return (
     <StackPage
+      hasInputs={false}
       title={field?.name ?? 'Draw a field'}
       scroll={false}
       footerRule={false}

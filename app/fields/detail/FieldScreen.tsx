@@ -50,6 +50,7 @@ export function FieldScreen({ route, navigation }: ScreenProps<'Field'>): ReactN
   const editBoundary = (): void => navigation.navigate('FieldBoundary', { id });
   return (
     <StackPage
+      hasInputs={false}
       title={field.name}
       actions={
         isEditable && (

@@ -11,6 +11,7 @@ export function FieldMapScreen({ route, navigation }: ScreenProps<'FieldMap'>): 
   const ranch = useRanch();
   return (
     <StackPage
+      hasInputs={false}
       title="Map"
       scroll={false}
       footerRule={false}

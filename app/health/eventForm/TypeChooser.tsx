@@ -25,7 +25,7 @@ export function TypeChooser({ ranch, animals, onChoose }: Props): ReactNode {
     (type) => animals.length === 0 || animals.some((animal) => !leftOutBecause(type, animal, ranch.today)),
   );
   return (
-    <StackPage title={animals.length > 0 ? `Event for ${headLabel(animals)}` : 'Event'}>
+    <StackPage hasInputs={false} title={animals.length > 0 ? `Event for ${headLabel(animals)}` : 'Event'}>
       <MenuGrid>
         {types.map((type) => (
           <MenuTile

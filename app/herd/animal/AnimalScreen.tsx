@@ -8,6 +8,7 @@ import type { ScreenProps } from '@/app/navigation/routes';
 import { StackPage } from '@/app/shared/StackPage';
 import { ActionButton, EmptyState, Inline, Waiting } from '@/components';
 import { useRanch } from '@/src/hooks/useRanch';
+import { callName } from '@/src/ranch/herd/words';
 import type { DayRange } from '@/src/records/days';
 
 import { DeferredContent, DeferredMount } from '../DeferredContent';
@@ -38,6 +39,7 @@ export function AnimalScreen({ route, navigation }: ScreenProps<'Animal'>): Reac
   const { id } = animal;
   return (
     <StackPage
+      scrolledTitle={callName(animal)}
       hasInputs={false}
       actions={<AnimalMenu ranch={ranch} animal={animal} />}
       footer={
@@ -78,13 +80,15 @@ export function AnimalScreen({ route, navigation }: ScreenProps<'Animal'>): Reac
           <PhotoStrip ranch={ranch} animal={animal} />
           <FollowUps ranch={ranch} animal={animal} />
           <BreedingSection ranch={ranch} animal={animal} />
-          <History ranch={ranch} animal={animal} />
           <DeferredContent>
-            <GrowthSection ranch={ranch} animal={animal} />
-            <Family ranch={ranch} animal={animal} />
-            <FieldStays ranch={ranch} animal={animal} />
-            <CostSection ranch={ranch} animal={animal} />
-            <Details ranch={ranch} animal={animal} />
+            <History ranch={ranch} animal={animal} />
+            <DeferredContent>
+              <GrowthSection ranch={ranch} animal={animal} />
+              <Family ranch={ranch} animal={animal} />
+              <FieldStays ranch={ranch} animal={animal} />
+              <CostSection ranch={ranch} animal={animal} />
+              <Details ranch={ranch} animal={animal} />
+            </DeferredContent>
           </DeferredContent>
         </DeferredMount>
       )}

@@ -30,7 +30,7 @@ export function DuplicateScreen({ route, navigation }: ScreenProps<'Duplicate'>)
   }
 
   return (
-    <StackPage title="One animal, or two?">
+    <StackPage hasInputs={false} title="One animal, or two?">
       {clash ? (
         <Notice
           icon="tag-multiple-outline"

@@ -10,7 +10,7 @@ import { getLocationValue } from './locations';
 export function WeatherHistoryScreen({ route }: ScreenProps<'WeatherHistory'>): ReactNode {
   const ranch = useRanch();
   return (
-    <StackPage title="Weather history">
+    <StackPage hasInputs={false} title="Weather history">
       <HistoryPanel ranch={ranch} initialLocation={getLocationValue(route.params)} />
     </StackPage>
   );
