@@ -6,23 +6,6 @@ import { Text } from '../display/Text';
 import { useColumnWidth } from '../layout/useColumnWidth';
 import { themedStyles } from '../theme/palette';
 
-/** The blank above the highest value, where the top of its dot falls. */
-export const PLOT_HEADROOM = 10;
-
-/** Leaves gifted-charts to draw the marks alone. Its own axes cannot follow a time scale or the theme's type. */
-export const BARE_PLOT = {
-  hideAxesAndRules: true,
-  hideYAxisText: true,
-  yAxisLabelWidth: 0,
-  yAxisThickness: 0,
-  xAxisThickness: 0,
-  yAxisExtraHeight: PLOT_HEADROOM,
-  endSpacing: 0,
-  disableScroll: true,
-  // Without this, a chart that is not animated still runs its timing loops for four seconds.
-  animationDuration: 0,
-} as const;
-
 /** Writes a value to at most two decimals. */
 export function plainNumber(value: number): string {
   return String(Number(value.toFixed(2)));
@@ -37,11 +20,11 @@ interface Props {
   children: (width: number) => ReactNode;
 }
 
-/** Reserves a chart's area. The plot renders in the background, so it delays neither a screen nor a save. */
+/** Sizes and labels a chart. The plot updates in the background, so it does not delay a save's confirmation. */
 export function ChartFrame({ summary, height, legend, children }: Props): ReactNode {
   const styles = useStyles();
   const [width, setWidth] = useState(useColumnWidth());
-  const renderPlot = useDeferredValue<Props['children'] | null>(children, null);
+  const renderPlot = useDeferredValue(children);
   return (
     <View
       accessible
@@ -49,7 +32,7 @@ export function ChartFrame({ summary, height, legend, children }: Props): ReactN
       aria-label={summary}
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
     >
-      <Decoration style={[styles.plot, { height }]}>{renderPlot?.(width)}</Decoration>
+      <Decoration style={[styles.plot, { height }]}>{renderPlot(width)}</Decoration>
       {legend && (
         <View style={styles.legend}>
           {legend.map((name, index) => (

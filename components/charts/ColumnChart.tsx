@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BarChart, type barDataItem } from 'react-native-gifted-charts';
 import { Text } from '../display/Text';
 import { usePalette, type Tone } from '../theme/palette';
-import { BARE_PLOT, ChartFrame, plainNumber, PLOT_HEADROOM } from './ChartFrame';
+import { ChartFrame, plainNumber } from './ChartFrame';
 
 /** One column: an amount of zero or more, or null where it is not known. */
 export interface Column {
@@ -29,8 +28,6 @@ const MAX_COLUMN_WIDTH = 64;
 const TEXT_WIDTH = 96;
 const CHARACTER_WIDTH = 6.5;
 const DASH = 2;
-/** Without a stable `focusedBarIndex` array, gifted-charts renders every bar again after mounting. */
-const NO_FOCUSED_BARS: number[] = [];
 
 /** Columns with their labels below and their values above, as far as there is room for them. */
 export function ColumnChart({
@@ -72,15 +69,27 @@ export function ColumnChart({
     const isLabelled = (index: number): boolean =>
       index % labelStride === Math.floor(labelStride / 2) &&
       index + Math.floor(labelStride / 2) < columns.length;
-    const bar = (value: number | null | undefined, color: string, spacing: number): barDataItem => ({
-      value: heightOf(value),
-      frontColor: typeof value === 'number' ? color : palette.border,
-      spacing,
-    });
-    const bars = columns.flatMap(({ value, comparison }) => [
-      ...(paired ? [bar(comparison, palette.comparison, 0)] : []),
-      bar(value, palette.ink, pitch - columnWidth),
-    ]);
+    const barWidth = columnWidth / (paired ? 2 : 1);
+    // One view for each bar. The bar chart of gifted-charts mounts five.
+    const renderBars = ({ value, comparison }: Column, columnIndex: number): ReactNode => {
+      const left = columnIndex * pitch + (pitch - gap - columnWidth) / 2;
+      const valueBar = { amount: value, color: palette.ink };
+      const bars = paired ? [{ amount: comparison, color: palette.comparison }, valueBar] : [valueBar];
+      return bars.map(({ amount, color }, barIndex) => (
+        <View
+          key={barIndex}
+          style={[
+            styles.bar,
+            {
+              left: left + barIndex * barWidth,
+              width: barWidth,
+              height: heightOf(amount),
+              backgroundColor: typeof amount === 'number' ? color : palette.border,
+            },
+          ]}
+        />
+      ));
+    };
     const caption = (text: string, index: number, bottom: number, tone: Tone = 'muted'): ReactNode => {
       const half = (text.length * CHARACTER_WIDTH) / 2 + 1;
       const centre = Math.min(width - half, Math.max(half, index * pitch + (pitch - gap) / 2));
@@ -99,21 +108,7 @@ export function ColumnChart({
     };
     return (
       <>
-        <View style={[styles.marks, { left: (pitch - gap - columnWidth) / 2 }]}>
-          <BarChart
-            {...BARE_PLOT}
-            data={bars}
-            width={width}
-            height={plotHeight}
-            maxValue={plotHeight}
-            barWidth={columnWidth / (paired ? 2 : 1)}
-            spacing={gap}
-            initialSpacing={0}
-            barBorderRadius={paired ? 3 : 4}
-            focusedBarIndex={NO_FOCUSED_BARS}
-            disablePress
-          />
-        </View>
+        {columns.map(renderBars)}
         {figuresFit &&
           comparisonFigures.map(
             (figure, index) =>
@@ -121,6 +116,7 @@ export function ColumnChart({
           )}
         {columns.map(
           (column, index) =>
+            column.value !== null &&
             (figuresFit || column === peak) &&
             caption(
               figures[index] ?? '',
@@ -142,6 +138,6 @@ export function ColumnChart({
 }
 
 const styles = StyleSheet.create({
-  marks: { position: 'absolute', top: TEXT_HEIGHT - PLOT_HEADROOM, right: 0 },
+  bar: { position: 'absolute', bottom: TEXT_HEIGHT, borderRadius: 4 },
   caption: { position: 'absolute', width: TEXT_WIDTH },
 });

@@ -6,7 +6,7 @@ import { daysBetween, formatDay } from '@/src/records/days';
 import { Text } from '../display/Text';
 import { useCalendar } from '../inputs/Calendar';
 import { themedStyles, usePalette } from '../theme/palette';
-import { BARE_PLOT, ChartFrame, plainNumber, PLOT_HEADROOM } from './ChartFrame';
+import { ChartFrame, plainNumber } from './ChartFrame';
 import { dayTicks, placePoints, valueTicks, type PlacedPoint, type TrendPoint } from './trendLayout';
 
 interface Props {
@@ -26,6 +26,23 @@ const DATES_HEIGHT = 24;
 const DATE_WIDTH = 64;
 const DIGIT_WIDTH = 10;
 const MOST_DOTS = 24;
+
+/** The blank above the highest value, where the top of its dot falls. */
+const PLOT_HEADROOM = 10;
+
+/** Leaves gifted-charts to draw the marks alone. Its own axes cannot follow a time scale or the theme's type. */
+const BARE_PLOT = {
+  hideAxesAndRules: true,
+  hideYAxisText: true,
+  yAxisLabelWidth: 0,
+  yAxisThickness: 0,
+  xAxisThickness: 0,
+  yAxisExtraHeight: PLOT_HEADROOM,
+  endSpacing: 0,
+  disableScroll: true,
+  // Without this, a chart that is not animated still runs its timing loops for four seconds.
+  animationDuration: 0,
+} as const;
 
 /** gifted-charts mounts three label views for each point of the first data set, even if labels are hidden. */
 const HIDDEN_FIRST_SET: DataSet = { data: [{ x: 0, value: 0 }], color: 'transparent', hideDataPoints: true };
