@@ -110,11 +110,10 @@ export function createChuteDesk(store: RanchStore, haptics: Haptics, workingId: 
     void writeNext();
   }
 
-  /** Writes to storage first, so that an Undo on screen survives a kill. */
-  async function saveUndoStack(stored: readonly Stored[]): Promise<void> {
+  /** Await this before changing `stored`, so that an Undo on screen survives a kill. */
+  function writeUndoState(last: Stored | undefined): Promise<void> {
     // The records are already committed, so a failure here must not be reported as a failed save.
-    await store.phoneNotes.set(LAST_STORED_NOTE, { [workingId]: stored.at(-1) }).catch(() => undefined);
-    state.setState({ stored });
+    return store.phoneNotes.set(LAST_STORED_NOTE, { [workingId]: last }).catch(() => undefined);
   }
 
   // Planned again here, after the saves before it, so that two quick passes can't both give a dose.
@@ -123,7 +122,8 @@ export function createChuteDesk(store: RanchStore, haptics: Haptics, workingId: 
     if (!chute) throw new Error(WORKING_GONE);
     const plan = saveVisit(chute.ranch, visitOfEntry(chute, entry));
     if (!plan.ok) throw new Error(Object.values(plan.problems).join(' '));
-    return plan.writes.length > 0 ? store.commit(plan) : undefined;
+    if (plan.writes.length === 0) return undefined;
+    return store.commit(plan, { onStored: (receipt) => writeUndoState({ entry, receipt }) });
   }
 
   async function writeNext(): Promise<void> {
@@ -132,12 +132,9 @@ export function createChuteDesk(store: RanchStore, haptics: Haptics, workingId: 
     if (isWriting || !entry || failure) return;
     isWriting = true;
     const receipt = await write(entry).catch((error: Error) => error);
-    if (receipt instanceof Error) {
-      isWriting = false;
-      return send({ type: 'failed', message: receipt.message });
-    }
-    if (receipt) await saveUndoStack([...state.getState().stored, { entry, receipt }]);
     isWriting = false;
+    if (receipt instanceof Error) return send({ type: 'failed', message: receipt.message });
+    if (receipt) state.setState(({ stored }) => ({ stored: [...stored, { entry, receipt }] }));
     haptics.tick();
     send({ type: 'settled' });
   }
@@ -148,9 +145,12 @@ export function createChuteDesk(store: RanchStore, haptics: Haptics, workingId: 
     if (!last || isWriting || shielded || flow.entry || flow.outbox.length > 0) return;
     isWriting = true;
     const failure = await store.undo(last.receipt).catch((error: Error) => error);
-    if (!failure) await saveUndoStack(stored.slice(0, -1));
+    if (!failure) await writeUndoState(stored.at(-2));
     isWriting = false;
-    if (!failure) send({ type: 'reopen', entry: last.entry });
+    if (!failure) {
+      state.setState({ stored: stored.slice(0, -1) });
+      send({ type: 'reopen', entry: last.entry });
+    }
     void writeNext();
     if (failure) throw failure;
   }

@@ -57,7 +57,12 @@ export function createSaving({ identity, copy, views, clock, whenRead, onChange 
   }
 
   return {
-    commit: ({ label, writes }, options) => enqueueChange((slicer) => save(label, writes, slicer, options)),
+    commit: ({ label, writes }, options) =>
+      enqueueChange(async (slicer) => {
+        const receipt = await save(label, writes, slicer, options);
+        await options?.onStored?.(receipt);
+        return receipt;
+      }),
 
     async undo(receipt) {
       const undone = await enqueueChange(async (slicer) =>

@@ -37,6 +37,11 @@ export interface SyncStatus {
 /** What Undo needs to take a save back. */
 export type Receipt = Save;
 
+export interface CommitOptions extends SaveOptions {
+  /** Awaited once the records are on disk, before screens are told of them. It must not reject. */
+  onStored?(receipt: Receipt): Promise<void>;
+}
+
 export interface UnsentSave {
   label: string;
   savedAt: number;
@@ -59,7 +64,7 @@ export interface RanchStore {
   /** Counts the ranch as loaded though its first download is still under way. */
   stopWaiting(): void;
   /** All or nothing, and on disk before it resolves. */
-  commit(plan: Pick<Plan, 'label' | 'writes'>, options?: SaveOptions): Promise<Receipt>;
+  commit(plan: Pick<Plan, 'label' | 'writes'>, options?: CommitOptions): Promise<Receipt>;
   /** Leaves alone whatever has changed since, and then rejects to say so. */
   undo(receipt: Receipt): Promise<void>;
   changeSettings(settings: RanchSettings): Promise<void>;
