@@ -80,7 +80,7 @@ export function PlanMap({
 
   return (
     <GestureDetector
-      gesture={Gesture.Race(Gesture.Simultaneous(pan, pinch), tap)}
+      gesture={isInteractive ? Gesture.Race(Gesture.Simultaneous(pan, pinch), tap) : tap}
       touchAction={isInteractive ? 'none' : 'pan-y'}
     >
       <View

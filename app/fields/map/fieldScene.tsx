@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Strong, Text } from '@/components';
-import { SPACE, TYPE } from '@/constants/theme';
+import { Text } from '@/components';
+import { SPACE, TYPE, TYPEFACE } from '@/constants/theme';
 import type { MapMarker, MapScene } from '@/src/devices';
 import { memoOn } from '@/src/ranch/core';
 import type { Field } from '@/src/ranch/fields/fields';
@@ -117,15 +117,20 @@ interface FieldLabelProps {
 
 /** Ignores the system font scale, to fit its field. The list repeats the same text at full scale. */
 function FieldLabel({ name, detail, isLarge, color, backgroundColor }: FieldLabelProps): ReactNode {
-  const textProps = { align: 'center', allowFontScaling: false, style: { color } } as const;
+  const textProps = { align: 'center', allowFontScaling: false } as const;
   return (
     <View style={styles.frame}>
       <View style={[styles.label, { backgroundColor }]}>
-        <Text variant={isLarge ? 'label' : 'axis'} numberOfLines={2} {...textProps}>
-          <Strong>{name}</Strong>
+        <Text
+          variant={isLarge ? 'label' : 'axis'}
+          numberOfLines={2}
+          {...textProps}
+          style={[styles.name, { color }]}
+        >
+          {name}
         </Text>
         {detail ? (
-          <Text variant="axis" numberOfLines={1} {...textProps}>
+          <Text variant="axis" numberOfLines={1} {...textProps} style={{ color }}>
             {detail}
           </Text>
         ) : null}
@@ -137,4 +142,5 @@ function FieldLabel({ name, detail, isLarge, color, backgroundColor }: FieldLabe
 const styles = StyleSheet.create({
   frame: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   label: { maxWidth: '100%', paddingHorizontal: 2, borderRadius: SPACE.xs },
+  name: { fontFamily: TYPEFACE.semibold },
 });

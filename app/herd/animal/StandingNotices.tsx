@@ -16,7 +16,6 @@ export function StandingNotices({ ranch, animal }: SectionProps): ReactNode {
   const { id, status } = animal;
   const change = animal.statusShifts.at(-1);
   const mark = animal.toCull ? ranch.events(animal).findLast(({ type }) => type === 'cullMark') : undefined;
-  const tagged = tagHolder(ranch, animal.tag, id);
   const clash = useClashes(ranch).find(({ animals }) => animals.includes(animal));
   const duplicate = clash?.animals.find((other) => other !== animal);
   const found = {
@@ -43,7 +42,7 @@ export function StandingNotices({ ranch, animal }: SectionProps): ReactNode {
       {duplicate && (
         <Notice
           alert
-          message={`Another active animal has this ${tagged ? 'tag' : 'EID'}.`}
+          message={`Another active animal has this ${tagHolder(ranch, animal.tag, id) ? 'tag' : 'EID'}.`}
           action={{
             label: 'Compare',
             onPress: () => navigator.navigate('Duplicate', { animalIds: [id, duplicate.id] }),
