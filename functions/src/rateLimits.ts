@@ -1,4 +1,10 @@
-import type { CollectionReference, DocumentReference, Transaction } from 'firebase-admin/firestore';
+import {
+  GrpcStatus,
+  type CollectionReference,
+  type DocumentReference,
+  type QueryDocumentSnapshot,
+  type Transaction,
+} from 'firebase-admin/firestore';
 import type { CallableRequest } from 'firebase-functions/v2/https';
 import { createHash } from 'node:crypto';
 
@@ -99,7 +105,14 @@ export async function deleteAccountCounters(userId: Id): Promise<void> {
   await Promise.all(limitNames.map((limitName) => getCounterReference(limitName, userId).delete()));
 }
 
+/** A request can renew `counter` between the query and the deletion. */
+async function deleteUnchangedCounter(counter: QueryDocumentSnapshot<Counter>): Promise<void> {
+  await counter.ref.delete({ lastUpdateTime: counter.updateTime }).catch((error: { code?: GrpcStatus }) => {
+    if (error.code !== GrpcStatus.FAILED_PRECONDITION) throw error;
+  });
+}
+
 export async function deleteExpiredCounters(now: number): Promise<void> {
   const expired = await counters.where('until', '<=', now).get();
-  await Promise.all(expired.docs.map((counter) => counter.ref.delete()));
+  await Promise.all(expired.docs.map(deleteUnchangedCounter));
 }

@@ -1,3 +1,4 @@
+import { Query } from 'firebase-admin/firestore';
 import type { CallableRequest } from 'firebase-functions/v2/https';
 import { randomUUID } from 'node:crypto';
 import { createServer, type ServerResponse } from 'node:http';
@@ -147,6 +148,21 @@ describe('the rate limit', () => {
     await setUsedYears(memberId, 100, -1);
     await deleteExpiredCounters(Date.now());
     expect(await getUsedYears(memberId)).toBeUndefined();
+  });
+
+  test.each([
+    { change: 'renewed', changeCounter: () => setUsedYears(memberId, 1), expected: 1 },
+    { change: 'deleted', changeCounter: () => deleteExpiredCounters(Date.now()), expected: undefined },
+  ])('has a counter that is $change during the purge skipped by it', async ({ changeCounter, expected }) => {
+    await setUsedYears(memberId, 100, -1);
+    const querySpy = vi.spyOn(Query.prototype, 'get').mockImplementation(async function (this: Query) {
+      querySpy.mockRestore();
+      const snapshot = await this.get();
+      await changeCounter();
+      return snapshot;
+    });
+    await deleteExpiredCounters(Date.now());
+    expect(await getUsedYears(memberId)).toBe(expected);
   });
 });
 
