@@ -47,9 +47,10 @@ describe('creating a ranch', () => {
 
   test('draws again when a code is taken', async () => {
     const { joinCode, ranchId } = await ranchWithHand();
-    const draws = [joinCode, 'FREE00'];
+    const freeCode = randomUUID();
+    const draws = [joinCode, freeCode];
     expect(await db.runTransaction((step) => replaceJoinCode(step, 'second', () => draws.shift()!))).toBe(
-      'FREE00',
+      freeCode,
     );
     expect((await joinCodes.doc(joinCode).get()).data()).toEqual({ ranchId });
   });

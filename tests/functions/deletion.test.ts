@@ -1,5 +1,5 @@
 import type { DocumentReference } from 'firebase-admin/firestore';
-import { expect, test, vi } from 'vitest';
+import { beforeAll, expect, test, vi } from 'vitest';
 
 import { auth, db, joinCodes, pointers, ranches } from '@/functions/src/admin';
 import { purgeDueRanches } from '@/functions/src/deletion';
@@ -45,6 +45,9 @@ async function countExistingDocuments(references: DocumentReference[]) {
 }
 
 const NOTHING = { ranch: false, collections: 0, codes: 0, pointers: 0 };
+
+// A running emulator can hold deletion requests from an earlier run, with photos of their own.
+beforeAll(() => purgeDueRanches(inDays(2)));
 
 test('a deletion request is the owner’s alone, shuts access and revokes every sign-in', async () => {
   const { owner, hand, ranchId, joinCode } = await ranchWithHand();
