@@ -7,8 +7,8 @@ declare global {
   interface Window {
     emulatorPorts?: EmulatorPorts;
     faults?: Fault[];
-    /** Storage calls wait until it resolves. */
-    storageGate?: Promise<void>;
+    /** Each storage call awaits the result. `key` is empty unless the call reads or writes one value. */
+    storageGate?: (key: string) => Promise<void> | undefined;
     /** The phone's text size, where 2 is 200%. It is read once, before the app starts. */
     fontScale?: number;
   }

@@ -20,8 +20,9 @@ function openTable<Value>(name: string): Table<Value> {
   async function transact<Result>(
     mode: IDBTransactionMode,
     work: (store: IDBObjectStore) => IDBRequest<Result>[],
+    key = '',
   ): Promise<Result[]> {
-    await window.storageGate;
+    await window.storageGate?.(key);
     const transaction = (await database).transaction(name, mode);
     const requests = work(transaction.objectStore(name));
     return new Promise((resolve, reject) => {
@@ -31,10 +32,10 @@ function openTable<Value>(name: string): Table<Value> {
   }
 
   return {
-    get: async (key) => (await transact<Value | undefined>('readonly', (store) => [store.get(key)]))[0],
+    get: async (key) => (await transact<Value | undefined>('readonly', (store) => [store.get(key)], key))[0],
     async put(key, value) {
       failIfAsked('storage');
-      await transact('readwrite', (store) => [store.put(value, key)]);
+      await transact('readwrite', (store) => [store.put(value, key)], key);
     },
     async remove(keys) {
       await transact('readwrite', (store) => keys.map((key) => store.delete(key)));

@@ -130,13 +130,14 @@ export class Phone {
     await this.page.evaluate((asked) => void (window.faults = asked), faults);
   }
 
-  /** Blocks every storage call until the returned function is called. */
-  async holdStorage(): Promise<() => Promise<void>> {
-    const gate = await this.page.evaluateHandle(() => {
+  /** Blocks storage calls, or only those whose key contains `keySubstring`. Returns the release function. */
+  async holdStorage(keySubstring = ''): Promise<() => Promise<void>> {
+    const gate = await this.page.evaluateHandle((substring) => {
       const controls = { open() {} };
-      window.storageGate = new Promise((resolve) => (controls.open = resolve));
+      const opened = new Promise<void>((resolve) => (controls.open = resolve));
+      window.storageGate = (key) => (key.includes(substring) ? opened : undefined);
       return controls;
-    });
+    }, keySubstring);
     return () => gate.evaluate((controls) => controls.open());
   }
 

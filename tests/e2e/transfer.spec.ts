@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 
 import { unzipSync } from 'fflate';
 
+import { settled } from '@/dev/harness/settled';
 import { createWorkbook } from '@/dev/transfer/workbook';
 
 import { expect, seed, test, today, type Phone } from './support';
@@ -121,6 +122,20 @@ test('cancelling the import of a large workbook saves nothing', async ({ openPho
   await phone.restart();
   await openTab(phone, 'More', /^Export everything/);
   await expect(phone.page.getByRole('listitem')).toHaveText(Array(5).fill(/\D0$/));
+});
+
+test('an import killed before its Undo entry is stored saves nothing', async ({ openPhone }) => {
+  const phone = await openPhone((await seed()).owner);
+  await phone.cut();
+  await openTab(phone, 'More', /^Import/);
+  await pickContent(phone, 'herd.csv', 'Tag,Sex\n41,Cow');
+  await phone.holdStorage('imports');
+  await phone.button('Import 1 animal').click();
+  await settled(phone.page);
+
+  await phone.restart();
+  await openTab(phone, 'Herd');
+  await expect(phone.text('No animals yet')).toBeVisible();
 });
 
 test('an export made before deletion imports into a new ranch', async ({ openPhone }) => {

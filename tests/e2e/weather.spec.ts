@@ -1,3 +1,4 @@
+import { settled } from '@/dev/harness/settled';
 import { addSampleRain } from '@/dev/sample/rain';
 import { addDays, formatDay, yearOf } from '@/src/records/days';
 
@@ -127,6 +128,24 @@ test('a failed history request can be retried', async ({ openPhone }) => {
 
   await phone.page.unroute(HISTORY_CALL);
   await phone.button('Try again').click();
+  await expect(getChart(phone, /^Past rain by day/)).toBeVisible();
+});
+
+test('history is shown only once it is cached', async ({ openPhone }) => {
+  const phone = await openPhone((await seedOneGauge()).owner);
+  // A failed first request lets the cache be read before storage is held.
+  await stubHistoryError(phone, 'RESOURCE_EXHAUSTED', 'The weather service is busy.');
+  await openHistory(phone);
+  await phone.button('Try again').waitFor();
+  await phone.page.unroute(HISTORY_CALL);
+  const releaseStorage = await phone.holdStorage('weatherCache');
+  const response = phone.page.waitForResponse(HISTORY_CALL);
+  await phone.button('Try again').click();
+  await (await response).finished();
+  await settled(phone.page);
+  await expect(getChart(phone, /^Past rain by day/)).toBeHidden();
+
+  await releaseStorage();
   await expect(getChart(phone, /^Past rain by day/)).toBeVisible();
 });
 
