@@ -84,10 +84,12 @@ export class Receiver {
   /** Every commit stamped before `settled` had landed when the pull began. */
   private follow(kind: string, after: Position | undefined, settled: number): void {
     this.unsettled.delete(kind);
+    let isReplaced = false;
     this.watch(kind, after, ({ documents, last, isFull }) => {
       const before = this.copy.cursor(kind);
       const isDownloaded = !!before?.isDownloaded;
       if (isFull && last) {
+        isReplaced = true;
         this.behind.add(kind);
         if (!isDownloaded) this.count(kind);
         this.follow(kind, last, settled);
@@ -101,13 +103,19 @@ export class Receiver {
       const isAtRest = isDownloaded && before?.rewindTo === undefined;
       const canStay = isAtRest && (!last || before?.after.time === settled);
       const cursor = canStay ? undefined : { after: { time: settled }, isDownloaded: true };
-      void this.copy.receive(kind, documents, cursor).then(() => this.report(kind));
+      // A full page can arrive while this one is being stored.
+      void this.copy.receive(kind, documents, cursor).then(() => this.report(isReplaced ? undefined : kind));
     });
   }
 
   /** Takes the place of the kind's last watch. */
   private watch(kind: string, after: Position | undefined, onPage: (page: Page) => void): void {
-    const { onOffline, onError } = this.reports;
+    const { onError } = this.reports;
+    const onOffline = (): void => {
+      // A write can be acknowledged before the watches have reconnected.
+      this.behind.add(kind);
+      this.reports.onOffline();
+    };
     this.watches.get(kind)?.();
     this.watches.set(kind, this.server.watch(kind, after, { onPage, onOffline, onError }));
   }
