@@ -19,6 +19,7 @@ import {
   type Firestore,
   type Unsubscribe,
 } from 'firebase/firestore';
+import * as firestoreLite from 'firebase/firestore/lite';
 import { getFunctions, httpsCallable, type Functions } from 'firebase/functions';
 
 import type { Account, Backend } from '@/src/auth/backend';
@@ -30,6 +31,8 @@ import { throwInPlainWords } from './refusals';
 import { callWeatherHistory } from './weather';
 
 const CALL_TIMEOUT = 30_000;
+/** The schemas accept an undefined optional field in a nested object, which both SDKs would reject. */
+const WRITE_SETTINGS = { ignoreUndefinedProperties: true };
 
 export interface FirebaseServices {
   auth: Auth;
@@ -42,13 +45,15 @@ export function connectFirebase(setup: {
   persistence: Persistence;
 }): FirebaseServices {
   const app = initializeApp(setup.options);
+  firestoreLite.initializeFirestore(app, WRITE_SETTINGS);
+  // Its warning for a failed request would copy the request's records to the device's log.
+  firestoreLite.setLogLevel('error');
   return {
     auth: initializeAuth(app, { persistence: setup.persistence }),
     // The app keeps its own copy, and every query slows with what the SDK's cache still holds.
     firestore: initializeFirestore(app, {
       localCache: memoryLocalCache({ garbageCollector: memoryEagerGarbageCollector() }),
-      // The schemas accept an undefined optional field in a nested object, which the SDK would reject.
-      ignoreUndefinedProperties: true,
+      ...WRITE_SETTINGS,
     }),
     functions: getFunctions(app),
   };

@@ -16,7 +16,6 @@ import {
   startAt,
   Timestamp,
   waitForPendingWrites,
-  writeBatch,
   type DocumentReference,
   type DocumentSnapshot,
   type Firestore,
@@ -31,19 +30,19 @@ import {
   Denied,
   MEMBERS,
   SETTINGS,
-  type Filed,
   type Page,
   type PageListener,
   type Position,
   type RanchServer,
 } from '@/src/offline/server';
 import { PATHS } from '@/src/records/accounts';
-import { documentName, type StoredDocument } from '@/src/records/documents';
+import type { StoredDocument } from '@/src/records/documents';
 import type { Id } from '@/src/records/ids';
 import type { Member, RanchDocument } from '@/src/records/ranch';
 import { createSerialQueue } from '@/src/scheduling/serialQueue';
 
-import { fetchPage, splitMicroseconds } from './fetchPage';
+import { BatchWriter } from './batchWriter';
+import { fetchPage, PAGE_SIZE, splitMicroseconds } from './liteRequests';
 
 /** The SDK processes a listener's documents in one task, so a longer backlog is read with `fetchPage`. */
 const LISTENER_LIMIT = 50;
@@ -109,6 +108,7 @@ export function createFirestoreRanchServer(
   // The SDK works in microtasks, so requests that start together would form one long task.
   const enqueue = createSerialQueue();
   const waitForOwnTask = (): Promise<void> => enqueue(() => new Promise((resolve) => setTimeout(resolve)));
+  const writer = new BatchWriter(ranch, waitForOwnTask);
 
   function pageAfter(kind: string, after: Position | undefined): Query {
     const page = query(
@@ -142,15 +142,18 @@ export function createFirestoreRanchServer(
     );
   }
 
-  /** Resolves to undefined if the remaining documents are within a listener's limit. */
-  async function fetchBacklog(kind: string, after: Position | undefined): Promise<Page | undefined> {
-    // A listener that starts during a long upload would sort every pending write, and fill up at once.
+  async function fetchBacklog(kind: string, after: Position | undefined): Promise<Page> {
+    // A listener that starts while the full SDK has pending writes would sort them all, and fill up at once.
     await waitForPendingWrites(firestore);
     await waitForOwnTask();
     const snapshots = await fetchPage(firestore.app, collection(ranch, kind).path, after);
-    if (snapshots.length < LISTENER_LIMIT) return undefined;
     const documents = snapshots.map((snapshot) => readDocument(kind, snapshot));
-    return { documents, last: getLastPosition(snapshots), isFull: true };
+    const last = getLastPosition(snapshots);
+    const isFull = documents.length === PAGE_SIZE;
+    if (isFull || documents.length < LISTENER_LIMIT || !writer.liteCommit) return { documents, last, isFull };
+    // This phone's commit in flight is likely to fill a listener too, so it is fetched as the next page.
+    await writer.liteCommit;
+    return { documents, last, isFull: true };
   }
 
   function watchRecords(kind: string, after: Position | undefined, listener: PageListener): Unsubscribe {
@@ -161,25 +164,14 @@ export function createFirestoreRanchServer(
       const page = !after || after.name ? await fetchBacklog(kind, after) : undefined;
       await waitForOwnTask();
       if (isStopped) return;
+      if (!page?.isFull) unsubscribe = listenToPage(kind, page?.last ?? after, listener);
       if (page) listener.onPage(page);
-      else unsubscribe = listenToPage(kind, after, listener);
     };
     start().catch((error: FirestoreError) => isStopped || listener.onError(translate(error)));
     return () => {
       isStopped = true;
       unsubscribe?.();
     };
-  }
-
-  async function write(records: readonly Filed[]): Promise<void> {
-    await waitForOwnTask();
-    const batch = writeBatch(firestore);
-    for (const { kind, document: stored } of records) {
-      const { name, units, currency, updatedAt } = stored;
-      if (kind === SETTINGS) batch.update(ranch, { name, units, currency, updatedAt });
-      else batch.set(locate(kind, documentName(stored)), { ...stored, syncedAt: serverTimestamp() });
-    }
-    await batch.commit();
   }
 
   /** Only a transaction reads without this phone's unacknowledged writes laid over. It is then called off. */
@@ -194,7 +186,7 @@ export function createFirestoreRanchServer(
   }
 
   return {
-    write: (records) => write(records).catch(rethrow),
+    write: (records) => writer.write(records).catch(rethrow),
 
     async read(kind, name) {
       const snapshot = await serverCopy(locate(kind, name));
@@ -236,6 +228,9 @@ export function createFirestoreRanchServer(
       return watchRecords(kind, after, listener);
     },
 
-    redial: () => reconnectFirestore(firestore),
+    redial() {
+      writer.abortLiteCommit();
+      return reconnectFirestore(firestore);
+    },
   };
 }

@@ -24,6 +24,8 @@ export class LocalCopy {
   // Two queues, so that a save never waits for a fold.
   private readonly enqueueFileTask = createSerialQueue();
   private readonly enqueueJournalTask = createSerialQueue();
+  /** Shared until it starts, so that batches acknowledged together are replaced by the sender together. */
+  private nextJournalWrite: Promise<void> | undefined;
   /** Known from a reply and not yet from a watch, whose pages may lag behind. */
   private readonly aheadOfWatch = new Set<StoredDocument>();
 
@@ -135,8 +137,9 @@ export class LocalCopy {
   /** Resolves once the news is on disk, or once that has failed and is left for the next call. */
   writeDown(records: readonly Filed[] = [], cursors: Cursors = {}): Promise<void> {
     this.journal.add({ records, marks: this.queue.takeMarks(), cursors });
-    return new Promise((resolve) => {
+    this.nextJournalWrite ??= new Promise((resolve) => {
       void this.enqueueJournalTask(async () => {
+        this.nextJournalWrite = undefined;
         const slicer = new TimeSlicer(this.clock);
         const finished = this.queue.finished();
         try {
@@ -151,6 +154,7 @@ export class LocalCopy {
         }
       });
     });
+    return this.nextJournalWrite;
   }
 
   /** Resolves when every write that has begun has ended. */
