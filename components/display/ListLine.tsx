@@ -3,6 +3,7 @@ import { PixelRatio, View } from 'react-native';
 import { SIZE, SPACE } from '@/constants/theme';
 import { Touchable } from '../controls/Touchable';
 import { themedStyles } from '../theme/palette';
+import { PINNED_FONT_SCALE } from './fontScale';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -27,6 +28,8 @@ interface Props {
 
 /** `trailing` and `action` wrap below text that they would leave narrower than this, at the default text size. */
 const MIN_TEXT_WIDTH = 112;
+/** Large text wraps below a `leading` that would leave it narrower than this, times the font scale. */
+const MIN_WORD_WIDTH = 85;
 
 /** One line of a list, over a hairline. */
 export function ListLine({
@@ -44,13 +47,15 @@ export function ListLine({
   action,
 }: Props): ReactNode {
   const styles = useStyles();
-  const flexibleText = [styles.words, { flexBasis: MIN_TEXT_WIDTH * PixelRatio.getFontScale() }];
+  const fontScale = PixelRatio.getFontScale();
+  const flexibleText = [styles.words, { flexBasis: MIN_TEXT_WIDTH * fontScale }];
   const style = [styles.line, !!detail && styles.tall, action ? flexibleText : styles.ruled];
   const choiceRole = single ? 'radio' : 'checkbox';
-  const content = (
+  const canWrapBelowLeading = !!leading && fontScale > PINNED_FONT_SCALE;
+  const body = (
     <>
       {icon ? <Icon name={icon} tone={alert ? 'alert' : 'ink'} /> : leading}
-      <View style={styles.content}>
+      <View style={[styles.content, canWrapBelowLeading && { flexBasis: MIN_WORD_WIDTH * fontScale }]}>
         <View style={flexibleText}>
           <Text variant="item">{title}</Text>
           {detail ? (
@@ -67,6 +72,11 @@ export function ListLine({
           trailing
         )}
       </View>
+    </>
+  );
+  const content = (
+    <>
+      {canWrapBelowLeading ? <View style={[styles.content, styles.wideGap]}>{body}</View> : body}
       {selected !== undefined && (
         <Icon name={MARKS[choiceRole][selected ? 'on' : 'off']} tone={selected ? 'ink' : 'idle'} />
       )}
@@ -111,6 +121,15 @@ const useStyles = themedStyles((palette) => ({
   tall: { minHeight: SIZE.line },
   ruled: { borderBottomWidth: 1, borderBottomColor: palette.hairline },
   pair: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
-  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
+  content: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 0,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACE.sm,
+  },
+  wideGap: { columnGap: SPACE.md },
   words: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -8,6 +8,8 @@ import { frame } from './frame';
 
 export interface HeaderProps {
   title?: string;
+  /** Keeps the title to one line, and so the header to one row. */
+  isTitleTruncated?: boolean;
   large?: boolean;
   onBack?: () => void;
   onClose?: () => void;
@@ -21,19 +23,19 @@ const MOST_TITLE_ROOM = 200;
 const MAX_LARGE_TITLE_LENGTH = 16;
 
 /** The title bar of a page or sheet. */
-export function Header({ title, large, onBack, onClose, actions }: HeaderProps): ReactNode {
+export function Header({ title, isTitleTruncated, large, onBack, onClose, actions }: HeaderProps): ReactNode {
   const variant = large && (title ?? '').length <= MAX_LARGE_TITLE_LENGTH ? 'title' : 'heading';
   // The actions drop to a line of their own before a word of the title would have to break.
   const longestWord = Math.max(...(title ?? '').split(' ').map((word) => word.length));
   const fontSize = TYPE[variant].fontSize * Math.min(PixelRatio.getFontScale(), PINNED_FONT_SCALE);
-  const flexBasis = Math.min(MOST_TITLE_ROOM, longestWord * LETTER_WIDTH * fontSize);
+  const flexBasis = isTitleTruncated ? 0 : Math.min(MOST_TITLE_ROOM, longestWord * LETTER_WIDTH * fontSize);
   return (
     <FontScaleLimit>
       <View style={[frame.column, styles.header]}>
         {onBack && <IconAction icon="arrow-left" label="Back" onPress={onBack} />}
         <View style={[styles.title, !onBack && styles.first, { flexBasis }]}>
           {title ? (
-            <Text role="heading" variant={variant} numberOfLines={2}>
+            <Text role="heading" variant={variant} numberOfLines={isTitleTruncated ? 1 : 2}>
               {title}
             </Text>
           ) : null}

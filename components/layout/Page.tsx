@@ -122,7 +122,12 @@ export function Page({
     <View
       style={[styles.page, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}
     >
-      <Header title={isScrolled ? scrolledTitle : title} large={large ?? tab} {...header} />
+      <Header
+        title={isScrolled ? scrolledTitle : title}
+        isTitleTruncated={isScrolled}
+        large={large ?? tab}
+        {...header}
+      />
       {renderBody()}
       {footer ? renderFooter() : null}
     </View>

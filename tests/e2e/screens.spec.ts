@@ -134,3 +134,14 @@ test('the chute shows the typed weight at 200% text on the smallest phone', asyn
 
   await expect(phone.text(/^562/)).toBeInViewport({ ratio: 1 });
 });
+
+test('a name wraps below the longest tag at 200% text on the smallest phone', async ({ openPhone }) => {
+  const ranch = await seed((draft) => draft.addAnimal(LONGEST_TAG, { name: 'Bartholomew' }));
+  const phone = await openPhone(ranch.owner, { ...SMALLEST_PHONE, fontScale: 2 });
+
+  await openTab(phone, 'Herd');
+
+  const tagBox = (await phone.text(LONGEST_TAG).boundingBox())!;
+  const nameBox = (await phone.text('Bartholomew').boundingBox())!;
+  expect(nameBox.x).toBe(tagBox.x);
+});
