@@ -72,10 +72,12 @@ export function unpack({ shapes, values, cells }: Packed): Filed[] {
     if (!shape) throw new Error('A stored record has no shape.');
     // Copying a blank gives every record of a shape the same compact layout in memory.
     const document = { ...shape.blank } as unknown as StoredDocument;
-    for (const field of shape.fields) {
+    const { fields } = shape;
+    // Runs for every stored field at launch. Without a JIT, `for…of` is slower than an index.
+    for (let fieldIndex = 0; fieldIndex < fields.length; fieldIndex++) {
       const value = values[cells[cell++] as number];
       if (value === undefined) throw new Error('A stored record lacks a value.');
-      document[field] = value;
+      document[fields[fieldIndex] as string] = value;
     }
     if (typeof document.id !== 'string') throw new Error('A stored record has no id.');
     records.push({ kind: shape.kind, document });

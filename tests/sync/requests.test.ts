@@ -42,9 +42,9 @@ async function openServer() {
 
 describe('sending', () => {
   test.each([
-    { recordCount: 49, commitCount: 0 },
-    { recordCount: 500, commitCount: 2 },
-  ])('$recordCount records take $commitCount Lite commits', async ({ recordCount, commitCount }) => {
+    [49, 0],
+    [500, 2],
+  ])('%i records take %i Lite commits', async (recordCount, commitCount) => {
     const [owner] = (await openRanch(seededRandom(1), 'owner')).phones;
     const handleCommit = interceptRequests(/:commit/);
     await sendDoses(owner, recordCount);

@@ -30,10 +30,15 @@ class Bucket<Row> {
   }
 }
 
+interface FieldIndex<Row> {
+  field: keyof Row;
+  buckets: Map<unknown, Bucket<Row>>;
+}
+
 /** The records of one kind, by id and by the values of some fields. A change costs the same at any size. */
 export class Table<Row extends { id: Id }> {
   private readonly rows = new Map<Id, Row>();
-  private readonly indexes: { field: keyof Row; buckets: Map<unknown, Bucket<Row>> }[];
+  private readonly indexes: FieldIndex<Row>[];
   private list: readonly Row[] | undefined;
 
   constructor(indexed: readonly (keyof Row)[]) {
@@ -69,7 +74,10 @@ export class Table<Row extends { id: Id }> {
   }
 
   private updateIndexes(row: Row, operation: 'add' | 'remove'): void {
-    for (const { field, buckets } of this.indexes) {
+    const { indexes } = this;
+    // Runs for every record at launch. Without a JIT, `for…of` is slower than a counter.
+    for (let position = 0; position < indexes.length; position++) {
+      const { field, buckets } = indexes[position] as FieldIndex<Row>;
       const value = row[field];
       if (value === undefined) continue;
       if (Array.isArray(value)) for (const key of new Set(value)) getBucket(buckets, key)[operation](row);
