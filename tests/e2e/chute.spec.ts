@@ -55,8 +55,9 @@ function selectAnimalByTag(phone: Phone, tag: number) {
   return phone.button(new RegExp(`^${tag} `)).click();
 }
 
+/** The timeout allows for the 24 queued saves that can precede this one. */
 function expectSaved(phone: Phone, tag: number) {
-  return expect(phone.button(`Undo ${tag} · ${getWeightLb(tag)} lb`)).toBeVisible();
+  return expect(phone.button(`Undo ${tag} · ${getWeightLb(tag)} lb`)).toBeVisible({ timeout: 90_000 });
 }
 
 function getCurrentAnimal(phone: Phone) {
