@@ -16,6 +16,7 @@ import { counted, dotted } from '@/src/records/text';
 
 import { useNavigator } from '../navigation/routes';
 import { AnimalLine } from '../shared/AnimalLine';
+import { DeferredContent } from '../shared/DeferredContent';
 
 interface Props {
   ranch: Ranch;
@@ -77,7 +78,9 @@ export function BreedingSection({ ranch, animal }: Props): ReactNode {
           />
         )}
       </Section>
-      <Lifetime {...{ ranch, animal, calvings }} />
+      <DeferredContent>
+        <Lifetime {...{ ranch, animal, calvings }} />
+      </DeferredContent>
     </>
   );
 }

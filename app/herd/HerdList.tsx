@@ -10,6 +10,7 @@ import { ACTIVE_ANIMALS, EVERY_ANIMAL, type HerdFilter, type HerdOrder } from '@
 
 import { useNavigator, type TabRoutes } from '../navigation/routes';
 import { AnimalLine } from '../shared/AnimalLine';
+import { DeferredMount } from '../shared/DeferredContent';
 import { AnimalList } from '../shared/finding/AnimalList';
 import { AnimalSearchBox } from '../shared/finding/AnimalSearchBox';
 import { FilterChips } from '../shared/finding/FilterChips';
@@ -18,7 +19,6 @@ import { NoMatch } from '../shared/finding/NoMatch';
 import { useListing } from '../shared/finding/useListing';
 import { selectAllAction, useSelection, type Selection } from '../shared/finding/useSelection';
 import { TabPage } from '../shared/TabPage';
-import { DeferredMount } from './DeferredContent';
 import { SelectionBar } from './SelectionBar';
 
 const ORDERS: Option<HerdOrder>[] = [

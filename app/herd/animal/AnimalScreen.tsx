@@ -5,13 +5,13 @@ import { GrowthSection } from '@/app/breeding/GrowthSection';
 import { FollowUps, HoldNotice } from '@/app/health/AnimalHealth';
 import { CostSection } from '@/app/money/CostSection';
 import type { ScreenProps } from '@/app/navigation/routes';
+import { DeferredContent, DeferredMount } from '@/app/shared/DeferredContent';
 import { StackPage } from '@/app/shared/StackPage';
 import { ActionButton, EmptyState, Inline, Waiting } from '@/components';
 import { useRanch } from '@/src/hooks/useRanch';
 import { callName } from '@/src/ranch/herd/words';
 import type { DayRange } from '@/src/records/days';
 
-import { DeferredContent, DeferredMount } from '../DeferredContent';
 import { PhotoStrip } from '../photos/PhotoStrip';
 import { AnimalHeader } from './AnimalHeader';
 import { AnimalMenu } from './AnimalMenu';
