@@ -124,7 +124,7 @@ test('an expired sign-in with 200 pending records loses none', async ({ openPhon
 
   await test.step('a password reset expires the sign-in', async () => {
     // Firestore accepts a revoked token for up to an hour, so only Auth is reachable here.
-    await phone.page.route(/Firestore/, (route) => route.abort());
+    await phone.page.route(/Firestore|\/documents/, (route) => route.abort());
     await completePasswordReset(ranch.owner.email, 'another-password');
     await phone.restore();
     await phone.restart();
