@@ -154,6 +154,25 @@ describe('the SVG plan', () => {
     expect(screen.getByText('3 points')).toBeTruthy();
   });
 
+  test('moves a vertex when all events of a drag arrive before the next render', async () => {
+    const sync = await renderEditor('offline');
+    await act(async () => fireGestureHandler(getByGestureTestId('plan-tap'), [{ x: 60, y: 100 }]));
+    const mapCenter = { x: 180, y: 240, numberOfPointers: 1 };
+    const events = [
+      { state: State.BEGAN, x: 60, y: 100, numberOfPointers: 1 },
+      { state: State.ACTIVE, ...mapCenter },
+      { state: State.END, ...mapCenter },
+    ];
+    await act(async () => fireGestureHandler(getByGestureTestId('plan-pan'), events));
+
+    await act(async () => sync.setState({ connection: 'online' }));
+    fireMapEvent('mapReady');
+    expect(getMarker(0).props.coordinate).toEqual({
+      latitude: expect.closeTo(45.005, 5),
+      longitude: expect.closeTo(-107.995, 5),
+    });
+  });
+
   test('updates the scale bar on a pinch', async () => {
     await renderEditor('offline');
     expect(screen.getByText('200 m')).toBeTruthy();

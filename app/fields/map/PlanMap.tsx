@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Path } from 'react-native-svg';
+import { createStore } from 'zustand/vanilla';
 
 import { SIZE } from '@/constants/theme';
 import type { MapMarker, MapScene } from '@/src/devices';
@@ -43,7 +44,8 @@ export function PlanMap({
   const { width, height } = viewport;
   const { pixelsPerUnit, paths } = buildPlanPaths(shapes, viewport);
 
-  const [touchedMarker, setTouchedMarker] = useState<MapMarker>();
+  // Not React state, because a drag's events can all arrive before the next render.
+  const [dragStore] = useState(() => createStore<{ marker?: MapMarker }>(() => ({})));
 
   const tap = Gesture.Tap()
     .withTestId('plan-tap')
@@ -55,21 +57,23 @@ export function PlanMap({
     });
   // One recognizer both pans and drags, so that the outcome depends only on where the touch began.
   const pan = Gesture.Pan()
+    .withTestId('plan-pan')
     .runOnJS(true)
     .enabled(isInteractive)
     .minDistance(PAN_MIN_DISTANCE)
     .averageTouches(true)
-    .onBegin(({ x, y }) => setTouchedMarker(findDraggableMarker(markers, viewport, { x, y })))
+    .onBegin(({ x, y }) => dragStore.setState({ marker: findDraggableMarker(markers, viewport, { x, y }) }))
     .onStart(({ numberOfPointers }) => {
       // A pinch can begin with one finger on a marker.
-      if (numberOfPointers > 1) setTouchedMarker(undefined);
+      if (numberOfPointers > 1) dragStore.setState({ marker: undefined });
     })
     .onChange(({ x, y, numberOfPointers, changeX, changeY }) => {
-      if (touchedMarker && numberOfPointers === 1) touchedMarker.onDrag?.(unprojectPixel(viewport, { x, y }));
+      const { marker } = dragStore.getState();
+      if (marker && numberOfPointers === 1) marker.onDrag?.(unprojectPixel(viewport, { x, y }));
       else onViewportChange((current) => panViewport(current, { x: changeX, y: changeY }));
     })
-    .onEnd(({ x, y }) => touchedMarker?.onDragEnd?.(unprojectPixel(viewport, { x, y })))
-    .onFinalize(() => setTouchedMarker(undefined));
+    .onEnd(({ x, y }) => dragStore.getState().marker?.onDragEnd?.(unprojectPixel(viewport, { x, y })))
+    .onFinalize(() => dragStore.setState({ marker: undefined }));
   const pinch = Gesture.Pinch()
     .withTestId('plan-pinch')
     .runOnJS(true)
