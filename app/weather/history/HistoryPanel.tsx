@@ -9,7 +9,7 @@ import { problemsOf } from '@/src/records/problems';
 import type { Point } from '@/src/records/schemas/land';
 import { roundPosition, weatherQuery } from '@/src/records/weather';
 
-import { ConnectPrompt, HistoryResult, LOADING_LABEL } from './HistoryResult';
+import { ConnectPrompt, HistoryResult } from './HistoryResult';
 import { CUSTOM_POSITION, listLocationOptions, resolveLocation } from './locations';
 import { PositionSheet } from './PositionSheet';
 import { HISTORY_PRESETS } from './presets';
@@ -35,7 +35,8 @@ export function HistoryPanel({ ranch, initialLocation }: Props): ReactNode {
   const dates = usePresetRange(ranch.today, HISTORY_PRESETS, 'Last 30 days');
   const [selection, setSelection] = useState<string | Point | undefined>(initialLocation);
   const [isSheetOpen, setSheetOpen] = useState(false);
-  if (!cache) return <Waiting label={LOADING_LABEL} />;
+  // The cache is one storage read, so a spinner would only flash.
+  if (!cache) return null;
 
   const options = listLocationOptions(ranch);
   const location = resolveLocation(options, selection, cache[0]?.query);
