@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import { useNavigator } from '@/app/navigation/routes';
 import { RangeChip, usePresetRange } from '@/app/shared/RangeChip';
-import { ChipBar, EmptyState, MenuChip, Notice, Waiting, type Option } from '@/components';
+import { ChipBar, EmptyState, MenuChip, Notice, type Option } from '@/components';
 import type { Ranch } from '@/src/ranch/core';
 import { mayEditGauge, type Gauge } from '@/src/ranch/rain/gauges';
 import { problemsOf } from '@/src/records/problems';

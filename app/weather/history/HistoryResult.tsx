@@ -8,7 +8,6 @@ import type { WeatherQuery } from '@/src/records/weather';
 import { HistoryCharts } from './HistoryCharts';
 import { useWeatherHistory, type RequestState } from './useWeatherHistory';
 
-export const LOADING_LABEL = 'Loading weather history';
 const NOT_CONFIGURED_LABEL = 'Weather history isn’t set up';
 
 export function ConnectPrompt({ retryAction }: { retryAction?: Action }): ReactNode {
@@ -61,7 +60,7 @@ export function HistoryResult({ ranch, query }: { ranch: Ranch; query: WeatherQu
   switch (request.status) {
     case 'fresh':
     case 'loading':
-      return <Waiting label={LOADING_LABEL} />;
+      return <Waiting label="Loading weather history" />;
     case 'offline':
     case 'unreachable':
       return <ConnectPrompt retryAction={retryAction} />;
