@@ -30,6 +30,7 @@ const LIVE_VIEW_MS = 300;
 const SEND_DELAY_MS = 300;
 /** The first screen renders in 5 ms slices, each of which would otherwise wait for a shard to be parsed. */
 const LOAD_DELAY_MS = 250;
+const STORAGE_RETRY_MS = 15_000;
 
 export interface StoreSetup {
   identity: Identity;
@@ -70,6 +71,8 @@ export async function openRanchStore(setup: StoreSetup): Promise<RanchStore> {
     void hearLink();
   });
   const midnight = new Alarm(clock, moveToday);
+  // Until this succeeds, received records are only in memory, and a restart with no signal would lack them.
+  const storageRetry = new Alarm(clock, () => void copy.writeDown().then(publishStatus));
 
   function publishView(): void {
     const view = views.current();
@@ -82,6 +85,7 @@ export async function openRanchStore(setup: StoreSetup): Promise<RanchStore> {
   function publishStatus(): void {
     const status = report.status(disputes);
     if (!isSame(status, sync.getState())) sync.setState(status, true);
+    if (status.isStorageFailing && !isClosed) storageRetry.set(STORAGE_RETRY_MS);
   }
 
   async function hearLink(): Promise<void> {
@@ -174,6 +178,7 @@ export async function openRanchStore(setup: StoreSetup): Promise<RanchStore> {
       link.close();
       rest.clear();
       midnight.clear();
+      storageRetry.clear();
       for (const unsubscribe of subscriptions) unsubscribe();
       return saving.close();
     },

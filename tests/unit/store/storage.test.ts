@@ -162,16 +162,28 @@ test('a full phone keeps syncing, and writes it all down once there is room', as
   const { hand, owner, pass } = await crew();
   hand.disk.capacity.values = 0;
   await owner.save('Dose', dose('a'));
-  await pass();
+  // Outlasts the receiver's recheck, which would also retry the write.
+  await pass(10 * MINUTE);
   expect(hand.sync.isStorageFailing).toBe(true);
   expect(hand.ranch.all('events')).toHaveLength(1);
   hand.disk.capacity.values = Infinity;
-  hand.returnToApp();
   await pass();
   expect(hand.sync.isStorageFailing).toBe(false);
   hand.line.set({ signal: 'cut' });
   await hand.restart();
   expect(hand.ranch.all('events')).toHaveLength(1);
+});
+
+test('a closed store does not retry a failed write', async () => {
+  const { hand, owner, pass, wait } = await crew();
+  hand.disk.capacity.values = 0;
+  await owner.save('Dose', dose('a'));
+  await pass();
+  await wait(hand.store.close());
+  const writeCount = hand.disk.written.length;
+  hand.disk.capacity.values = Infinity;
+  await pass();
+  expect(hand.disk.written).toHaveLength(writeCount);
 });
 
 test('fields and kinds from a newer version are kept intact', async () => {
