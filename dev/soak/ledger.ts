@@ -65,7 +65,12 @@ export class Ledger {
       const isOwn = (before?.rival ? undefined : (before?.correctedBy ?? before?.createdBy)) === role;
       if (document?.id !== id || (fields ? notesOf(document) !== notesOf(fields) : !document.deleted)) {
         this.fault('lost', `${id} was saved with other content.`);
-      } else if (before && isOwn && document.updatedAt <= before.updatedAt) {
+      } else if (
+        before &&
+        isOwn &&
+        document.updatedAt <= before.updatedAt &&
+        !this.isDiscardedVersion(before)
+      ) {
         this.fault('lost', `An edit of ${id} is stamped no later than what it replaced.`);
       } else this.saved.push({ kind, document, phone });
     }
@@ -118,6 +123,13 @@ export class Ledger {
       if (others.some((other) => !isDeepStrictEqual(other, first)))
         this.fault('unlike', `The ${kind} differ.`);
     }
+  }
+
+  /** A phone shows a discarded version until the discard is stored, but no edit replaces that version. */
+  private isDiscardedVersion({ id, updatedAt }: { id: Id; updatedAt: number }): boolean {
+    return this.saved.some(
+      ({ document, isDiscarded }) => isDiscarded && document.id === id && document.updatedAt === updatedAt,
+    );
   }
 
   private isTakenBack({ document }: Filed): boolean {
