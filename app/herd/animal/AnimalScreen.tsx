@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { Fragment, useState, type ReactNode } from 'react';
 
 import { BreedingSection } from '@/app/breeding/BreedingSection';
 import { GrowthSection } from '@/app/breeding/GrowthSection';
@@ -9,6 +9,7 @@ import { DeferredContent, DeferredMount } from '@/app/shared/DeferredContent';
 import { StackPage } from '@/app/shared/StackPage';
 import { ActionButton, EmptyState, Inline, Waiting } from '@/components';
 import { useRanch } from '@/src/hooks/useRanch';
+import { isFemale } from '@/src/ranch/herd/animal';
 import { callName } from '@/src/ranch/herd/words';
 import type { DayRange } from '@/src/records/days';
 
@@ -37,6 +38,8 @@ export function AnimalScreen({ route, navigation }: ScreenProps<'Animal'>): Reac
     );
   }
   const { id } = animal;
+  // A female's breeding section pushes her history below the viewport.
+  const HistoryContainer = isFemale(animal) ? DeferredContent : Fragment;
   return (
     <StackPage
       scrolledTitle={callName(animal)}
@@ -80,7 +83,7 @@ export function AnimalScreen({ route, navigation }: ScreenProps<'Animal'>): Reac
           <PhotoStrip ranch={ranch} animal={animal} />
           <FollowUps ranch={ranch} animal={animal} />
           <BreedingSection ranch={ranch} animal={animal} />
-          <DeferredContent>
+          <HistoryContainer>
             <History ranch={ranch} animal={animal} />
             <DeferredContent>
               <GrowthSection ranch={ranch} animal={animal} />
@@ -89,7 +92,7 @@ export function AnimalScreen({ route, navigation }: ScreenProps<'Animal'>): Reac
               <CostSection ranch={ranch} animal={animal} />
               <Details ranch={ranch} animal={animal} />
             </DeferredContent>
-          </DeferredContent>
+          </HistoryContainer>
         </DeferredMount>
       )}
     </StackPage>
