@@ -38,7 +38,7 @@ export interface SyncStatus {
 export type Receipt = Save;
 
 export interface CommitOptions extends SaveOptions {
-  /** Awaited once the records are on disk, before screens are told of them. It must not reject. */
+  /** Awaited once the records are on disk, before the commit publishes them. It must not reject. */
   onStored?(receipt: Receipt): Promise<void>;
 }
 

@@ -16,7 +16,7 @@ interface CacheState {
 
 // Storage errors are ignored: everything in the cache can be fetched again.
 const getCacheStore = memoOn((phoneNotes: PhoneNotes) =>
-  createStore<CacheState>((setState, getState) => {
+  createStore<CacheState>((setState) => {
     /** Includes entries whose write is in progress. */
     let latestCache: HistoryCache = [];
     void phoneNotes
